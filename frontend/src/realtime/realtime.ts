@@ -1,0 +1,3 @@
+import { Connection } from './connection';
+
+export const realtime = new Connection();
