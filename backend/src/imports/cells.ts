@@ -34,7 +34,12 @@ const READERS: Record<CellType, (text: string, spelling: Spelling) => CellReadin
   phone: (text) =>
     SCIENTIFIC.test(text.trim())
       ? refuse('shortenedNumber', 'The spreadsheet cut digits off. Format the column as text')
-      : { value: text.normalize('NFKC').trim().replace(/^'|(?<=^\d+)\.0$/g, '') },
+      : {
+          value: text
+            .normalize('NFKC')
+            .trim()
+            .replace(/^'|(?<=^\d+)\.0$/g, ''),
+        },
   number: (text, { decimalMark }) =>
     valueOr(readNumber(text, decimalMark), 'number', 'Enter a number'),
   flag: (text) => {

@@ -6,8 +6,10 @@ const CLOCK =
   /(?:^|[\sT,]+)(?:at )?(上午|下午)? ?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?([ap]m)? ?((?:UTC|GMT)?[+-]\d\d?(?::?\d\d)?|Z|UTC|GMT)?$/i;
 const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)日?$|^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)$/;
-const DAY_THEN_NAME = /^(?<day>\d\d?)(?:st|nd|rd|th)?[ .-]+(?<name>[a-z]+)[ .,-]+(?<year>\d{4}|\d\d)$/i;
-const NAME_THEN_DAY = /^(?<name>[a-z]+)[ .-]+(?<day>\d\d?)(?:st|nd|rd|th)?[ ,-]+(?<year>\d{4}|\d\d)$/i;
+const DAY_THEN_NAME =
+  /^(?<day>\d\d?)(?:st|nd|rd|th)?[ .-]+(?<name>[a-z]+)[ .,-]+(?<year>\d{4}|\d\d)$/i;
+const NAME_THEN_DAY =
+  /^(?<name>[a-z]+)[ .-]+(?<day>\d\d?)(?:st|nd|rd|th)?[ ,-]+(?<year>\d{4}|\d\d)$/i;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
 const MONTHS = Info.months('long', { locale: 'en' }).map((month) => month.toLowerCase());
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
@@ -43,7 +45,11 @@ function readDay(date: string, order: DateOrder | undefined) {
     const [day, month] = chosen === 'dayFirst' ? [first, second] : [second, first];
     return { year: fullYear(Number(lastYear)), month: Number(month), day: Number(day) };
   }
-  const { day, name = '', year } = (DAY_THEN_NAME.exec(date) ?? NAME_THEN_DAY.exec(date))?.groups ?? {};
+  const {
+    day,
+    name = '',
+    year,
+  } = (DAY_THEN_NAME.exec(date) ?? NAME_THEN_DAY.exec(date))?.groups ?? {};
   if (name.length < 3) return undefined;
   const month = MONTHS.findIndex((full) => full.startsWith(name.toLowerCase())) + 1;
   return { year: fullYear(Number(year)), month, day: Number(day) };

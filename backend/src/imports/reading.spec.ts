@@ -98,7 +98,9 @@ describe('a file as people save it', () => {
     ['Name,Phone\nAna,1\n"Bo,2\nCy,3', /row 3 is never closed/],
     ['PK\x03\x04', /workbook/],
     [`Name${',x'.repeat(300)}\nAna`, /at most 200 columns/],
-  ])('refuses %j with the cause', (file, cause) => expect(read(file)).rejects.toThrow(cause));
+  ])('refuses unreadable file %# with the cause', (file, cause) =>
+    expect(read(file)).rejects.toThrow(cause),
+  );
 });
 
 describe('dates', () => {
@@ -133,8 +135,9 @@ describe('numbers', () => {
   it('reads back what it spells', () => {
     const thousandths = fc.integer().map((count) => count / 1000);
     fc.assert(
-      fc.property(fc.oneof(thousandths, fc.double({ noNaN: true, noDefaultInfinity: true })), (n) =>
-        readNumber(spellNumber(n)) === n,
+      fc.property(
+        fc.oneof(thousandths, fc.double({ noNaN: true, noDefaultInfinity: true })),
+        (n) => readNumber(spellNumber(n)) === n,
       ),
     );
   });

@@ -39,7 +39,7 @@ const HEAD_ROWS = 30;
 const HEAD_LENGTH = 64 * 1024;
 const SLICE_BYTES = 64 * 1024;
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
-const RULED_OR_BLANK = /^\s*([-=_*]{3,}\s*)?$/;
+const RULED_OR_BLANK = /^\s*([-=_*`]{3,}\s*)?$/;
 const TOTAL = /^((grand )?total|合计|总计):?$/i;
 
 const LENIENT: Options = {
@@ -94,12 +94,15 @@ async function* numberedRows(text: string, delimiter: string): AsyncGenerator<Ta
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const row = parser.info.records + 1;
-    throw new UnreadableFile('openQuote', `A quotation mark in row ${row} is never closed`, { row });
+    throw new UnreadableFile('openQuote', `A quotation mark in row ${row} is never closed`, {
+      row,
+    });
   }
 }
 
 function refuseBeyond(max: number, count: number, code: string, unit: string) {
-  if (count > max) throw new UnreadableFile(code, `A file may have at most ${max} ${unit}`, { max });
+  if (count > max)
+    throw new UnreadableFile(code, `A file may have at most ${max} ${unit}`, { max });
 }
 
 /** Reads a CSV file as people save it, in slices so that the server keeps answering. */
