@@ -29,6 +29,8 @@ export interface Capabilities {
   /** Without this, or past its limits, buttons become numbered lines of text. */
   buttons?: { count: number; labelLength: number; textLimit?: number };
   window?: ReplyWindow;
+  /** The customer gets one answer for each message, which can hold this many parts. */
+  partsPerAnswer?: number;
   receipts: readonly ('delivered' | 'read')[];
   /** The provider drops a repeated `OutboundPart.id`, so a send that timed out is tried again. */
   idempotent?: boolean;

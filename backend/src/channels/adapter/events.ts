@@ -30,6 +30,8 @@ export interface MessageEvent extends BaseEvent {
   quotedId?: string;
   extras?: Pick<MessageExtras, 'buttonId' | 'location' | 'unsupported' | 'email'>;
   replyContext?: ReplyContext;
+  /** Another app is in charge of the chat, so nothing here answers automatically. */
+  standby?: boolean;
 }
 
 export interface Profile {

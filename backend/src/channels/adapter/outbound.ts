@@ -32,6 +32,8 @@ export interface OutboundPart {
   files: OutboundFile[];
   buttons: QuickReply[];
   extras: Pick<MessageExtras, 'template' | 'email' | 'ticketId'>;
+  /** The next unsent parts, on a channel with `partsPerAnswer`. */
+  following?: OutboundPart[];
 }
 
 export interface SendResult {
@@ -39,4 +41,6 @@ export interface SendResult {
   providerIds: string[];
   /** Replaces the recipient's context. */
   replyContext?: ReplyContext;
+  /** How many of the `following` parts went along. */
+  followingSent?: number;
 }
