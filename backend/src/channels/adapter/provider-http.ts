@@ -69,7 +69,12 @@ export async function callProvider(
   try {
     const response = await fetch(url, requestOf(call));
     const { status, ok, headers } = response;
-    answer = { status, ok, headers, body: jsonOrNothing(Buffer.from(await response.arrayBuffer())) };
+    answer = {
+      status,
+      ok,
+      headers,
+      body: jsonOrNothing(Buffer.from(await response.arrayBuffer())),
+    };
   } catch (error) {
     throw networkError(error, call.delivers);
   }

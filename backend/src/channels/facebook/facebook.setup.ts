@@ -8,7 +8,10 @@ export class FacebookSettings extends MetaSettings {
 
 export const facebookSetup: ChannelSetup<FacebookSettings> = {
   input: FacebookSettings,
-  summary: { en: 'Messenger chats with your Facebook Page', zh: 'Facebook 公共主页的 Messenger 消息' },
+  summary: {
+    en: 'Messenger chats with your Facebook Page',
+    zh: 'Facebook 公共主页的 Messenger 消息',
+  },
   before: [
     {
       en: 'At developers.facebook.com, create an app and add Messenger to it.',

@@ -35,7 +35,10 @@ async function renewToken(context: Context): Promise<void> {
     if (stored?.origin !== origin) return { origin, value: origin, since: now };
     if (now - stored.since < RENEW_AFTER_MS) return stored;
     const unversioned = context.endpoint('INSTAGRAM_GRAPH_URL').replace(/\/v[\d.]+$/, '');
-    const query = new URLSearchParams({ grant_type: 'ig_refresh_token', access_token: stored.value });
+    const query = new URLSearchParams({
+      grant_type: 'ig_refresh_token',
+      access_token: stored.value,
+    });
     const graph = graphAt(context, unversioned, stored.value);
     const answer = await graph(`refresh_access_token?${query}`);
     return { origin, value: textAt(answer, 'access_token') ?? stored.value, since: now };

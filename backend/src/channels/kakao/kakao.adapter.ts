@@ -26,7 +26,10 @@ function skillAnswer(parts: Pick<OutboundPart, 'text' | 'files' | 'buttons'>[]):
     messageText: label,
     extra: { buttonId: id },
   }));
-  return { version: '2.0', template: { outputs, ...(quickReplies.length > 0 && { quickReplies }) } };
+  return {
+    version: '2.0',
+    template: { outputs, ...(quickReplies.length > 0 && { quickReplies }) },
+  };
 }
 
 /** The callback works once. Gives false when Kakao no longer takes it. */

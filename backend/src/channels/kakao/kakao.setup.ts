@@ -16,7 +16,10 @@ export class KakaoSettings {
 
 export const kakaoSetup: ChannelSetup<KakaoSettings> = {
   input: KakaoSettings,
-  summary: { en: "Chats with your KakaoTalk channel's chatbot", zh: 'KakaoTalk 频道机器人的聊天消息' },
+  summary: {
+    en: "Chats with your KakaoTalk channel's chatbot",
+    zh: 'KakaoTalk 频道机器人的聊天消息',
+  },
   before: [
     {
       en: 'At chatbot.kakao.com, create a bot and connect it to your KakaoTalk channel.',

@@ -6,7 +6,13 @@ import type { MetaSettings } from './meta-webhook';
 
 export const GRAPH_VERSION = 'v25.0';
 export const GRAPH_ENDPOINT = { META_GRAPH_URL: `https://graph.facebook.com/${GRAPH_VERSION}` };
-const MEDIA_DOMAINS = ['fbcdn.net', 'fbsbx.com', 'cdninstagram.com', 'facebook.com', 'whatsapp.net'];
+const MEDIA_DOMAINS = [
+  'fbcdn.net',
+  'fbsbx.com',
+  'cdninstagram.com',
+  'facebook.com',
+  'whatsapp.net',
+];
 
 /** Calls a path of the Graph API as one account, and gives the answer's body. */
 export type Graph = (path: string, call?: ProviderCall) => Promise<unknown>;

@@ -24,7 +24,7 @@ const urlOf = (item: unknown) => textAt(item, 'payload', 'url') ?? textAt(item, 
 
 function fileUrlOf(item: unknown): string | undefined {
   const url = urlOf(item) ?? textAt(item, 'payload', 'story_media_url');
-  return FILE_TYPES.has(textAt(item, 'type') ?? '') && url?.startsWith('http') ? url : undefined;
+  return FILE_TYPES.has(textAt(item, 'type') ?? '') ? url : undefined;
 }
 
 /** Meta sends some items twice under two type names, with the same sticker id or link. */

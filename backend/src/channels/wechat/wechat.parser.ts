@@ -50,7 +50,8 @@ export function parseWeChat(body: Buffer): ChannelEvent[] {
   const message = readXml(body);
   const senderId = textAt(message, 'FromUserName');
   const type = textAt(message, 'MsgType');
-  if (!senderId) return [{ ...about('', at(message, 'Encrypt') ? 'encrypted' : type), kind: 'other' }];
+  if (!senderId)
+    return [{ ...about('', at(message, 'Encrypt') ? 'encrypted' : type), kind: 'other' }];
   if (type === 'event') {
     const name = textAt(message, 'Event');
     if (name === 'unsubscribe') return [{ ...about(senderId), kind: 'blocked' }];

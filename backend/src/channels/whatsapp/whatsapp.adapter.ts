@@ -91,7 +91,11 @@ export const whatsAppAdapter: ChannelAdapter<WhatsAppSettings> = {
   async test(context) {
     const path = `${context.settings.phoneNumberId}?fields=verified_name,display_phone_number`;
     const number = await graphOf(context)(path);
-    return joinPresent(' ', textAt(number, 'verified_name'), textAt(number, 'display_phone_number'));
+    return joinPresent(
+      ' ',
+      textAt(number, 'verified_name'),
+      textAt(number, 'display_phone_number'),
+    );
   },
 
   async maintain(context) {

@@ -9,7 +9,10 @@ export class WhatsAppSettings extends MetaSettings {
 
 export const whatsAppSetup: ChannelSetup<WhatsAppSettings> = {
   input: WhatsAppSettings,
-  summary: { en: "Your business number, through Meta's Cloud API", zh: '通过 Meta Cloud API 接入企业号码' },
+  summary: {
+    en: "Your business number, through Meta's Cloud API",
+    zh: '通过 Meta Cloud API 接入企业号码',
+  },
   before: [
     {
       en: 'At developers.facebook.com, create a business app and add WhatsApp to it.',

@@ -15,14 +15,24 @@ function mediaUrl(media: unknown): string | undefined {
 function contentOf(data: unknown, eventId = ''): Content {
   const media = at(data, 'attachment', 'media');
   const links = new Map(
-    listAt(data, 'entities', 'urls').map((url) => [textAt(url, 'url'), textAt(url, 'expanded_url')]),
+    listAt(data, 'entities', 'urls').map((url) => [
+      textAt(url, 'url'),
+      textAt(url, 'expanded_url'),
+    ]),
   ).set(textAt(media, 'url'), '');
   const text = (textAt(data, 'text') ?? '')
     .replace(/&(amp|lt|gt);/g, (escape) => ESCAPES[escape] ?? escape)
     .replace(/https?:\/\/t\.co\/\w+/g, (link) => links.get(link) ?? link)
     .trim();
 
-  const point = at(data, 'attachment', 'location', 'shared_coordinate', 'coordinates', 'coordinates');
+  const point = at(
+    data,
+    'attachment',
+    'location',
+    'shared_coordinate',
+    'coordinates',
+    'coordinates',
+  );
   if (point) return { ...locationContent(numberAt(point, 1), numberAt(point, 0), undefined), text };
   const url = mediaUrl(media);
   const mediaId = textAt(media, 'id_str') ?? textAt(media, 'id') ?? '';
@@ -44,7 +54,9 @@ function messageEvent(event: unknown, users: unknown, isOurs: (id?: string) => b
     senderId,
     providerId,
     sentAt: timeAt(event, 'created_timestamp'),
-    profile: { name: textAt(user, 'name') ?? textAt(user, 'screen_name') ?? textAt(user, 'username') },
+    profile: {
+      name: textAt(user, 'name') ?? textAt(user, 'screen_name') ?? textAt(user, 'username'),
+    },
     ...contentOf(at(created, 'message_data'), providerId),
   } satisfies ChannelEvent;
 }
