@@ -35,8 +35,12 @@ function quoteAt(lines: string[], start: number): Quote | undefined {
   const attribution = attributionLength(lines, start);
   if (attribution === 0) return undefined;
   const body = nextFilled(lines, start + attribution);
-  const end = isQuoted(lines[body] ?? '') ? endOfPrefixedRun(lines, body) : lines.length;
-  return { start, end, attributed: true };
+  if (isQuoted(lines[body] ?? '')) {
+    return { start, end: endOfPrefixedRun(lines, body), attributed: true };
+  }
+  // With no prefix to confirm it, only an address or a clock time tells it from a sentence.
+  const isMachineMade = /@|\d:\d\d/.test(lines.slice(start, body).join(''));
+  return isMachineMade ? { start, end: lines.length, attributed: true } : undefined;
 }
 
 function findQuotes(lines: string[]): Quote[] {

@@ -5,7 +5,7 @@ export interface Mailbox {
   name: string;
 }
 
-const MAX_ADDRESS_LENGTH = 254;
+const ADDRESS = /^(?=.{3,254}$)[^\p{C}@]+@[^\p{C}\s]+$/u;
 
 /** A header's value as it was written, unfolded; undefined if the mail has no such header. */
 export function rawHeader(mail: ParsedMail, name: string): string | undefined {
@@ -27,7 +27,7 @@ export function mailboxesIn(header: AddressObject | AddressObject[] | undefined)
     .flatMap(({ value }) => value)
     .flatMap((entry) => entry.group ?? [entry])
     .map(({ address = '', name }) => ({ address: address.toLowerCase(), name }))
-    .filter(({ address }) => address.includes('@') && address.length <= MAX_ADDRESS_LENGTH);
+    .filter(({ address }) => ADDRESS.test(address));
 }
 
 /** The author, or failing that whoever else the headers name as the origin. */

@@ -1,0 +1,40 @@
+import { describeDelivery } from '@contact-center/contract/delivery-reasons';
+import { about, type ChannelEvent } from '../adapter/events';
+import { readMail, type ReadMail } from './reading/read-mail';
+
+export function bounceError(reason: string | undefined): string {
+  return describeDelivery('bounced', reason?.slice(0, 300));
+}
+
+export function eventOfMail(mail: ReadMail): ChannelEvent {
+  const { verdict, from, subject, quotedText, html } = mail;
+  const senderId = from?.address ?? '';
+  switch (verdict.kind) {
+    case 'bounce':
+      return {
+        ...about(senderId, mail.text),
+        kind: 'bounce',
+        state: 'failed',
+        targetId: mail.ancestors[0],
+        error: bounceError(verdict.reason),
+      };
+    case 'delay':
+      return { ...about(senderId, 'delivery delayed'), kind: 'other' };
+    case 'report':
+      return { ...about(senderId, 'mail report'), kind: 'other' };
+    default:
+      return {
+        kind: verdict.kind,
+        senderId,
+        text: mail.text,
+        attachments: mail.files,
+        providerId: mail.fingerprint,
+        profile: { name: from?.name || undefined, email: from?.address },
+        extras: { email: { subject, quotedText: quotedText || undefined, html } },
+      };
+  }
+}
+
+export async function parseMail(source: Buffer): Promise<ChannelEvent[]> {
+  return [eventOfMail(await readMail(source))];
+}
