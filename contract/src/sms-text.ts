@@ -28,8 +28,7 @@ export function unknownVariables(template: string): string[] {
   return [...new Set(template.replace(VARIABLE, '').match(/\{[^{}\n]{1,30}\}/g))];
 }
 
-const GSM_TEXT =
-  /^[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€\f]*$/;
+const GSM_TEXT = /^[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€\f]*$/;
 /** These take an escape code as well as their own. */
 const GSM_ESCAPED = new Set('\f^{}\\[~]|€');
 

@@ -18,7 +18,8 @@ type Security = (typeof SECURITIES)[number];
 function NeededFor(signIn: EmailSettings['signIn']): PropertyDecorator {
   return (target, key) => {
     describeField({ optional: true })(target, key);
-    const applies = (settings: EmailSettings, value: unknown) => !!value || settings.signIn === signIn;
+    const applies = (settings: EmailSettings, value: unknown) =>
+      !!value || settings.signIn === signIn;
     ValidateIf(applies)(target, key);
   };
 }

@@ -53,7 +53,11 @@ export const emailSetup: ChannelSetup<EmailSettings> = {
       when: withOauth,
     },
     clientId: { label: { en: 'Client ID', zh: '客户端 ID' }, when: withOauth },
-    clientSecret: { label: { en: 'Client secret', zh: '客户端密钥' }, secret: true, when: withOauth },
+    clientSecret: {
+      label: { en: 'Client secret', zh: '客户端密钥' },
+      secret: true,
+      when: withOauth,
+    },
     refreshToken: { label: { en: 'Refresh token', zh: '刷新令牌' }, secret: true, when: withOauth },
     imapHost: { label: { en: 'Incoming server (IMAP)', zh: '收件服务器（IMAP）' } },
     imapPort: { label: { en: 'IMAP port', zh: 'IMAP 端口' }, initial: 993 },
@@ -67,7 +71,10 @@ export const emailSetup: ChannelSetup<EmailSettings> = {
     smtpPort: { label: { en: 'SMTP port', zh: 'SMTP 端口' }, initial: 587 },
     smtpSecurity: {
       label: { en: 'SMTP encryption', zh: 'SMTP 加密' },
-      hint: { en: 'STARTTLS on port 587, TLS on 465.', zh: '587 端口用 STARTTLS，465 端口用 TLS。' },
+      hint: {
+        en: 'STARTTLS on port 587, TLS on 465.',
+        zh: '587 端口用 STARTTLS，465 端口用 TLS。',
+      },
       initial: 'starttls',
       choices: securities,
     },

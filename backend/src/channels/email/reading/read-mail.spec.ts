@@ -85,11 +85,16 @@ describe('reading a mail', () => {
   it('gives storable text for any damaged mail', async () => {
     const whole = reportOf('<a@x>', 'ana@example.org');
     await fc.assert(
-      fc.asyncProperty(fc.nat(whole.length), fc.nat(200), fc.uint8Array(), async (at, cut, junk) => {
-        const damaged = Buffer.concat([whole.subarray(0, at), junk, whole.subarray(at + cut)]);
-        const { text, subject, from } = await readMail(damaged);
-        expect(`${text}${subject}${from?.name}${from?.address}`).not.toContain('\0');
-      }),
+      fc.asyncProperty(
+        fc.nat(whole.length),
+        fc.nat(200),
+        fc.uint8Array(),
+        async (at, cut, junk) => {
+          const damaged = Buffer.concat([whole.subarray(0, at), junk, whole.subarray(at + cut)]);
+          const { text, subject, from } = await readMail(damaged);
+          expect(`${text}${subject}${from?.name}${from?.address}`).not.toContain('\0');
+        },
+      ),
     );
   });
 });
@@ -147,7 +152,9 @@ describe('machines', () => {
   });
 
   it('takes an attached bounce for a forward', async () => {
-    const attached = reportOf('<a@x>', 'a@example.org').toString().replace(/(=|--)b\b/g, '$1c');
+    const attached = reportOf('<a@x>', 'a@example.org')
+      .toString()
+      .replace(/(=|--)b\b/g, '$1c');
     const mail = await readMail(
       multipartOf('multipart/mixed', {}, [
         ['text/plain', 'Why did I get this?'],

@@ -90,7 +90,8 @@ export class MailboxReader {
       const fetched = await client.fetchOne(String(uid), query, { uid: true });
       if (this.closed) return;
       // No source means that someone has deleted it meanwhile.
-      if (fetched && fetched.source) await this.listener.mail(fetched.source, size > MAX_MAIL_BYTES);
+      if (fetched && fetched.source)
+        await this.listener.mail(fetched.source, size > MAX_MAIL_BYTES);
       const arrivedAt = Math.max(this.position.arrivedAt, timeOf(internalDate));
       this.position = { ...this.position, lastUid: uid, arrivedAt };
       await this.context.memory.update(MEMORY_KEY, () => this.position);

@@ -12,5 +12,9 @@ export function carrierRefusal(status: number): ChannelError {
   if (THROTTLED.includes(name)) return new ChannelError('retry', 'rateLimited', name);
   if (PASSING.includes(name)) return new ChannelError('retry', 'unavailable', name);
   if (BIND_REFUSED.includes(name)) return new ChannelError('account', 'credentials', name);
-  return new ChannelError('permanent', name === 'ESME_RINVDSTADR' ? 'unreachable' : 'refused', name);
+  return new ChannelError(
+    'permanent',
+    name === 'ESME_RINVDSTADR' ? 'unreachable' : 'refused',
+    name,
+  );
 }

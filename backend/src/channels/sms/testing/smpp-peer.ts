@@ -18,7 +18,9 @@ export const ucs2 = (text: string) => Buffer.from(text, 'utf16le').swap16();
 
 /** Starts carrier.pl, whose password is `secret`. */
 export async function startSmppPeer() {
-  const child = spawn('perl', [join(__dirname, 'carrier.pl')], { stdio: ['pipe', 'pipe', 'inherit'] });
+  const child = spawn('perl', [join(__dirname, 'carrier.pl')], {
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
   const exited = once(child, 'exit');
   const log: any[] = [];
   const waiting: ((event: any) => void)[] = [];
