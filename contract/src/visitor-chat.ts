@@ -51,8 +51,6 @@ export interface VisitorMessage {
 
 export interface VisitorConversation {
   id: string;
-  /** The visitor's conversation before this one. */
-  previousId: string | null;
   state: ConversationState;
   agentName: string | null;
   /** 1 is next; null unless queued. */

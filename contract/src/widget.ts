@@ -24,7 +24,7 @@ export class NewVisitorMessage {
 }
 
 export class VisitorMessageQuery extends MessageQuery {
-  /** One of the visitor's own; the latest if left out. */
+  /** What `after` and `before` count in; the latest if left out. A page runs on into the next. */
   @Optional() @Uuid() conversationId?: string;
 }
 
@@ -53,6 +53,7 @@ export class NewLeftMessage {
   @Nullable() @Text({ max: 120 }) name?: string | null;
   @Email() email!: string;
   @Text({ max: MAX_MESSAGE_LENGTH }) body!: string;
+  @Optional() @LanguageTag() language?: string;
 }
 
 /** Brings `Shop.Example.com/cart` to `https://shop.example.com`, as browsers send it. */

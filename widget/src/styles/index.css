@@ -1,0 +1,4 @@
+@import './base.css';
+@import './frame.css';
+@import './thread.css';
+@import './composer.css';
