@@ -11,7 +11,7 @@ await cp('static', 'dist', { recursive: true });
 
 const common = {
   bundle: true,
-  target: 'es2021',
+  target: 'es2022',
   charset: 'utf8',
   // The contract's source rather than its CommonJS build, so that unused exports drop out.
   alias: { '@contact-center/contract': '../contract/src' },

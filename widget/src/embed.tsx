@@ -1,7 +1,7 @@
 import { render } from 'preact';
 import { ChatClient, type ChatOptions } from './client';
 import { Widget } from './ui/widget';
-import { chooseLocale } from './wording';
+import { loadLocale } from './wording';
 
 /** What the host page may call. */
 interface WidgetControls {
@@ -33,16 +33,19 @@ function identityOf(token: string): ChatOptions['identity'] {
   }
 }
 
-function mount(script: HTMLScriptElement): void {
+async function mount(script: HTMLScriptElement): Promise<void> {
   const { dataset } = script;
   const isPage = dataset.layout === 'page';
   const server = new URL(script.src).origin;
   const channelId = dataset.channel ?? location.pathname.split('/')[2] ?? '';
-  const locale = chooseLocale([
+  const locale = await loadLocale(server, [
     isPage ? (new URLSearchParams(location.search).get('lang') ?? '') : dataset.language,
     ...navigator.languages,
     document.documentElement.lang,
   ]);
+
+  // Tag managers and single-page sites can add the script twice.
+  if (window.ContactCenterChat) return;
 
   const host = document.body.appendChild(document.createElement('contact-center-chat'));
   const root = host.attachShadow({ mode: 'open' });
@@ -81,7 +84,6 @@ function mount(script: HTMLScriptElement): void {
 
 const script = document.currentScript;
 if (script instanceof HTMLScriptElement) {
-  const mountOnce = () => window.ContactCenterChat ?? mount(script);
-  if (document.body) mountOnce();
-  else addEventListener('DOMContentLoaded', mountOnce);
+  if (document.body) void mount(script);
+  else addEventListener('DOMContentLoaded', () => void mount(script));
 }

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { useChat } from './context';
 import { explain } from './explain';
 import { Icon } from './icon';
@@ -18,7 +18,6 @@ export function Composer() {
   const input = useRef<HTMLTextAreaElement>(null);
   const picker = useRef<HTMLInputElement>(null);
   const [problem, setProblem] = useState('');
-  const [sendsAfterUploads, setSendsAfterUploads] = useState(false);
   const { uploads, add } = useUploads(setProblem);
 
   useLayoutEffect(() => {
@@ -30,19 +29,12 @@ export function Composer() {
   const send = () => {
     const { body, attachments } = client.state.draft;
     const limit = state.config?.limits.messageLength ?? Infinity;
-    setSendsAfterUploads(uploads.length > 0);
     if (uploads.length > 0) return;
     if (!body.trim() && attachments.length === 0) return setProblem(t('empty'));
     if ([...body.trim()].length > limit) return setProblem(t('tooLong', limit.toLocaleString(tag)));
     setProblem('');
     client.send();
   };
-
-  useEffect(() => {
-    if (!sendsAfterUploads || uploads.length > 0) return;
-    if (problem) setSendsAfterUploads(false);
-    else send();
-  });
 
   return (
     <div class="composer">
@@ -101,6 +93,7 @@ export function Composer() {
         <button
           class="icon primary"
           aria-label={t('send')}
+          aria-disabled={uploads.length > 0}
           onClick={() => {
             send();
             input.current?.focus();

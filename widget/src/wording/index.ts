@@ -1,16 +1,6 @@
 import { customerLanguageOf, type CustomerLanguage } from '@contact-center/contract/languages';
-import { ar } from './ar';
-import { de } from './de';
+import { sendJson } from '../client/http';
 import { en, type Wording } from './en';
-import { es } from './es';
-import { fr } from './fr';
-import { id } from './id';
-import { ja } from './ja';
-import { ko } from './ko';
-import { pt } from './pt';
-import { zh } from './zh';
-
-const WORDINGS: Record<CustomerLanguage, Wording> = { en, zh, ja, ko, es, pt, fr, de, id, ar };
 
 export interface Locale {
   language: CustomerLanguage;
@@ -20,15 +10,18 @@ export interface Locale {
   t: (line: keyof Wording, value?: string | number) => string;
 }
 
-/** The first of these language tags that the widget speaks, or English. */
-export function chooseLocale(wanted: readonly (string | undefined)[]): Locale {
+/** The first of these tags that the widget speaks. Only English is bundled, and is the fallback. */
+export async function loadLocale(server: string, wanted: (string | undefined)[]): Promise<Locale> {
   const language = wanted.map(customerLanguageOf).find(Boolean) ?? 'en';
+  const url = `${server}/widget/wording/${language}.json`;
+  const wording =
+    language === 'en' ? en : await sendJson<Wording>({ method: 'GET', url }).catch(() => en);
+  const ownTag = navigator.languages.find((tag) => customerLanguageOf(tag) === language);
   return {
     language,
-    tag:
-      navigator.languages.find((tag) => customerLanguageOf(tag) === language)?.split('@')[0] ??
-      language,
+    // Linux browsers can report `en-US@posix`, which Intl refuses.
+    tag: ownTag?.split('@')[0] ?? language,
     direction: language === 'ar' ? 'rtl' : 'ltr',
-    t: (line, value = '') => WORDINGS[language][line].replace('{}', () => String(value)),
+    t: (line, value = '') => wording[line].replace('{}', () => String(value)),
   };
 }
