@@ -34,7 +34,8 @@ function factOf(field: string, ticket: TicketFacts, { comment }: Occasion): Fact
   return field === 'comment' ? comment : ticket[field as Exclude<ConditionField, 'comment'>];
 }
 
-const isEmpty = (fact: Fact) => fact == null || fact === '' || (Array.isArray(fact) && !fact.length);
+const isEmpty = (fact: Fact) =>
+  fact == null || fact === '' || (Array.isArray(fact) && !fact.length);
 
 function contains(fact: Fact, value: string): boolean {
   const among = Array.isArray(fact) ? fact.map(fold) : fold(String(fact ?? ''));
