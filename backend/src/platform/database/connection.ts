@@ -1,0 +1,43 @@
+import { Logger } from '@nestjs/common';
+import { Client, Pool, type ClientConfig } from 'pg';
+import { OperatorError, rootCause } from '../errors';
+
+const logger = new Logger('Database');
+const logLostConnection = (error: Error) => logger.warn(`Connection lost: ${error.message}`);
+
+const configFor = (url: string): ClientConfig => ({
+  connectionString: url,
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  application_name: `contact-center ${process.pid}`,
+});
+
+export function newPool(url: string, max: number): Pool {
+  return new Pool({ ...configFor(url), max, idleTimeoutMillis: 30_000 })
+    .on('error', () => undefined) // The client's own handler has logged it.
+    .on('connect', (client) => client.on('error', logLostConnection));
+}
+
+export function newClient(url: string): Client {
+  return new Client(configFor(url)).on('error', logLostConnection);
+}
+
+/** For start-up and commands, where an unreachable database is the operator's to fix. */
+export async function withConnection<Result>(
+  url: string,
+  work: (client: Client) => Promise<Result>,
+): Promise<Result> {
+  let client: Client;
+  try {
+    client = newClient(url);
+    await client.connect();
+  } catch (error) {
+    const { message, code } = rootCause(error);
+    throw new OperatorError(`Cannot reach the database: ${message || code}`);
+  }
+  try {
+    return await work(client);
+  } finally {
+    await client.end();
+  }
+}
