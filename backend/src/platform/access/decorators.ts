@@ -1,12 +1,12 @@
 import { UUID_PATTERN } from '@contact-center/contract/fields';
 import type { Role } from '@contact-center/contract/organization';
-import { applyDecorators, createParamDecorator, Param, SetMetadata } from '@nestjs/common';
+import { applyDecorators, createParamDecorator, Param, SetMetadata, type ExecutionContext } from '@nestjs/common';
 import { ApiExtension } from '@nestjs/swagger';
 import type { Request } from 'express';
 import { notFound } from '../errors';
 import type { Actor } from './policy';
 
-export const ACCESS = Symbol('Access');
+const ACCESS = Symbol('Access');
 export type Access = Role | 'public';
 
 export interface SignedInRequest extends Request {
@@ -21,6 +21,11 @@ const access = (level: Access) =>
 export const Public = () => access('public');
 
 export const AtLeast = (role: Role) => access(role);
+
+export const accessOf = (context: ExecutionContext) =>
+  (Reflect.getMetadata(ACCESS, context.getHandler()) ??
+    Reflect.getMetadata(ACCESS, context.getClass()) ??
+    'agent') as Access;
 
 const fromRequest = (key: 'actor' | 'sessionId') =>
   createParamDecorator((_, context) => context.switchToHttp().getRequest<SignedInRequest>()[key]);

@@ -1,8 +1,7 @@
-import type { ExecutionContext } from '@nestjs/common';
 import { Throttle, type ThrottlerModuleOptions, type ThrottlerStorage } from '@nestjs/throttler';
 import type { Request } from 'express';
 import { LRUCache } from 'lru-cache';
-import { ACCESS } from '../access/decorators';
+import { accessOf } from '../access/decorators';
 import { MINUTE, SECOND } from '../clock';
 
 const DEFAULT_PER_MINUTE = 6000;
@@ -18,10 +17,6 @@ const trackers = {
  */
 export const RateLimit = (perMinute: number, by?: keyof typeof trackers) =>
   Throttle({ default: { limit: perMinute, getTracker: by && trackers[by] } });
-
-const isPublic = (context: ExecutionContext) =>
-  (Reflect.getMetadata(ACCESS, context.getHandler()) ??
-    Reflect.getMetadata(ACCESS, context.getClass())) === 'public';
 
 /** Fixed windows: the library's own storage keeps a timer per hit, and slows as they pile up. */
 class WindowCounter implements ThrottlerStorage {
@@ -51,7 +46,7 @@ export function throttlerOptions(scale: number): ThrottlerModuleOptions {
   return {
     throttlers: [{ limit: DEFAULT_PER_MINUTE, ttl: MINUTE, setHeaders: false }],
     storage: new WindowCounter(scale),
-    getTracker: (request, context) => trackers[isPublic(context) ? 'address' : 'token'](request),
+    getTracker: (request, context) => trackers[accessOf(context) === 'public' ? 'address' : 'token'](request),
     generateKey: (context, tracker) =>
       `${context.getClass().name}.${context.getHandler().name} ${tracker.slice(-64)}`,
     errorMessage: 'Too many requests; wait a minute and try again',

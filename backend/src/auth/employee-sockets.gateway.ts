@@ -1,0 +1,110 @@
+import type { InputClass } from '@contact-center/contract/field-schema';
+import { SOCKET_PATH, SocketCloseCode } from '@contact-center/contract/socket';
+import type { OnModuleDestroy, OnModuleInit } from '@nestjs/common';
+import { WebSocketGateway, type OnGatewayConnection } from '@nestjs/websockets';
+import type { IncomingMessage } from 'node:http';
+import { isDeepStrictEqual } from 'node:util';
+import type { WebSocket } from 'ws';
+import { AgentStatuses } from '../organization/agent-statuses.service';
+import type { Actor } from '../platform/access/policy';
+import { MINUTE } from '../platform/clock';
+import { ClusterBus, Resync } from '../platform/events/cluster-bus';
+import { checkInput } from '../platform/http/input.pipe';
+import { AccessChanged, isInAudience, ToEmployees } from '../platform/realtime/realtime';
+import { encodeFrame, SOCKET_OPTIONS, SocketConnection } from '../platform/realtime/socket-connection';
+import { Sessions } from './sessions.service';
+
+interface Listener {
+  actor: Actor;
+  token: string;
+  connection: SocketConnection;
+  /** Frames kept back while their access is being looked at again. */
+  held?: (typeof ToEmployees)['payload'][];
+}
+
+/** The app's socket. Each event goes only to those whom the access policy lets see it. */
+@WebSocketGateway({ ...SOCKET_OPTIONS, path: SOCKET_PATH })
+export class EmployeeSockets implements OnGatewayConnection, OnModuleInit, OnModuleDestroy {
+  private readonly byOrg = new Map<string, Set<Listener>>();
+  private readonly frameHandlers = new Map<string, (actor: Actor, data: unknown) => unknown>();
+  private presenceTimer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly sessions: Sessions,
+    private readonly statuses: AgentStatuses,
+    private readonly bus: ClusterBus,
+  ) {}
+
+  /** Handles a kind of frame that the app sends, such as typing. */
+  onFrame<Input extends object>(
+    event: string,
+    input: InputClass<Input>,
+    handle: (actor: Actor, data: Input) => unknown,
+  ): void {
+    this.frameHandlers.set(event, (actor, data) => handle(actor, checkInput(input, data)));
+  }
+
+  get listeners(): Listener[] {
+    return [...this.byOrg.values()].flatMap((listeners) => [...listeners]);
+  }
+
+  onModuleInit(): void {
+    this.bus.on(ToEmployees).subscribe((sent) => {
+      this.deliver(sent, this.byOrg.get(sent.audience.orgId) ?? []);
+    });
+    this.bus.on(AccessChanged).subscribe(({ orgId, employeeId }) => {
+      for (const listener of this.byOrg.get(orgId) ?? []) {
+        if (!employeeId || listener.actor.id === employeeId) void this.recheck(listener);
+      }
+    });
+    this.bus.on(Resync).subscribe(() => {
+      for (const { connection } of this.listeners) connection.close(SocketCloseCode.resync);
+    });
+    this.presenceTimer = setInterval(() => {
+      const ids = this.listeners.map(({ actor }) => actor.id);
+      if (ids.length > 0) this.statuses.markSeen(ids).catch(() => undefined);
+    }, MINUTE);
+  }
+
+  onModuleDestroy(): void {
+    clearInterval(this.presenceTimer);
+  }
+
+  handleConnection(socket: WebSocket, request: IncomingMessage): void {
+    new SocketConnection(socket, request, async (token, connection) => {
+      const { actor } = await this.sessions.authenticate(token);
+      const listener = { actor, token, connection };
+      const listeners = this.byOrg.get(actor.orgId) ?? new Set();
+      this.byOrg.set(actor.orgId, listeners.add(listener));
+      return {
+        onFrame: (event, data) => this.frameHandlers.get(event)?.(actor, data),
+        onClose: () => listeners.delete(listener),
+      };
+    });
+  }
+
+  private deliver(sent: (typeof ToEmployees)['payload'], listeners: Iterable<Listener>): void {
+    let frame: Buffer | undefined;
+    for (const { actor, connection, held } of listeners) {
+      if (!isInAudience(actor, sent.audience)) continue;
+      if (held) held.push(sent);
+      else connection.send((frame ??= encodeFrame(sent.event, sent.data)));
+    }
+  }
+
+  /** A socket whose access has changed is closed, so that its app refetches what it may now see. */
+  private async recheck(listener: Listener): Promise<void> {
+    const held = (listener.held = listener.held?.slice() ?? []);
+    try {
+      const { actor } = await this.sessions.authenticate(listener.token);
+      if (!isDeepStrictEqual(actor, listener.actor)) {
+        return listener.connection.close(SocketCloseCode.resync);
+      }
+      if (listener.held !== held) return;
+      listener.held = undefined;
+      for (const sent of held) this.deliver(sent, [listener]);
+    } catch (error) {
+      listener.connection.fail(error);
+    }
+  }
+}

@@ -1,0 +1,53 @@
+import { Logger } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { AppModule } from '../app.module';
+import { SignIn } from '../auth/sign-in.service';
+import { SECOND } from '../platform/clock';
+import { Installation } from '../platform/config/installation';
+import { readSettings, Settings, type Environment } from '../platform/config/settings';
+import { describeError } from '../platform/errors';
+import { SERVER_OPTIONS, startServing } from '../server';
+
+const STOP_GRACE = 20 * SECOND;
+
+/** The sample company has a database and files of its own, and mails nobody. */
+function demoEnvironment(): Environment {
+  const { DATABASE_URL, SMTP_URL, S3_BUCKET, SECRET_KEY, ...kept } = process.env;
+  return { ...kept, DATA_DIR: join(readSettings(Settings, kept).DATA_DIR, 'demo') };
+}
+
+export async function serve(demo: boolean): Promise<void> {
+  const stopAsked = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  // One stray failure must not drop every customer's connection.
+  process.on('unhandledRejection', (error) => Logger.error(describeError(error)));
+
+  console.log('Opening the database…');
+  const installation = await Installation.open(demo ? demoEnvironment() : process.env, { demo });
+  let app: NestExpressApplication | undefined;
+  try {
+    app = await NestFactory.create<NestExpressApplication>(AppModule.of(installation), SERVER_OPTIONS);
+    await startServing(app);
+    const nextSteps = await (demo ? sampleLinks(app) : setupLink(app));
+    const { publicUrl, DATA_DIR } = installation.settings;
+    console.log([`Contact Center is ready at ${publicUrl} (data in ${DATA_DIR})`, ...nextSteps].join('\n'));
+    await stopAsked;
+    console.log('Stopping…');
+  } finally {
+    await Promise.race([app?.close(), sleep(STOP_GRACE, undefined, { ref: false })]);
+    await installation.close();
+  }
+  process.exit(0);
+}
+
+async function setupLink(app: NestExpressApplication): Promise<string[]> {
+  const signIn = app.get(SignIn);
+  return (await signIn.needsSetup()) ? [`Set up your company: ${await signIn.setupLink()}`] : [];
+}
+
+async function sampleLinks(app: NestExpressApplication): Promise<string[]> {
+  const { openSampleCompany } = await import('./sample/sample-company.js');
+  return openSampleCompany(app);
+}

@@ -1,0 +1,119 @@
+import { DEFAULT_PAGE_SIZE, type Page } from '@contact-center/contract/api';
+import type { DeliveryState, Message, MessageQuery, TimelineEvent } from '@contact-center/contract/messages';
+import { Injectable } from '@nestjs/common';
+import { and, asc, desc, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { Clock } from '../platform/clock';
+import { Database, type Db, type Tx } from '../platform/database/database';
+import { found, invalidField } from '../platform/errors';
+import { Events } from '../platform/events/events';
+import { Files } from '../platform/files/files.service';
+import { searchVector } from '../platform/search/tokens';
+import { Announcer } from './announcer';
+import { prepareAppend, type Appended, type Draft } from './append-statement';
+import { DELIVERY_FOLLOWS } from './conversation-rules';
+import { ConversationStore } from './conversation-store';
+import { MessageAwaitsDelivery, MessageChanged } from './conversations.events';
+import { conversations, messages, type MessageRow } from './conversations.tables';
+import { messageFields, toMessage } from './conversations.views';
+
+type MessageChanges = Partial<
+  Pick<MessageRow, 'body' | 'attachments' | 'extras' | 'providerId' | 'deliveryState' | 'deliveryError'>
+>;
+
+/** A conversation's messages. Callers have checked access and state. */
+@Injectable()
+export class MessageLog {
+  constructor(
+    private readonly database: Database,
+    private readonly store: ConversationStore,
+    private readonly announcer: Announcer,
+    private readonly events: Events,
+    private readonly files: Files,
+    private readonly clock: Clock,
+  ) {}
+
+  select(db: Db, where: SQL | undefined) {
+    return db.select(messageFields).from(messages).where(where);
+  }
+
+  /** Anything not private and not from the customer goes out to them. */
+  async append(tx: Tx, conversationId: string, draft: Draft): Promise<Appended> {
+    const byId = eq(conversations.id, sql.placeholder('conversationId'));
+    const append = prepareAppend(tx, 'append_by_id', byId);
+    const appended = found(await append(draft, this.clock.now(), { conversationId }), 'Conversation');
+    const { conversation, message } = appended;
+    tx.afterCommit(() => this.announcer.message('new', conversation, message));
+    if (message.deliveryState === 'sending' && !message.private) {
+      await this.events.emit(tx, new MessageAwaitsDelivery(conversation, message));
+    }
+    return appended;
+  }
+
+  /** A line for the team about what happened; `text` is its English wording. */
+  record(tx: Tx, conversationId: string, event: TimelineEvent, text: string): Promise<Appended> {
+    const draft = { sender: 'system', private: true, body: text, extras: { event } } as const;
+    return this.append(tx, conversationId, draft);
+  }
+
+  /** Moves the matching messages to this state, where it may follow theirs. */
+  setDelivery(tx: Tx, where: SQL | undefined, state: DeliveryState, error: string | null = null) {
+    const mayFollow = inArray(messages.deliveryState, DELIVERY_FOLLOWS[state]);
+    return this.change(tx, and(where, mayFollow, eq(messages.private, false)), {
+      deliveryState: state,
+      deliveryError: error,
+    });
+  }
+
+  async change(tx: Tx, where: SQL | undefined, changes: MessageChanges): Promise<MessageRow[]> {
+    const search = changes.body === undefined ? undefined : searchVector(changes.body);
+    const changed = await tx
+      .update(messages)
+      .set({ ...changes, search })
+      .where(where)
+      .returning(messageFields);
+    for (const id of new Set(changed.map(({ conversationId }) => conversationId))) {
+      const conversation = found(await this.store.find(tx, id), 'Conversation');
+      for (const message of changed.filter(({ conversationId }) => conversationId === id)) {
+        tx.afterCommit(() => this.announcer.message('updated', conversation, message));
+        await this.events.emit(tx, new MessageChanged(conversation, message));
+        if (changes.deliveryState === 'sending' && !message.private) {
+          await this.events.emit(tx, new MessageAwaitsDelivery(conversation, message));
+        }
+      }
+    }
+    return changed;
+  }
+
+  async page(
+    conversationId: string,
+    query: MessageQuery,
+    audience: 'team' | 'customer',
+  ): Promise<Page<Message>> {
+    const { after, before, limit = DEFAULT_PAGE_SIZE } = { ...query, ...readCursor(query.cursor) };
+    const backwards = before !== undefined || (query.latest && !query.cursor);
+    const rows = await this.select(
+      this.database.db,
+      and(
+        eq(messages.conversationId, conversationId),
+        audience === 'customer' ? eq(messages.private, false) : undefined,
+        after === undefined ? undefined : gt(messages.seq, after),
+        before === undefined ? undefined : lt(messages.seq, before),
+      ),
+    )
+      .orderBy(backwards ? desc(messages.seq) : asc(messages.seq))
+      .limit(limit + 1);
+    const edge = rows.length > limit ? rows[limit - 1] : undefined;
+    const items = rows.slice(0, limit).map((row) => toMessage(row, this.files));
+    return {
+      items: backwards ? items.reverse() : items,
+      nextCursor: edge ? `${backwards ? 'before' : 'after'}-${edge.seq}` : null,
+    };
+  }
+}
+
+function readCursor(cursor: string | undefined): Pick<MessageQuery, 'after' | 'before'> {
+  if (cursor === undefined) return {};
+  const [, side, seq] = /^(after|before)-(\d{1,9})$/.exec(cursor) ?? [];
+  if (!side) throw invalidField('cursor', 'bad_cursor', 'Use the nextCursor of the previous page');
+  return { [side]: Number(seq) };
+}
