@@ -2,10 +2,7 @@ module.exports = {
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.spec.ts'],
   transform: {
-    '\\.ts$': [
-      'ts-jest',
-      { diagnostics: false, tsconfig: '<rootDir>/src/testing/tsconfig.json' },
-    ],
+    '\\.ts$': ['ts-jest', { diagnostics: false, tsconfig: '<rootDir>/src/testing/tsconfig.json' }],
   },
   moduleNameMapper: { '^(\\.{1,2}/.*)\\.js$': ['$1.ts', '$1.js'] },
   setupFiles: ['reflect-metadata', '<rootDir>/../scripts/seed-property-tests.js'],

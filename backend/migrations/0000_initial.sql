@@ -1,3 +1,160 @@
+CREATE TABLE "email_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account_key" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempts_left" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "one_time_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passkeys" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"credential_id" text NOT NULL,
+	"public_key" text NOT NULL,
+	"counter" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_agent" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "channels" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"name" text NOT NULL,
+	"enabled" boolean DEFAULT true NOT NULL,
+	"bot_enabled" boolean NOT NULL,
+	"department_id" uuid,
+	"settings" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"channel_type" text NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"identity_id" uuid NOT NULL,
+	"department_id" uuid,
+	"assignee_id" uuid,
+	"participant_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"state" text NOT NULL,
+	"handoff" jsonb,
+	"ticket" jsonb,
+	"language" text,
+	"simulated" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	"unread_count" integer DEFAULT 0 NOT NULL,
+	"follow_up_seq" integer,
+	"last_message" jsonb,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"waiting_since" timestamp (3) with time zone,
+	"state_since" timestamp (3) with time zone NOT NULL,
+	"started_with_bot" boolean NOT NULL,
+	"first_queued_at" timestamp (3) with time zone,
+	"first_response_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"sender" text NOT NULL,
+	"author_id" uuid,
+	"author_name" text,
+	"client_id" uuid,
+	"provider_id" text,
+	"body" text NOT NULL,
+	"private" boolean NOT NULL,
+	"attachments" jsonb NOT NULL,
+	"extras" jsonb NOT NULL,
+	"search" "tsvector" NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"delivery_state" text NOT NULL,
+	"delivery_error" text
+);
+--> statement-breakpoint
+CREATE TABLE "customers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"company" text,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"owner_id" uuid,
+	"from_lead_id" uuid,
+	"search" "tsvector" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"external_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "departments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"parent_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "employees" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"department_id" uuid,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"role" text DEFAULT 'agent' NOT NULL,
+	"im_enabled" boolean DEFAULT true NOT NULL,
+	"voice_enabled" boolean DEFAULT true NOT NULL,
+	"default_line_id" uuid,
+	"agent_status" text DEFAULT 'offline' NOT NULL,
+	"chosen_status" text DEFAULT 'offline' NOT NULL,
+	"last_seen_at" timestamp (3) with time zone,
+	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "organizations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"code" text NOT NULL,
+	"country" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"im_enabled" boolean DEFAULT true NOT NULL,
+	"voice_enabled" boolean DEFAULT true NOT NULL,
+	"verification_status" text DEFAULT 'unverified' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -19,4 +176,41 @@ CREATE TABLE "leases" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "employees" ADD CONSTRAINT "employees_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "employees" ADD CONSTRAINT "employees_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "email_codes_account" ON "email_codes" USING btree ("account_key","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "passkeys_credential" ON "passkeys" USING btree ("credential_id");--> statement-breakpoint
+CREATE INDEX "passkeys_employee" ON "passkeys" USING btree ("employee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_token" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
+CREATE INDEX "sessions_employee" ON "sessions" USING btree ("employee_id");--> statement-breakpoint
+CREATE INDEX "channels_org" ON "channels" USING btree ("org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_one_open" ON "conversations" USING btree ("identity_id") WHERE state <> 'closed';--> statement-breakpoint
+CREATE INDEX "conversations_identity" ON "conversations" USING btree ("identity_id","created_at");--> statement-breakpoint
+CREATE INDEX "conversations_customer" ON "conversations" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "conversations_state" ON "conversations" USING btree ("org_id","state","state_since","id");--> statement-breakpoint
+CREATE INDEX "conversations_assignee" ON "conversations" USING btree ("assignee_id") WHERE state = 'active';--> statement-breakpoint
+CREATE INDEX "conversations_created" ON "conversations" USING btree ("org_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_seq" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_provider_id" ON "messages" USING btree ("channel_id","provider_id") WHERE provider_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_client_id" ON "messages" USING btree ("conversation_id","client_id") WHERE client_id is not null and sender <> 'customer';--> statement-breakpoint
+CREATE INDEX "messages_sending" ON "messages" USING btree ("conversation_id","seq") WHERE delivery_state = 'sending';--> statement-breakpoint
+CREATE INDEX "messages_search" ON "messages" USING gin ("search");--> statement-breakpoint
+CREATE INDEX "customers_newest" ON "customers" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "customers_search" ON "customers" USING gin ("search");--> statement-breakpoint
+CREATE UNIQUE INDEX "identities_external" ON "identities" USING btree ("channel_id","external_id");--> statement-breakpoint
+CREATE INDEX "identities_customer" ON "identities" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "departments_org" ON "departments" USING btree ("org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "employees_email" ON "employees" USING btree ("org_id","email");--> statement-breakpoint
+CREATE UNIQUE INDEX "organizations_code" ON "organizations" USING btree ("code");--> statement-breakpoint
 CREATE INDEX "files_unattached" ON "files" USING btree ("created_at") WHERE not attached;

@@ -22,7 +22,27 @@ import { SuggestionsModule } from './suggestions/suggestions.module';
 import { TicketsModule } from './tickets/tickets.module';
 
 /** From the lowest layer up. */
-const FEATURES = [OrganizationModule, AuthModule, ImportsModule, NotificationsModule, CustomersModule, ConversationsModule, RoutingModule, ChannelsModule, WebChannelModule, EmailChannelModule, SmsChannelModule, TicketsModule, LeadsModule, SmsModule, BotModule, SuggestionsModule, AutomationModule, ReportsModule, CallsModule, ];
+const FEATURES = [
+  OrganizationModule,
+  AuthModule,
+  ImportsModule,
+  NotificationsModule,
+  CustomersModule,
+  ConversationsModule,
+  RoutingModule,
+  ChannelsModule,
+  WebChannelModule,
+  EmailChannelModule,
+  SmsChannelModule,
+  TicketsModule,
+  LeadsModule,
+  SmsModule,
+  BotModule,
+  SuggestionsModule,
+  AutomationModule,
+  ReportsModule,
+  CallsModule,
+];
 
 @Module({})
 export class AppModule {

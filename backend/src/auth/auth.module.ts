@@ -19,7 +19,11 @@ const services = [Sessions, SignIn, EmailCodes, Passkeys, OneTimeTokens, Employe
 @Module({
   imports: [OrganizationModule],
   controllers: [SignInController, MeController, AppAssociationController],
-  providers: [...services, provideSettings(PhoneAppSettings), { provide: APP_GUARD, useClass: AuthGuard }],
+  providers: [
+    ...services,
+    provideSettings(PhoneAppSettings),
+    { provide: APP_GUARD, useClass: AuthGuard },
+  ],
   exports: services,
 })
 export class AuthModule {}

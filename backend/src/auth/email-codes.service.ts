@@ -36,7 +36,10 @@ export class EmailCodes {
     await this.database.transaction(async (tx) => {
       await lockName(tx, accountKey);
       const countSince = (time: Date) =>
-        tx.$count(emailCodes, and(eq(emailCodes.accountKey, accountKey), gt(emailCodes.createdAt, time)));
+        tx.$count(
+          emailCodes,
+          and(eq(emailCodes.accountKey, accountKey), gt(emailCodes.createdAt, time)),
+        );
       if (
         (await countSince(this.clock.ago(HOUR))) >= CODES_AN_HOUR ||
         (await countSince(this.clock.ago(DAY))) >= CODES_A_DAY
@@ -83,7 +86,8 @@ export class EmailCodes {
         ),
       )
       .returning({ isRight });
-    if (!attempt) throw invalidField('code', 'code_expired', 'This code has expired; ask for a new one');
+    if (!attempt)
+      throw invalidField('code', 'code_expired', 'This code has expired; ask for a new one');
     const account = attempt.isRight && (await this.findAccount(proof));
     if (!account) throw invalidField('code', 'wrong_code', 'That is not the code we sent');
     return account.employee.id;

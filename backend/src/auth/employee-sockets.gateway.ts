@@ -11,7 +11,11 @@ import { MINUTE } from '../platform/clock';
 import { ClusterBus, Resync } from '../platform/events/cluster-bus';
 import { checkInput } from '../platform/http/input.pipe';
 import { AccessChanged, isInAudience, ToEmployees } from '../platform/realtime/realtime';
-import { encodeFrame, SOCKET_OPTIONS, SocketConnection } from '../platform/realtime/socket-connection';
+import {
+  encodeFrame,
+  SOCKET_OPTIONS,
+  SocketConnection,
+} from '../platform/realtime/socket-connection';
 import { Sessions } from './sessions.service';
 
 interface Listener {

@@ -38,6 +38,8 @@ export class OneTimeTokens {
 
   @Every(HOUR)
   async sweep(): Promise<void> {
-    await this.database.db.delete(oneTimeTokens).where(lt(oneTimeTokens.expiresAt, this.clock.now()));
+    await this.database.db
+      .delete(oneTimeTokens)
+      .where(lt(oneTimeTokens.expiresAt, this.clock.now()));
   }
 }

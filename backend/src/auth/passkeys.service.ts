@@ -1,4 +1,9 @@
-import type { NewPasskey, Passkey, PasskeyChallenge, PasskeyProof } from '@contact-center/contract/auth';
+import type {
+  NewPasskey,
+  Passkey,
+  PasskeyChallenge,
+  PasskeyProof,
+} from '@contact-center/contract/auth';
 import { Injectable } from '@nestjs/common';
 import * as webauthn from '@simplewebauthn/server';
 import { and, eq } from 'drizzle-orm';
@@ -15,7 +20,8 @@ import { Sessions } from './sessions.service';
 const CHALLENGE_LIFE = 5 * MINUTE;
 const SIGNING_IN = 'passkey sign-in';
 const adding = (actor: Actor) => `passkey for ${actor.id}`;
-const notAccepted = () => invalid('passkey_refused', 'The passkey was not accepted; use an e-mail code');
+const notAccepted = () =>
+  invalid('passkey_refused', 'The passkey was not accepted; use an e-mail code');
 
 const toPasskey = ({ id, name, createdAt, lastUsedAt }: typeof passkeys.$inferSelect): Passkey => ({
   id,
@@ -130,7 +136,10 @@ export class Passkeys {
   }
 
   private async remember(purpose: string, options: { challenge: string }) {
-    return { options, challengeId: await this.tokens.issue(purpose, options.challenge, CHALLENGE_LIFE) };
+    return {
+      options,
+      challengeId: await this.tokens.issue(purpose, options.challenge, CHALLENGE_LIFE),
+    };
   }
 
   private async expected(purpose: string, challengeId: string) {

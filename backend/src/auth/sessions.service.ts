@@ -81,7 +81,10 @@ export class Sessions {
     const { db } = this.database;
     const { session, employee } = row;
     if (session.lastUsedAt < this.clock.ago(MINUTE)) {
-      await db.update(sessions).set({ lastUsedAt: this.clock.now() }).where(eq(sessions.id, session.id));
+      await db
+        .update(sessions)
+        .set({ lastUsedAt: this.clock.now() })
+        .where(eq(sessions.id, session.id));
     }
     if (!employee.lastSeenAt || employee.lastSeenAt < this.clock.ago(MINUTE)) {
       await this.statuses.markSeen([employee.id]);
@@ -97,7 +100,9 @@ export class Sessions {
     const rows = await this.database.db
       .select()
       .from(sessions)
-      .where(and(eq(sessions.employeeId, actor.id), gt(sessions.lastUsedAt, this.clock.ago(IDLE_LIFE))))
+      .where(
+        and(eq(sessions.employeeId, actor.id), gt(sessions.lastUsedAt, this.clock.ago(IDLE_LIFE))),
+      )
       .orderBy(desc(sessions.lastUsedAt));
     return rows.map(({ id, userAgent, createdAt, lastUsedAt }) => ({
       id,
@@ -111,7 +116,10 @@ export class Sessions {
   end(actor: Actor, sessionId: string): Promise<void> {
     return this.database.transaction(async (tx) => {
       const own = eq(sessions.employeeId, actor.id);
-      const [ended] = await tx.delete(sessions).where(and(own, eq(sessions.id, sessionId))).returning();
+      const [ended] = await tx
+        .delete(sessions)
+        .where(and(own, eq(sessions.id, sessionId)))
+        .returning();
       found(ended, 'Device');
       if (!(await tx.$count(sessions, own))) await this.statuses.choose(tx, actor.id, 'offline');
       this.realtime.accessChanged(tx, actor.orgId, actor.id);
@@ -125,6 +133,8 @@ export class Sessions {
 
   @Every(HOUR)
   async sweep(): Promise<void> {
-    await this.database.db.delete(sessions).where(lt(sessions.lastUsedAt, this.clock.ago(IDLE_LIFE)));
+    await this.database.db
+      .delete(sessions)
+      .where(lt(sessions.lastUsedAt, this.clock.ago(IDLE_LIFE)));
   }
 }

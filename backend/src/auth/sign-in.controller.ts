@@ -1,4 +1,10 @@
-import { AccountName, CodeProof, LinkProof, PasskeyProof, SetupInput } from '@contact-center/contract/auth';
+import {
+  AccountName,
+  CodeProof,
+  LinkProof,
+  PasskeyProof,
+  SetupInput,
+} from '@contact-center/contract/auth';
 import type { SetupState } from '@contact-center/contract/auth';
 import { Body, Controller, Get, HttpCode, Post, Req } from '@nestjs/common';
 import type { Request } from 'express';

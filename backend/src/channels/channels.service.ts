@@ -9,7 +9,10 @@ import { Database, only, type Tx } from '../platform/database/database';
 import { OnEvent } from '../platform/events/events';
 import { channels, type ChannelRow } from './channels.tables';
 
-const toChannel = (row: ChannelRow): Channel => ({ ...row, createdAt: row.createdAt.toISOString() });
+const toChannel = (row: ChannelRow): Channel => ({
+  ...row,
+  createdAt: row.createdAt.toISOString(),
+});
 
 @Injectable()
 export class ChannelsService {
@@ -30,7 +33,9 @@ export class ChannelsService {
   }
 
   create(actor: Actor, input: NewChannel): Promise<Channel> {
-    return this.database.transaction(async (tx) => toChannel(await this.insert(tx, actor.orgId, input)));
+    return this.database.transaction(async (tx) =>
+      toChannel(await this.insert(tx, actor.orgId, input)),
+    );
   }
 
   @OnEvent(OrganizationCreated)

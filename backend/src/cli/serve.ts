@@ -28,11 +28,16 @@ export async function serve(demo: boolean): Promise<void> {
   const installation = await Installation.open(demo ? demoEnvironment() : process.env, { demo });
   let app: NestExpressApplication | undefined;
   try {
-    app = await NestFactory.create<NestExpressApplication>(AppModule.of(installation), SERVER_OPTIONS);
+    app = await NestFactory.create<NestExpressApplication>(
+      AppModule.of(installation),
+      SERVER_OPTIONS,
+    );
     await startServing(app);
     const nextSteps = await (demo ? sampleLinks(app) : setupLink(app));
     const { publicUrl, DATA_DIR } = installation.settings;
-    console.log([`Contact Center is ready at ${publicUrl} (data in ${DATA_DIR})`, ...nextSteps].join('\n'));
+    console.log(
+      [`Contact Center is ready at ${publicUrl} (data in ${DATA_DIR})`, ...nextSteps].join('\n'),
+    );
     await stopAsked;
     console.log('Stopping…');
   } finally {

@@ -79,7 +79,11 @@ export function prepareAppend(db: Db, name: string, whichConversation: SQL | und
 
   return async (draft: Draft, now: Date, keys: object): Promise<Appended | undefined> => {
     const content = contentOf(draft, now);
-    const [conversation] = await statement.execute({ ...content, ...parametersOf(content), ...keys });
+    const [conversation] = await statement.execute({
+      ...content,
+      ...parametersOf(content),
+      ...keys,
+    });
     if (!conversation) return undefined;
     const { id: conversationId, orgId, channelId, lastSeq: seq } = conversation;
     return { conversation, message: { ...content, conversationId, orgId, channelId, seq } };

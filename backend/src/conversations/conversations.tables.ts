@@ -3,7 +3,16 @@ import { CONVERSATION_STATES } from '@contact-center/contract/conversations';
 import type { Conversation, Handoff, LinkedTicket } from '@contact-center/contract/conversations';
 import { DELIVERY_STATES, SENDERS, type MessageExtras } from '@contact-center/contract/messages';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { customers, identities } from '../customers/customers.tables';
 import { departmentReference } from '../organization/organization.tables';
 import { instant, primaryId, searchColumn } from '../platform/database/columns';

@@ -2,7 +2,12 @@ import type { Conversation } from '@contact-center/contract/conversations';
 import type { Message } from '@contact-center/contract/messages';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { Files } from '../platform/files/files.service';
-import { conversations, messages, type ConversationRow, type MessageRow } from './conversations.tables';
+import {
+  conversations,
+  messages,
+  type ConversationRow,
+  type MessageRow,
+} from './conversations.tables';
 
 /** Select or return these to get a ConversationRow. */
 export const conversationFields = {

@@ -40,7 +40,9 @@ describe("a conversation's flow", () => {
     const visitor = await company.visitor();
     const clientIds = Array.from({ length: 10 }, () => randomUUID());
 
-    const answers = await times(40, (index) => visitor.say('Hi', { clientId: clientIds[index % 10] }));
+    const answers = await times(40, (index) =>
+      visitor.say('Hi', { clientId: clientIds[index % 10] }),
+    );
 
     expect(new Set(answers.map(({ id }) => id)).size).toBe(10);
     const conversations = await company.admin.list('/conversations');
@@ -61,7 +63,10 @@ describe("a conversation's flow", () => {
     const [winner, ...losers] = results.sort((a, b) => a.status - b.status);
     expect(winner.status).toBe(200);
     for (const { status, body } of losers) {
-      expect([status, body.message]).toEqual([409, `${winner.body.assigneeName} has this conversation`]);
+      expect([status, body.message]).toEqual([
+        409,
+        `${winner.body.assigneeName} has this conversation`,
+      ]);
     }
   });
 

@@ -1,5 +1,10 @@
 import type { Page } from '@contact-center/contract/api';
-import type { Conversation, ConversationQuery, InboxCounts, InboxView } from '@contact-center/contract/conversations';
+import type {
+  Conversation,
+  ConversationQuery,
+  InboxCounts,
+  InboxView,
+} from '@contact-center/contract/conversations';
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { customers } from '../customers/customers.tables';
@@ -60,11 +65,17 @@ export class Inbox {
   }
 
   async counts(actor: Actor, query: ConversationQuery): Promise<InboxCounts> {
-    const count = (view: InboxView) => sql<number>`count(*) filter (where ${inView(actor)[view]})::int`;
+    const count = (view: InboxView) =>
+      sql<number>`count(*) filter (where ${inView(actor)[view]})::int`;
     const isOpen = inArray(conversations.state, ['bot', 'queued', 'active']);
     return only(
       await this.database.db
-        .select({ mine: count('mine'), queue: count('queue'), bot: count('bot'), team: count('team') })
+        .select({
+          mine: count('mine'),
+          queue: count('queue'),
+          bot: count('bot'),
+          team: count('team'),
+        })
         .from(conversations)
         .where(and(this.matching(actor, query), isOpen)),
     );
@@ -85,11 +96,17 @@ export class Inbox {
     return or(
       inArray(
         conversations.customerId,
-        db.select({ id: customers.id }).from(customers).where(matchesSearch(customers.search, text)),
+        db
+          .select({ id: customers.id })
+          .from(customers)
+          .where(matchesSearch(customers.search, text)),
       ),
       inArray(
         conversations.id,
-        db.select({ id: messages.conversationId }).from(messages).where(matchesSearch(messages.search, text)),
+        db
+          .select({ id: messages.conversationId })
+          .from(messages)
+          .where(matchesSearch(messages.search, text)),
       ),
     );
   }

@@ -77,7 +77,10 @@ export class Intake {
           ),
         )
         .orderBy(messages.seq);
-      await tx.update(conversations).set({ followUpSeq: null }).where(eq(conversations.id, conversationId));
+      await tx
+        .update(conversations)
+        .set({ followUpSeq: null })
+        .where(eq(conversations.id, conversationId));
       await this.events.emit(tx, new CustomerWrote(conversation, written));
     });
   }
@@ -85,7 +88,11 @@ export class Intake {
   /** The common case, a message in an open conversation, costs one round trip. */
   private async storeInOneStatement(inbound: Inbound): Promise<Appended | undefined> {
     const keys = { channelId: inbound.channel.id, externalId: inbound.contact.externalId };
-    const stored = await this.appendToOpen({ ...inbound, sender: 'customer' }, this.clock.now(), keys);
+    const stored = await this.appendToOpen(
+      { ...inbound, sender: 'customer' },
+      this.clock.now(),
+      keys,
+    );
     if (stored) this.announcer.message('new', stored.conversation, stored.message);
     return stored;
   }
@@ -93,16 +100,22 @@ export class Intake {
   private async conversationFor(tx: Tx, inbound: Inbound): Promise<ConversationRow> {
     const { channel, contact, language, simulated } = inbound;
     const identity = await this.identities.lock(tx, channel, contact);
-    const [latest] = identity.isNew ? [] : await this.store.latestOf(tx, identity.id).for('no key update');
+    const [latest] = identity.isNew
+      ? []
+      : await this.store.latestOf(tx, identity.id).for('no key update');
     if (latest && !latest.closedAt) return latest;
 
     if (latest?.closedAt && reopens(latest.closedAt, this.clock.now())) {
-      const { staysClosed } = await this.events.emit(tx, new ConversationReopening(latest, inbound));
+      const { staysClosed } = await this.events.emit(
+        tx,
+        new ConversationReopening(latest, inbound),
+      );
       if (staysClosed) return latest;
       return this.store.change(tx, latest, { state: 'queued', handoff: { reason: 'reopened' } });
     }
     const startsWithBot =
-      channel.botEnabled && (await this.events.emit(tx, new ConversationOpening(channel.orgId))).botAnswers;
+      channel.botEnabled &&
+      (await this.events.emit(tx, new ConversationOpening(channel.orgId))).botAnswers;
     const state = startsWithBot ? 'bot' : 'queued';
     return this.store.open(tx, channel, identity, { state, language, simulated });
   }

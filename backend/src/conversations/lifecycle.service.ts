@@ -16,7 +16,9 @@ export function mustHaveIm(actor: Actor): void {
 }
 
 export const heldBy = ({ assigneeName }: ConversationRow) =>
-  conflict('already_assigned', `${assigneeName} has this conversation`, { name: assigneeName ?? '' });
+  conflict('already_assigned', `${assigneeName} has this conversation`, {
+    name: assigneeName ?? '',
+  });
 
 export const alreadyClosed = () => conflict('conversation_closed', 'This conversation is closed');
 
@@ -57,7 +59,12 @@ export class Lifecycle {
     { id, name }: Pick<Actor, 'id' | 'name'>,
     actorId: string | null,
   ): Promise<ConversationRow> {
-    await this.log.record(tx, conversation.id, { kind: 'assigned', params: { name } }, `Assigned to ${name}`);
+    await this.log.record(
+      tx,
+      conversation.id,
+      { kind: 'assigned', params: { name } },
+      `Assigned to ${name}`,
+    );
     return this.store.change(tx, conversation, { state: 'active', assigneeId: id }, actorId);
   }
 
@@ -74,13 +81,19 @@ export class Lifecycle {
     return this.store.change(tx, conversation, { state: 'queued', handoff, departmentId });
   }
 
-  async requeue(tx: Tx, conversation: ConversationRow, actorId: string | null): Promise<ConversationRow> {
+  async requeue(
+    tx: Tx,
+    conversation: ConversationRow,
+    actorId: string | null,
+  ): Promise<ConversationRow> {
     await this.log.record(tx, conversation.id, { kind: 'requeued' }, 'Returned to the queue');
     return this.store.change(tx, conversation, { state: 'queued' }, actorId);
   }
 
   async close(tx: Tx, { id }: ConversationRow, by: Actor | null): Promise<ConversationRow> {
-    const event = by ? { kind: 'closed', params: { name: by.name } } : { kind: 'closed_automatically' };
+    const event = by
+      ? { kind: 'closed', params: { name: by.name } }
+      : { kind: 'closed_automatically' };
     const text = by ? `Closed by ${by.name}` : 'Closed automatically';
     const { conversation } = await this.log.record(tx, id, event, text);
     return this.store.change(tx, conversation, { state: 'closed' }, by?.id);

@@ -1,5 +1,10 @@
 import { DEFAULT_PAGE_SIZE, type Page } from '@contact-center/contract/api';
-import type { DeliveryState, Message, MessageQuery, TimelineEvent } from '@contact-center/contract/messages';
+import type {
+  DeliveryState,
+  Message,
+  MessageQuery,
+  TimelineEvent,
+} from '@contact-center/contract/messages';
 import { Injectable } from '@nestjs/common';
 import { and, asc, desc, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../platform/clock';
@@ -17,7 +22,10 @@ import { conversations, messages, type MessageRow } from './conversations.tables
 import { messageFields, toMessage } from './conversations.views';
 
 type MessageChanges = Partial<
-  Pick<MessageRow, 'body' | 'attachments' | 'extras' | 'providerId' | 'deliveryState' | 'deliveryError'>
+  Pick<
+    MessageRow,
+    'body' | 'attachments' | 'extras' | 'providerId' | 'deliveryState' | 'deliveryError'
+  >
 >;
 
 /** A conversation's messages. Callers have checked access and state. */
@@ -40,7 +48,10 @@ export class MessageLog {
   async append(tx: Tx, conversationId: string, draft: Draft): Promise<Appended> {
     const byId = eq(conversations.id, sql.placeholder('conversationId'));
     const append = prepareAppend(tx, 'append_by_id', byId);
-    const appended = found(await append(draft, this.clock.now(), { conversationId }), 'Conversation');
+    const appended = found(
+      await append(draft, this.clock.now(), { conversationId }),
+      'Conversation',
+    );
     const { conversation, message } = appended;
     tx.afterCommit(() => this.announcer.message('new', conversation, message));
     if (message.deliveryState === 'sending' && !message.private) {

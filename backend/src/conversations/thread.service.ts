@@ -53,10 +53,15 @@ export class Thread {
     return this.database.transaction(async (tx) => {
       const conversation = await this.store.lockFor(tx, actor, id);
       const readSeq = Math.min(seq, conversation.lastSeq);
-      if (conversation.assigneeId !== actor.id || readSeq <= conversation.readSeq) return conversation;
+      if (conversation.assigneeId !== actor.id || readSeq <= conversation.readSeq)
+        return conversation;
       const unreadCount = await tx.$count(
         messages,
-        and(eq(messages.conversationId, id), gt(messages.seq, readSeq), eq(messages.sender, 'customer')),
+        and(
+          eq(messages.conversationId, id),
+          gt(messages.seq, readSeq),
+          eq(messages.sender, 'customer'),
+        ),
       );
       return this.store.change(tx, conversation, { readSeq, unreadCount }, actor.id);
     });

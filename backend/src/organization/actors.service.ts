@@ -26,7 +26,11 @@ export class Actors {
   async active(db: Db, orgId: string, ids?: string[]): Promise<Actor[]> {
     const accounts = await this.accounts(
       db,
-      and(eq(employees.orgId, orgId), eq(employees.active, true), ids && inArray(employees.id, ids)),
+      and(
+        eq(employees.orgId, orgId),
+        eq(employees.active, true),
+        ids && inArray(employees.id, ids),
+      ),
     );
     return this.of(db, accounts);
   }

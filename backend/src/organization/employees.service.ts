@@ -60,7 +60,10 @@ export class EmployeesService {
   }
 
   async get(db: Db, orgId: string, id: string): Promise<EmployeeRow> {
-    const [row] = await db.select().from(employees).where(ownRecord(employees, orgId, id));
+    const [row] = await db
+      .select()
+      .from(employees)
+      .where(ownRecord(employees, orgId, id));
     return found(row, 'Employee');
   }
 

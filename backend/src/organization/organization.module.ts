@@ -8,7 +8,13 @@ import { EmployeesService } from './employees.service';
 import { OrganizationController } from './organization.controller';
 import { OrganizationsService } from './organizations.service';
 
-const services = [OrganizationsService, DepartmentsService, EmployeesService, AgentStatuses, Actors];
+const services = [
+  OrganizationsService,
+  DepartmentsService,
+  EmployeesService,
+  AgentStatuses,
+  Actors,
+];
 
 @Module({
   controllers: [OrganizationController, DepartmentsController, EmployeesController],

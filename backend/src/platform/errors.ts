@@ -10,8 +10,9 @@ export class Refusal extends Error {
   }
 }
 
-const refusing = (status: number) => (code: string, message: string, params?: ErrorBody['params']) =>
-  new Refusal(status, { code, message, params });
+const refusing =
+  (status: number) => (code: string, message: string, params?: ErrorBody['params']) =>
+    new Refusal(status, { code, message, params });
 
 export const unauthorized = refusing(401);
 export const forbidden = refusing(403);

@@ -47,7 +47,10 @@ export class TestSocket {
     this.socket = new WebSocket(url.replace('http', 'ws'))
       .on('open', () => this.socket.send(JSON.stringify({ token })))
       .on('message', (bytes) => this.frames.push(JSON.parse(String(bytes))));
-    this.closed = once(this.socket, 'close').then(([code]) => code, () => 1006);
+    this.closed = once(this.socket, 'close').then(
+      ([code]) => code,
+      () => 1006,
+    );
   }
 
   send(event: string, data: object = {}) {

@@ -140,7 +140,11 @@ export class TestServer {
     const { token, me } = await this.app.get(Sessions).open(this.database.db, employeeId);
     const client = this.client(token);
     const reply = (conversationId: string, body: string, more: object = {}) =>
-      client.post(`/conversations/${conversationId}/messages`, { clientId: randomUUID(), body, ...more });
+      client.post(`/conversations/${conversationId}/messages`, {
+        clientId: randomUUID(),
+        body,
+        ...more,
+      });
     return Object.assign(client, { id: me.id, name: me.name, email: me.email, reply });
   }
 }

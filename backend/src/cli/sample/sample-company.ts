@@ -22,7 +22,9 @@ export async function openSampleCompany(app: NestExpressApplication): Promise<st
     const company = await createCompany(app);
     for (const sample of await loadSamples()) await sample.add(company);
   }
-  const lines = [`Sample company, with invented data (company code "${CODE}"). Each link works once:`];
+  const lines = [
+    `Sample company, with invented data (company code "${CODE}"). Each link works once:`,
+  ];
   for (const role of ROLES) {
     lines.push(`  ${role.padEnd(10)} ${await signIn.linkFor(await employeeId(app, role))}`);
   }
@@ -30,7 +32,9 @@ export async function openSampleCompany(app: NestExpressApplication): Promise<st
 }
 
 async function employeeId(app: NestExpressApplication, role: Role): Promise<string> {
-  const account = await app.get(EmailCodes).findAccount({ companyCode: CODE, email: emailOf(role) });
+  const account = await app
+    .get(EmailCodes)
+    .findAccount({ companyCode: CODE, email: emailOf(role) });
   return found(account, `The sample ${role}`).employee.id;
 }
 
@@ -57,9 +61,14 @@ async function createCompany(app: NestExpressApplication): Promise<SampleCompany
   );
   const admin = await signInAs('admin');
   const support = (await admin.api('POST', '/departments', { name: 'Support' })).id;
-  const billing = (await admin.api('POST', '/departments', { name: 'Billing', parentId: support })).id;
+  const billing = (await admin.api('POST', '/departments', { name: 'Billing', parentId: support }))
+    .id;
   const hire = async (role: Role, name: string) => {
-    const { id } = await admin.api('POST', '/employees', { name, email: emailOf(role), departmentId: support });
+    const { id } = await admin.api('POST', '/employees', {
+      name,
+      email: emailOf(role),
+      departmentId: support,
+    });
     await admin.api('PATCH', `/employees/${id}`, { role });
     return signInAs(role);
   };
@@ -92,6 +101,8 @@ function apiAt(origin: string, token = ''): SampleApi {
 
 async function loadSamples(): Promise<Sample[]> {
   const names = readdirSync(__dirname).filter((name) => /\.sample\.[jt]s$/.test(name));
-  const files = await Promise.all(names.map((name) => import(`./${name}`) as Promise<{ sample: Sample }>));
+  const files = await Promise.all(
+    names.map((name) => import(`./${name}`) as Promise<{ sample: Sample }>),
+  );
   return files.map(({ sample }) => sample).sort((a, b) => a.order - b.order);
 }

@@ -1,6 +1,12 @@
 import { UUID_PATTERN } from '@contact-center/contract/fields';
 import type { Role } from '@contact-center/contract/organization';
-import { applyDecorators, createParamDecorator, Param, SetMetadata, type ExecutionContext } from '@nestjs/common';
+import {
+  applyDecorators,
+  createParamDecorator,
+  Param,
+  SetMetadata,
+  type ExecutionContext,
+} from '@nestjs/common';
 import { ApiExtension } from '@nestjs/swagger';
 import type { Request } from 'express';
 import { notFound } from '../errors';

@@ -41,7 +41,10 @@ export function canSee(actor: Actor, record: RecordScope): boolean {
   );
 }
 
-export function visibleTo(actor: Actor, table: Record<keyof RecordScope, PgColumn>): SQL | undefined {
+export function visibleTo(
+  actor: Actor,
+  table: Record<keyof RecordScope, PgColumn>,
+): SQL | undefined {
   return and(
     eq(table.orgId, actor.orgId),
     actor.departments === 'all'

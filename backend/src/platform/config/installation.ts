@@ -47,6 +47,7 @@ async function makeDataDir(path: string): Promise<void> {
 }
 
 async function keptSecret(path: string): Promise<string> {
-  if (!existsSync(path)) await writeFile(path, newToken(), { mode: 0o600, flag: 'wx', flush: true });
+  if (!existsSync(path))
+    await writeFile(path, newToken(), { mode: 0o600, flag: 'wx', flush: true });
   return (await readFile(path, 'utf8')).trim();
 }

@@ -50,7 +50,7 @@ export function readSettings<Values extends object>(
 ): Values {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const { value, problems } = validateInput(settings, given);
-  if (value) return value;
+  if (!problems) return value;
   const lines = Object.entries(problems).map(([name, { message }]) => `${name}: ${message}`);
   throw new OperatorError(`Bad setting ${lines.join('; ')}`);
 }

@@ -49,7 +49,8 @@ export async function findPostgres(version?: number): Promise<PostgresBinaries> 
     );
   const present = await pick();
   if (present) return present;
-  if (version) throw new OperatorError(`The data needs PostgreSQL ${version}; install that version`);
+  if (version)
+    throw new OperatorError(`The data needs PostgreSQL ${version}; install that version`);
 
   const command = installCommand();
   if (command && (await mayInstall(command))) {

@@ -70,7 +70,9 @@ async function handOver(dataDir: string, home: string): Promise<Account> {
     gid: Number((await run('id', ['-g', name])).stdout),
   });
   const owner = await stat(home);
-  const { uid, gid } = owner.uid ? owner : await accountOf('postgres').catch(() => accountOf('nobody'));
+  const { uid, gid } = owner.uid
+    ? owner
+    : await accountOf('postgres').catch(() => accountOf('nobody'));
   await chown(home, uid, gid);
   await chmod(dataDir, (await stat(dataDir)).mode | 0o011);
   await run('test', ['-w', home], { uid, gid, cwd: '/' }).catch(() => {

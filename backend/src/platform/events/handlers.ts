@@ -22,7 +22,9 @@ export class Handlers {
         const method = prototype?.[name];
         const mark = method && (Reflect.getMetadata(key, method) as Mark | undefined);
         if (!method || mark === undefined) return [];
-        return [{ mark, name: `${instance.constructor.name}.${name}`, call: method.bind(instance) }];
+        return [
+          { mark, name: `${instance.constructor.name}.${name}`, call: method.bind(instance) },
+        ];
       });
     });
   }

@@ -11,8 +11,8 @@ import { InputPipe } from './input.pipe';
 import { serveApiReference } from './openapi';
 
 /** Routes that controllers serve outside /api. Every other path belongs to the app. */
-const PAGES = ['chat/{*path}', 't/{*path}', '.well-known/{*path}', 'widget.js', 'widget/{*path}'];
-const SERVER_PATHS = /^\/(api|chat|t|\.well-known|widget|widget\.js)(\/|$)/;
+const PAGES = ['chat/{*path}', 't/{*path}', '.well-known/{*path}', 'widget.js'];
+const SERVER_PATHS = /^\/(api|chat|t|\.well-known|widget\.js)(\/|$)/;
 
 export function configureHttp(app: NestExpressApplication): void {
   const settings = app.get(Settings);

@@ -6,7 +6,7 @@ import { Refusal } from '../errors';
 /** The tidied input, or a 422 that says what is wrong with each field. */
 export function checkInput<Input extends object>(input: InputClass<Input>, plain: unknown): Input {
   const { value, problems } = validateInput(input, plain);
-  if (value) return value;
+  if (!problems) return value;
   const fields = Object.entries(problems).map(([path, { message }]) => [path, message] as const);
   throw new Refusal(422, {
     code: 'invalid_input',

@@ -46,7 +46,8 @@ export function throttlerOptions(scale: number): ThrottlerModuleOptions {
   return {
     throttlers: [{ limit: DEFAULT_PER_MINUTE, ttl: MINUTE, setHeaders: false }],
     storage: new WindowCounter(scale),
-    getTracker: (request, context) => trackers[accessOf(context) === 'public' ? 'address' : 'token'](request),
+    getTracker: (request, context) =>
+      trackers[accessOf(context) === 'public' ? 'address' : 'token'](request),
     generateKey: (context, tracker) =>
       `${context.getClass().name}.${context.getHandler().name} ${tracker.slice(-64)}`,
     errorMessage: 'Too many requests; wait a minute and try again',

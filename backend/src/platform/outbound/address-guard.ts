@@ -23,7 +23,9 @@ export class AddressGuard {
     const networks = settings.ALLOWED_PRIVATE_NETWORKS.split(/[\s,]+/).filter(Boolean);
     this.allowed = networks.map((network) => {
       if (ipaddr.isValidCIDR(network)) return ipaddr.parseCIDR(network);
-      throw new OperatorError(`Bad setting ALLOWED_PRIVATE_NETWORKS: ${network} is not a CIDR range`);
+      throw new OperatorError(
+        `Bad setting ALLOWED_PRIVATE_NETWORKS: ${network} is not a CIDR range`,
+      );
     });
   }
 
