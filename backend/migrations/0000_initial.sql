@@ -120,6 +120,25 @@ CREATE TABLE "identities" (
 	"external_id" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notification_settings" (
+	"employee_id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"chosen" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"customer_id" uuid,
+	"kind" text NOT NULL,
+	"params" jsonb NOT NULL,
+	"path" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"seen_at" timestamp (3) with time zone,
+	"unmailed_since" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "departments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -185,6 +204,7 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_identity_id_identities
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -210,6 +230,9 @@ CREATE INDEX "customers_newest" ON "customers" USING btree ("org_id","id");--> s
 CREATE INDEX "customers_search" ON "customers" USING gin ("search");--> statement-breakpoint
 CREATE UNIQUE INDEX "identities_external" ON "identities" USING btree ("channel_id","external_id");--> statement-breakpoint
 CREATE INDEX "identities_customer" ON "identities" USING btree ("customer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_subject" ON "notifications" USING btree ("path","kind","employee_id");--> statement-breakpoint
+CREATE INDEX "notifications_recent" ON "notifications" USING btree ("employee_id","at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unmailed" ON "notifications" USING btree ("unmailed_since") WHERE unmailed_since is not null;--> statement-breakpoint
 CREATE INDEX "departments_org" ON "departments" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_email" ON "employees" USING btree ("org_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "organizations_code" ON "organizations" USING btree ("code");--> statement-breakpoint
