@@ -1,10 +1,10 @@
+import type { ErrorBody } from './api';
 import { AnyObject, OneOf, Optional, Rule, Text } from './fields';
 import type { FieldProblem } from './validate';
 
 export const IMPORT_KINDS = ['customers', 'leads', 'tickets', 'bot-answers'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
-export const MAX_IMPORT_BYTES = 25 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 200_000;
 export const MAX_IMPORT_COLUMNS = 200;
 
@@ -100,6 +100,8 @@ export interface ImportProgress extends ImportCounts {
   id: string;
   kind: ImportKind;
   state: ImportState;
+  /** Why it stopped. The rows counted so far are stored. */
+  stoppedBy: ErrorBody | null;
   totalRows: number;
   /** The first ones; `GET /imports/:id/failed-rows` has every failed row. */
   problems: RowProblem[];

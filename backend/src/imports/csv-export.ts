@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Page } from '@contact-center/contract/api';
 import { StreamableFile } from '@nestjs/common';
 import { stringify } from 'csv-stringify/sync';
@@ -32,6 +33,7 @@ export async function* csvChunks<Item>(
   for await (const items of batches) {
     yield start + lines(items.map((item) => columns.map((column) => spell(column, item))));
     start = '';
+    await letOthersRun();
   }
   if (start) yield start;
 }

@@ -64,8 +64,9 @@ export function rowChecker<Row>(
 export function markDuplicates(rows: CheckedRow<unknown>[], storedKeys: Iterable<string>): void {
   const taken = new Set(storedKeys);
   for (const row of rows) {
-    if (row.keys.some((key) => taken.has(key))) row.outcome = 'duplicates';
-    else for (const key of row.keys) taken.add(key);
+    if (row.outcome === 'failed') continue;
+    row.outcome = row.keys.some((key) => taken.has(key)) ? 'duplicates' : 'added';
+    if (row.outcome === 'added') for (const key of row.keys) taken.add(key);
   }
 }
 

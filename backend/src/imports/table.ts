@@ -9,6 +9,7 @@ import { storableText } from '@contact-center/contract/text';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseNow } from 'csv-parse/sync';
 import { decode } from 'whatwg-encoding';
+import { invalid } from '../platform/errors';
 import { comparable, namesOf, type Column } from './columns';
 
 export interface TableRow {
@@ -22,16 +23,6 @@ export interface Table {
   rows: TableRow[];
   /** The first row with bytes that mean nothing in the chosen encoding. */
   garbledRow: number | null;
-}
-
-export class UnreadableFile extends Error {
-  constructor(
-    readonly code: string,
-    message: string,
-    readonly params?: Record<string, number>,
-  ) {
-    super(message);
-  }
 }
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -94,15 +85,14 @@ async function* numberedRows(text: string, delimiter: string): AsyncGenerator<Ta
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const row = parser.info.records + 1;
-    throw new UnreadableFile('openQuote', `A quotation mark in row ${row} is never closed`, {
+    throw invalid('openQuote', `A quotation mark in row ${row} is never closed`, {
       row,
     });
   }
 }
 
 function refuseBeyond(max: number, count: number, code: string, unit: string) {
-  if (count > max)
-    throw new UnreadableFile(code, `A file may have at most ${max} ${unit}`, { max });
+  if (count > max) throw invalid(code, `A file may have at most ${max} ${unit}`, { max });
 }
 
 /** Reads a CSV file as people save it, in slices so that the server keeps answering. */
@@ -112,7 +102,7 @@ export async function readTable(
   encoding: Encoding = 'UTF-8',
 ): Promise<Table> {
   if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))) {
-    throw new UnreadableFile('workbook', 'This is a workbook. Save it as "CSV UTF-8" first');
+    throw invalid('workbook', 'This is a workbook. Save it as "CSV UTF-8" first');
   }
   const text = storableText(decode(bytes, encoding));
   const layout = findLayout(text, columns);
@@ -132,7 +122,7 @@ export async function readTable(
   }
   if (isTotal(table.rows.at(-1)?.cells ?? [])) table.rows.pop();
   if (table.rows.length === 0) {
-    throw new UnreadableFile('noRows', 'The file has no rows below its headings');
+    throw invalid('noRows', 'The file has no rows below its headings');
   }
   return table;
 }
