@@ -20,7 +20,10 @@ const layerRules = LAYERS.flatMap((layer, level) =>
     name: `${feature}-imports-downward`,
     severity: 'error',
     from: { path: folders([feature]) },
-    to: { path: '^backend/src/[^/]+/', pathNot: folders([feature, ...LAYERS.slice(0, level).flat()]) },
+    to: {
+      path: '^backend/src/[^/]+/',
+      pathNot: folders([feature, ...LAYERS.slice(0, level).flat()]),
+    },
   })),
 );
 

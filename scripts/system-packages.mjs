@@ -3,7 +3,8 @@ import { run } from './run.mjs';
 /** The Debian packages that tests and benchmarks use, each with a command that proves it present. */
 const PACKAGES = {
   postgresql: 'command -v pg_ctl || ls /usr/lib/postgresql/*/bin/pg_ctl',
-  chromium: 'test -x "$CHROMIUM" || command -v chromium || command -v chromium-browser || command -v google-chrome',
+  chromium:
+    'test -x "$CHROMIUM" || command -v chromium || command -v chromium-browser || command -v google-chrome',
   'dovecot-imapd': 'test -x /usr/lib/dovecot/imap',
   'libnet-smpp-perl': 'perl -MNet::SMPP -e1',
 };
@@ -18,9 +19,13 @@ export async function installSystemPackages() {
   console.error(`Installing ${missing.join(', ')}…`);
   const sudo = process.getuid?.() === 0 ? '' : 'sudo ';
   const install = `env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends`;
-  const { ok } = await run(`${sudo}apt-get update -qq; ${sudo}${install} ${missing.join(' ')}`, { show: true });
+  const { ok } = await run(`${sudo}apt-get update -qq; ${sudo}${install} ${missing.join(' ')}`, {
+    show: true,
+  });
   if (!ok) {
-    console.error(`Install these, or your system's equivalents, and try again: ${missing.join(' ')}`);
+    console.error(
+      `Install these, or your system's equivalents, and try again: ${missing.join(' ')}`,
+    );
     process.exit(1);
   }
 }

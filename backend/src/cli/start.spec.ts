@@ -17,15 +17,38 @@ describe('contact-center start', () => {
     const environment = { DATA_DIR: newDataDir() };
     const killed = await ServerProcess.start(environment);
     const [, setupToken] = await killed.printed(/setup\?token=(\S+)/);
-    const company = { name: 'Acme', code: 'acme', country: 'US', timeZone: 'UTC', adminName: 'Ana', adminEmail: 'ana@example.com' };
-    await killed.client().request('post', '/setup', { ...company, setupToken: 'guess' }).expect(403);
+    const company = {
+      name: 'Acme',
+      code: 'acme',
+      country: 'US',
+      timeZone: 'UTC',
+      adminName: 'Ana',
+      adminEmail: 'ana@example.com',
+    };
+    await killed
+      .client()
+      .request('post', '/setup', { ...company, setupToken: 'guess' })
+      .expect(403);
     await killed.client().post('/setup', { ...company, setupToken });
-    await killed.client().request('post', '/setup', { ...company, code: 'again', setupToken }).expect(403);
+    await killed
+      .client()
+      .request('post', '/setup', { ...company, code: 'again', setupToken })
+      .expect(403);
     await killed.stop('SIGKILL');
 
     const server = await ServerProcess.start(environment);
-    const { stdout } = await command(environment, 'token', '--org', 'acme', '--email', 'Ana@example.com');
-    expect(await server.client(stdout.trim()).get('/me')).toMatchObject({ name: 'Ana', role: 'admin' });
+    const { stdout } = await command(
+      environment,
+      'token',
+      '--org',
+      'acme',
+      '--email',
+      'Ana@example.com',
+    );
+    expect(await server.client(stdout.trim()).get('/me')).toMatchObject({
+      name: 'Ana',
+      role: 'admin',
+    });
     expect(server.output).not.toContain('setup?token');
 
     expect(await server.stop()).toBe(0);
@@ -40,16 +63,22 @@ describe('contact-center start', () => {
     await database.connect();
     const [{ id: channelId }] = (await database.query('select id from channels')).rows;
     const { token } = await killed.client().post('/widget/visitors', { channelId });
-    const pending = async () => (await database.query('select from conversations where follow_up_seq is not null')).rowCount;
+    const pending = async () =>
+      (await database.query('select from conversations where follow_up_seq is not null')).rowCount;
 
     // Holding the conversation's row keeps its follow-up job in mid-run.
     const holder = new Client(environment.DATABASE_URL);
     await holder.connect();
     await eventually(async () => {
       await holder.query('rollback');
-      await killed.client(token).post('/widget/messages', { clientId: randomUUID(), body: 'Hello' });
+      await killed
+        .client(token)
+        .post('/widget/messages', { clientId: randomUUID(), body: 'Hello' });
       await holder.query('begin');
-      expect((await holder.query('select from conversations where follow_up_seq is not null for update')).rowCount).toBe(1);
+      expect(
+        (await holder.query('select from conversations where follow_up_seq is not null for update'))
+          .rowCount,
+      ).toBe(1);
     });
     await eventually(async () => {
       const taken = `select from graphile_worker.jobs where task_identifier = 'conversation.follow-up' and locked_by is not null`;
@@ -87,7 +116,14 @@ describe('contact-center start', () => {
       expect((await server.client().post('/auth/link', { linkToken })).me.role).toBe(role);
     }
     expect(await server.client().get('/health')).toMatchObject({ demo: true });
-    const real = await command(environment, 'token', '--org', 'sample', '--email', 'admin@sample.example');
+    const real = await command(
+      environment,
+      'token',
+      '--org',
+      'sample',
+      '--email',
+      'admin@sample.example',
+    );
     expect(real.stderr).toContain('has no employee');
   });
 });

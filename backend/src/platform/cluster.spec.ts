@@ -27,7 +27,9 @@ describe('two servers on one database', () => {
   it('give a duty to one of them, and hand it over', async () => {
     const log = [];
     const seek = (server: TestServer, name: string) =>
-      server.app.get(Leases).seek('mailbox', { start: () => log.push(`+${name}`), stop: () => log.push(`-${name}`) });
+      server.app
+        .get(Leases)
+        .seek('mailbox', { start: () => log.push(`+${name}`), stop: () => log.push(`-${name}`) });
     seek(second, 'second');
     await eventually(() => expect(log).toEqual(['+second']));
     seek(first, 'first');

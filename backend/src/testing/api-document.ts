@@ -21,7 +21,9 @@ export function routesOf(document: any): Route[] {
       const target = document.components.schemas[reference.split('/').pop()];
       return depth > 4 ? { type: 'object' } : expand(target, depth + 1);
     }
-    return Object.fromEntries(Object.entries(schema).map(([key, value]) => [key, expand(value, depth)]));
+    return Object.fromEntries(
+      Object.entries(schema).map(([key, value]) => [key, expand(value, depth)]),
+    );
   };
   return Object.entries<any>(document.paths)
     .filter(([path]) => path.startsWith('/api/'))
@@ -71,7 +73,20 @@ export function exampleOf(schema: any): any {
   }
 }
 
-const AWKWARD_TEXT = ['', ' ', '\0', 'a\ud800', "'; --", '%_\\', '<b>', '${x}', '中文', '__proto__', '-1', '1e99'];
+const AWKWARD_TEXT = [
+  '',
+  ' ',
+  '\0',
+  'a\ud800',
+  "'; --",
+  '%_\\',
+  '<b>',
+  '${x}',
+  '中文',
+  '__proto__',
+  '-1',
+  '1e99',
+];
 
 /** Mostly what the schema accepts, so that input gets past validation; sometimes anything. */
 export function anyValueFor(schema: any, knownIds: string[]): fc.Arbitrary<unknown> {
@@ -81,8 +96,12 @@ export function anyValueFor(schema: any, knownIds: string[]): fc.Arbitrary<unkno
     if (schema.format) return fc.constant(exampleOf(schema));
     switch (schema.type) {
       case 'object': {
-        if (!schema.properties) return fc.object({ maxDepth: 2, values: [fc.constantFrom(...AWKWARD_TEXT, 1, null)] });
-        const members = Object.entries(schema.properties).map(([name, member]) => [name, anyValueFor(member, knownIds)]);
+        if (!schema.properties)
+          return fc.object({ maxDepth: 2, values: [fc.constantFrom(...AWKWARD_TEXT, 1, null)] });
+        const members = Object.entries(schema.properties).map(([name, member]) => [
+          name,
+          anyValueFor(member, knownIds),
+        ]);
         return fc.record(Object.fromEntries(members), { requiredKeys: schema.required ?? [] });
       }
       case 'array':

@@ -28,7 +28,8 @@ export class ServerProcess {
   private readonly exited: Promise<number>;
 
   private constructor(private readonly child: ChildProcess) {
-    for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (this.output += text));
+    for (const stream of [child.stdout, child.stderr])
+      stream.on('data', (text) => (this.output += text));
     this.exited = once(child, 'exit').then(([code]) => code);
     ServerProcess.started.push(this);
   }

@@ -21,7 +21,8 @@ const server = useServer({
 });
 
 /** A new public route must be added here on purpose. */
-const PUBLIC_PATHS = /^\/(health|setup$|auth\/(code|link|passkey)|files\/\{id\}$|widget\/|webhooks\/|metrics$)/;
+const PUBLIC_PATHS =
+  /^\/(health|setup$|auth\/(code|link|passkey)|files\/\{id\}$|widget\/|webhooks\/|metrics$)/;
 
 let routes: Route[];
 let guarded: Route[];
@@ -31,13 +32,21 @@ let sampleIds: string[];
 let allSampleIds: Set<string>;
 let sampleAdmin;
 
-const query = async (text: string, values?: unknown[]) => (await server.database.pool.query(text, values)).rows;
+const query = async (text: string, values?: unknown[]) =>
+  (await server.database.pool.query(text, values)).rows;
 const takesId = ({ path }: Route) => /\{\w*id\}/i.test(path);
 const idsIn = (text: string) => text.match(/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g) ?? [];
 
 async function call(token: string | undefined, route: Route, input: any = {}) {
-  const { id = randomUUID(), search = exampleOf(route.query), body = route.body && exampleOf(route.body) } = input;
-  const pairs = Object.entries(Object(search)).map(([name, value]) => [name, typeof value === 'string' ? value : JSON.stringify(value)]);
+  const {
+    id = randomUUID(),
+    search = exampleOf(route.query),
+    body = route.body && exampleOf(route.body),
+  } = input;
+  const pairs = Object.entries(Object(search)).map(([name, value]) => [
+    name,
+    typeof value === 'string' ? value : JSON.stringify(value),
+  ]);
   const response = await fetch(
     `${server.url}/api${route.path.replace(/\{\w+\}/g, id)}?${new URLSearchParams(pairs)}`,
     {
@@ -53,15 +62,20 @@ beforeAll(async () => {
   jest.spyOn(console, 'log').mockImplementation(() => undefined);
   await openSampleCompany(server.app);
   await server.settle();
-  routes = routesOf(await server.client().get('/openapi.json')).filter(({ path }) => path !== '/auth/sign-out');
+  routes = routesOf(await server.client().get('/openapi.json')).filter(
+    ({ path }) => path !== '/auth/sign-out',
+  );
   guarded = routes.filter(({ access }) => access !== 'public');
 
-  const tables = await query(`select table_name, bool_or(column_name = 'id' and data_type = 'uuid') has_id
+  const tables =
+    await query(`select table_name, bool_or(column_name = 'id' and data_type = 'uuid') has_id
     from information_schema.columns where table_schema = 'public'
     group by 1 having bool_or(column_name = 'org_id') order by 1`);
   tenantTables = tables.map(({ table_name }) => table_name);
   const idsByTable = await Promise.all(
-    tables.filter(({ has_id }) => has_id).map(({ table_name }) => query(`select id from ${table_name} order by id`)),
+    tables
+      .filter(({ has_id }) => has_id)
+      .map(({ table_name }) => query(`select id from ${table_name} order by id`)),
   );
   sampleIds = idsByTable.flatMap((rows) => rows.slice(0, 1).map(({ id }) => id));
   allSampleIds = new Set(idsByTable.flat().map(({ id }) => id));
@@ -81,20 +95,26 @@ async function offenders(some: Route[], offence: (route: Route) => Promise<unkno
 
 describe('every route', () => {
   it('needs a token, unless it is meant to be public', async () => {
-    const open = routes.filter(({ access, path }) => access === 'public' && !PUBLIC_PATHS.test(path));
+    const open = routes.filter(
+      ({ access, path }) => access === 'public' && !PUBLIC_PATHS.test(path),
+    );
     expect(open.map(({ name }) => name)).toEqual([]);
     const { token: visitorToken } = await (await server.company()).visitor();
     for (const token of ['', 'made-up', visitorToken]) {
-      expect(await offenders(guarded, async (route) => (await call(token, route)).status !== 401)).toEqual([]);
+      expect(
+        await offenders(guarded, async (route) => (await call(token, route)).status !== 401),
+      ).toEqual([]);
     }
   });
 
   it('refuses a role that is too low', async () => {
     const company = await server.company();
-    for (const [access, role] of [['supervisor', 'agent'], ['admin', 'agent'], ['admin', 'supervisor']]) {
+    for (const role of ['agent', 'supervisor']) {
       const { token } = await company.hire({ role });
-      const above = guarded.filter((route) => route.access === access);
-      expect(await offenders(above, async (route) => (await call(token, route)).status !== 403)).toEqual([]);
+      const above = guarded.filter(({ access }) => access !== 'agent' && access !== role);
+      expect(
+        await offenders(above, async (route) => (await call(token, route)).status !== 403),
+      ).toEqual([]);
     }
   });
 
@@ -112,21 +132,29 @@ describe('every route', () => {
   it("neither shows nor stores another organisation's ids", async () => {
     const company = await server.company();
     const { token } = company.admin;
-    const found = await offenders(guarded.filter((route) => !takesId(route)), async (route) => {
-      const [place, schema] = route.body ? ['body', route.body] : ['search', route.query];
-      const idFields = Object.entries<any>(schema.properties ?? {}).filter(
-        ([name, field]) => name !== 'clientId' && (field.items ?? field).format === 'uuid',
-      );
-      const attempts = idFields.flatMap(([name, field]) =>
-        sampleIds.map((id) => ({ given: id, [place]: { ...exampleOf(schema), [name]: field.items ? [id] : id } })),
-      );
-      const leaks = await Promise.all(
-        [{ given: '' }, ...attempts].map(async (input) =>
-          idsIn((await call(token, route, input)).text).filter((id) => id !== input.given && allSampleIds.has(id)),
-        ),
-      );
-      return leaks.flat()[0];
-    });
+    const found = await offenders(
+      guarded.filter((route) => !takesId(route)),
+      async (route) => {
+        const [place, schema] = route.body ? ['body', route.body] : ['search', route.query];
+        const idFields = Object.entries<any>(schema.properties ?? {}).filter(
+          ([name, field]) => name !== 'clientId' && (field.items ?? field).format === 'uuid',
+        );
+        const attempts = idFields.flatMap(([name, field]) =>
+          sampleIds.map((id) => ({
+            given: id,
+            [place]: { ...exampleOf(schema), [name]: field.items ? [id] : id },
+          })),
+        );
+        const leaks = await Promise.all(
+          [{ given: '' }, ...attempts].map(async (input) =>
+            idsIn((await call(token, route, input)).text).filter(
+              (id) => id !== input.given && allSampleIds.has(id),
+            ),
+          ),
+        );
+        return leaks.flat()[0];
+      },
+    );
     expect(found).toEqual([]);
 
     const holding = [];
@@ -140,10 +168,16 @@ describe('every route', () => {
   it('never fails on generated input', async () => {
     const [{ id: channelId }] = await sampleAdmin.list('/channels');
     const { token: visitorToken } = await server.client().post('/widget/visitors', { channelId });
-    const deletionsLast = routes.toSorted((a, b) => Number(a.method === 'delete') - Number(b.method === 'delete'));
+    const deletionsLast = routes.toSorted(
+      (a, b) => Number(a.method === 'delete') - Number(b.method === 'delete'),
+    );
     const found = await offenders(deletionsLast, async (route) => {
-      const { token } = route.path.startsWith('/widget/') ? { token: visitorToken } : await server.signIn(sampleAdmin.id);
-      const probes = takesId(route) ? await Promise.all(sampleIds.map((id) => call(token, route, { id }))) : [];
+      const { token } = route.path.startsWith('/widget/')
+        ? { token: visitorToken }
+        : await server.signIn(sampleAdmin.id);
+      const probes = takesId(route)
+        ? await Promise.all(sampleIds.map((id) => call(token, route, { id })))
+        : [];
       const fitting = sampleIds.filter((_, index) => probes[index]?.status !== 404);
       const inputs = fc.sample(
         fc.record({
@@ -153,7 +187,9 @@ describe('every route', () => {
         }),
         route.body || Object.keys(route.query.properties).length > 0 ? 25 : 2,
       );
-      const answers = await Promise.all(inputs.map(async (input) => ({ ...(await call(token, route, input)), input })));
+      const answers = await Promise.all(
+        inputs.map(async (input) => ({ ...(await call(token, route, input)), input })),
+      );
       return [...probes, ...answers].find(({ status }) => status >= 500);
     });
     expect(found).toEqual([]);

@@ -14,7 +14,11 @@ const record = pgTable('record', {
 
 it('lists show exactly the records that canSee allows', () => {
   const id = fc.constantFrom('a', 'b', 'c');
-  const actors = fc.record({ id, orgId: id, departments: fc.oneof(fc.constant('all'), fc.array(id, { maxLength: 2 })) });
+  const actors = fc.record({
+    id,
+    orgId: id,
+    departments: fc.oneof(fc.constant('all'), fc.array(id, { maxLength: 2 })),
+  });
   const scopes = fc.record({
     orgId: id,
     departmentId: fc.option(id),

@@ -8,7 +8,9 @@ describe('HTTP', () => {
     const post = (body: string) => admin.request('post', '/departments').type('json').send(body);
     expect((await post('{').expect(422)).body.code).toBe('unreadable');
     expect((await post(`"${'x'.repeat(2 ** 20)}"`).expect(413)).body.code).toBe('too_large');
-    expect((await post('{"name":" "}').expect(422)).body.fields).toEqual({ name: 'This is required' });
+    expect((await post('{"name":" "}').expect(422)).body.fields).toEqual({
+      name: 'This is required',
+    });
     await admin.request('get', '/employees?cursor=nonsense').expect(422);
     await admin.request('get', '/conversations/nonsense').expect(404);
   });
@@ -17,7 +19,7 @@ describe('HTTP', () => {
     const { admin, hire } = await server.company();
     for (const name of ['Bo', 'Bo', 'Al', 'Bo']) await hire({ name });
     const names = [];
-    for (let cursor = ''; cursor !== null; ) {
+    for (let cursor = ''; cursor !== null;) {
       const page = await admin.get(`/employees?limit=2${cursor && `&cursor=${cursor}`}`);
       names.push(...page.items.map(({ name }) => name));
       cursor = page.nextCursor;

@@ -11,14 +11,22 @@ const guardWith = (allowed: string, addresses: string[]) =>
 
 describe('the address guard', () => {
   // These only classify addresses; nothing connects.
-  it.each(['127.0.0.1', '10.1.2.3', '172.16.0.9', '192.168.1.1', '169.254.0.1', '100.64.0.1', '0.0.0.0', '::1', 'fd00::1', '::ffff:10.0.0.1'])(
-    'refuses %s, given or resolved',
-    async (address) => {
-      const guard = guardWith('', ['1.2.3.4', address]);
-      await expect(guard.resolve(address)).rejects.toMatchObject({ status: 422 });
-      await expect(guard.resolve('hook.example')).rejects.toMatchObject({ status: 422 });
-    },
-  );
+  it.each([
+    '127.0.0.1',
+    '10.1.2.3',
+    '172.16.0.9',
+    '192.168.1.1',
+    '169.254.0.1',
+    '100.64.0.1',
+    '0.0.0.0',
+    '::1',
+    'fd00::1',
+    '::ffff:10.0.0.1',
+  ])('refuses %s, given or resolved', async (address) => {
+    const guard = guardWith('', ['1.2.3.4', address]);
+    await expect(guard.resolve(address)).rejects.toMatchObject({ status: 422 });
+    await expect(guard.resolve('hook.example')).rejects.toMatchObject({ status: 422 });
+  });
 
   it('passes public addresses and those that the operator allows', async () => {
     expect(await guardWith('', ['1.2.3.4']).resolve('hook.example')).toBe('1.2.3.4');
@@ -29,7 +37,8 @@ describe('the address guard', () => {
     const seen = [];
     const standIn = createServer((request, response) => {
       seen.push(request.headers.host);
-      if (request.url === '/away') response.writeHead(302, { location: `http://127.0.0.2:${port}/` });
+      if (request.url === '/away')
+        response.writeHead(302, { location: `http://127.0.0.2:${port}/` });
       response.end('hello');
     }).listen(0, '127.0.0.1');
     await once(standIn, 'listening');
