@@ -30,7 +30,7 @@ export type WithSecret<Item> = Item & { secret: string };
 
 export interface WebhookDelivery {
   id: string;
-  event: WebhookEvent | 'rule.matched' | 'ping';
+  event: WebhookEvent | 'rule.matched';
   state: 'pending' | 'delivered' | 'failed';
   attempts: number;
   /** Why the last attempt failed. */
