@@ -29,6 +29,9 @@ export interface ChannelTypeGuide {
   /** What to do at the provider once the channel is saved. */
   after: Wording[];
   settings: (SettingGuide & { name: string; schema: Omit<FieldSchema, 'input'> })[];
+  /** The values that the server generates, for the admin to copy. */
+  generated: { name: string; label: Wording }[];
+  canTest: boolean;
 }
 
 export interface MessageTemplate {

@@ -11,8 +11,10 @@ export const DELIVERY_REASONS = {
   quotaUsedUp: "The account's quota with the provider is used up",
   unavailable: 'The provider could not be reached',
   timedOut: 'The provider did not answer, so the message may or may not have arrived',
+  serverFault: 'This server met a fault, which its log describes',
   credentials: "The provider no longer accepts this channel's credentials",
   restricted: 'The provider has restricted this account',
+  unknownAccount: 'A message came for an account that no channel here has',
   channelOff: 'This channel is switched off',
   waitsForCustomer: 'Waits until the customer writes again',
 } as const;

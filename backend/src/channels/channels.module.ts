@@ -1,12 +1,45 @@
 import { Module } from '@nestjs/common';
+import { ConversationsModule } from '../conversations/conversations.module';
+import { CustomersModule } from '../customers/customers.module';
 import { OrganizationModule } from '../organization/organization.module';
+import { ChannelDirectory } from './channel-directory';
+import { ChannelHealth } from './channel-health';
+import { ChannelLinks } from './channel-links';
+import { ChannelMemories } from './channel-memory';
+import { ChannelRegistry } from './channel-registry';
+import { ChannelUpkeep } from './channel-upkeep';
 import { ChannelsController } from './channels.controller';
 import { ChannelsService } from './channels.service';
+import { ChannelIntake } from './inbound/channel-intake';
+import { Echoes } from './inbound/echoes';
+import { InboundMedia } from './inbound/inbound-media';
+import { InboundMessages } from './inbound/inbound-messages';
+import { MessageChanges } from './inbound/message-changes';
+import { Senders } from './inbound/senders';
+import { WebhooksController } from './inbound/webhooks.controller';
+import { Webhooks } from './inbound/webhooks.service';
+import { MessageEdits } from './message-edits';
+import { Courier } from './outbound/courier';
+import { Delivery } from './outbound/delivery.service';
+import { PartContents } from './outbound/part-contents';
+import { PartQueue } from './outbound/part-queue';
+import { Receipts } from './outbound/receipts.service';
+import { Recipients } from './recipients';
+
+const shared = [
+  ...[ChannelsService, ChannelRegistry, ChannelDirectory, ChannelHealth, ChannelLinks],
+  ...[ChannelIntake, InboundMedia, Receipts, Recipients],
+];
 
 @Module({
-  imports: [OrganizationModule],
-  controllers: [ChannelsController],
-  providers: [ChannelsService],
-  exports: [ChannelsService],
+  imports: [OrganizationModule, CustomersModule, ConversationsModule],
+  controllers: [ChannelsController, WebhooksController],
+  providers: [
+    ...shared,
+    ...[ChannelMemories, ChannelUpkeep, MessageEdits],
+    ...[Webhooks, InboundMessages, Echoes, MessageChanges, Senders],
+    ...[Delivery, Courier, PartQueue, PartContents],
+  ],
+  exports: shared,
 })
 export class ChannelsModule {}

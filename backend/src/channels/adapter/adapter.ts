@@ -48,8 +48,8 @@ export interface ChannelSetup<Settings extends object> extends Pick<
   input: InputClass<Settings>;
   /** The form's fields, in order. A setting left out here is set through the API only. */
   fields: { [Name in keyof Settings]?: SettingGuide };
-  /** Settings that the server fills with a random value, for the admin to copy. */
-  generated?: { [Name in keyof Settings]?: Pick<SettingGuide, 'label' | 'secret'> };
+  /** Secrets that the server fills with a random value. One with a label is shown once, to copy. */
+  generated?: { [Name in keyof Settings]?: Partial<Pick<SettingGuide, 'label' | 'secret'>> };
 }
 
 export interface WebhookRequest {
@@ -119,6 +119,8 @@ export interface ChannelAdapter<Settings extends object = object> {
   fetchMedia?(ref: string, context: ChannelContext<Settings>): Promise<FetchedMedia>;
   /** For providers whose events carry no name. */
   fetchProfile?(senderId: string, context: ChannelContext<Settings>): Promise<Profile>;
+  /** The sender ids that a phone number or e-mail address may have; by default, itself. */
+  idsOf?(address: string): string[];
   listTemplates?(context: ChannelContext<Settings>): Promise<MessageTemplate[]>;
   /** Proves the credentials, and gives the account's name at the provider. */
   test?(context: ChannelContext<Settings>): Promise<string>;

@@ -29,5 +29,5 @@ export const telegramSetup: ChannelSetup<TelegramSettings> = {
     },
   ],
   fields: { botToken: { label: { en: 'Bot token', zh: '机器人令牌' }, secret: true } },
-  generated: { webhookSecret: { label: { en: 'Webhook secret', zh: '回调密钥' }, secret: true } },
+  generated: { webhookSecret: {} },
 };

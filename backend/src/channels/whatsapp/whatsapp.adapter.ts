@@ -6,7 +6,8 @@ import { MB } from '../adapter/setting-fields';
 import { downloadFromMeta, GRAPH_ENDPOINT, graphOf } from '../meta/graph';
 import { metaWebhook } from '../meta/meta-webhook';
 import { approvedTemplates, templatePayload } from './whatsapp-templates';
-import { isPhoneId, parseWhatsApp } from './whatsapp.parser';
+import { isPhoneId, spellings } from './whatsapp-ids';
+import { parseWhatsApp } from './whatsapp.parser';
 import { type WhatsAppSettings, whatsAppSetup } from './whatsapp.setup';
 
 type Context = ChannelContext<WhatsAppSettings>;
@@ -62,9 +63,10 @@ export const whatsAppAdapter: ChannelAdapter<WhatsAppSettings> = {
   },
   webhook: metaWebhook(({ phoneNumberId }) => phoneNumberId),
   parse: parseWhatsApp,
+  idsOf: (phone) => spellings(phone.replace('+', '')),
 
   async send(part, context) {
-    const address = part.to.id.replace(/^\+/, '');
+    const address = part.to.id;
     const answer = await graphOf(context)(`${context.settings.phoneNumberId}/messages`, {
       delivers: true,
       json: {

@@ -2,6 +2,7 @@ import { about, type ChannelEvent, type StatusEvent } from '../adapter/events';
 import { at, listAt, readJson, textAt, timeAt } from '../adapter/payload';
 import { graphError } from '../meta/graph-errors';
 import { whatsAppContent } from './whatsapp-content';
+import { dialledForm, isPhoneId, spellings } from './whatsapp-ids';
 
 const STATES = new Map<string | undefined, StatusEvent['state']>([
   ['sent', 'sent'],
@@ -10,9 +11,6 @@ const STATES = new Map<string | undefined, StatusEvent['state']>([
   ['played', 'read'],
   ['failed', 'failed'],
 ]);
-
-/** As opposed to a business-scoped user id, such as `US.1349`. */
-export const isPhoneId = (id: string) => /^\d+$/.test(id);
 
 const present = (...ids: (string | undefined)[]) => [...new Set(ids.filter((id) => id != null))];
 const contactIds = (contact: unknown) =>
@@ -58,7 +56,7 @@ function messageEvent(
   const ownIds = present(textAt(message, side), textAt(message, `${side}_user_id`));
   const contact = findContact(ownIds);
   const ids = present(...ownIds, ...contactIds(contact));
-  const [senderId, ...aliases] = ids;
+  const [senderId, ...aliases] = present(...ids.flatMap(spellings));
   if (!senderId) return { ...about('', 'message without a sender'), kind: 'other' };
   const phone = ids.find(isPhoneId);
   return (
@@ -71,7 +69,7 @@ function messageEvent(
       quotedId: textAt(message, 'context', 'id'),
       profile: {
         name: textAt(contact, 'profile', 'name') ?? textAt(contact, 'profile', 'username'),
-        phone: phone && `+${phone}`,
+        phone: phone && `+${dialledForm(phone)}`,
       },
       ...whatsAppContent(message),
     }
