@@ -59,6 +59,36 @@ CREATE TABLE "webhooks" (
 	"sealed_secret" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "channel_aliases" (
+	"channel_id" uuid NOT NULL,
+	"alias" text NOT NULL,
+	"identity_id" uuid NOT NULL,
+	CONSTRAINT "channel_aliases_channel_id_alias_pk" PRIMARY KEY("channel_id","alias")
+);
+--> statement-breakpoint
+CREATE TABLE "channel_contacts" (
+	"identity_id" uuid PRIMARY KEY NOT NULL,
+	"address" text,
+	"reply_context" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"blocked_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "channel_health" (
+	"channel_id" uuid PRIMARY KEY NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	"last_error" text,
+	"last_error_at" timestamp (3) with time zone,
+	"down" boolean DEFAULT false NOT NULL,
+	"notified_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "channel_memory" (
+	"channel_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"sealed" text NOT NULL,
+	CONSTRAINT "channel_memory_channel_id_key_pk" PRIMARY KEY("channel_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "channels" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -66,9 +96,31 @@ CREATE TABLE "channels" (
 	"name" text NOT NULL,
 	"enabled" boolean DEFAULT true NOT NULL,
 	"bot_enabled" boolean NOT NULL,
+	"simulated" boolean DEFAULT false NOT NULL,
 	"department_id" uuid,
 	"settings" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"secrets" text,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "message_parts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"message_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"not_before" timestamp (3) with time zone,
+	"claimed_until" timestamp (3) with time zone,
+	"sent_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "message_receipts" (
+	"channel_id" uuid NOT NULL,
+	"provider_id" text NOT NULL,
+	"part_id" uuid,
+	"state" text NOT NULL,
+	"error" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "message_receipts_channel_id_provider_id_pk" PRIMARY KEY("channel_id","provider_id")
 );
 --> statement-breakpoint
 CREATE TABLE "conversations" (
@@ -248,8 +300,16 @@ CREATE TABLE "leases" (
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_aliases" ADD CONSTRAINT "channel_aliases_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_aliases" ADD CONSTRAINT "channel_aliases_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_contacts" ADD CONSTRAINT "channel_contacts_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_health" ADD CONSTRAINT "channel_health_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_memory" ADD CONSTRAINT "channel_memory_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channels" ADD CONSTRAINT "channels_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channels" ADD CONSTRAINT "channels_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_parts" ADD CONSTRAINT "message_parts_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_receipts" ADD CONSTRAINT "message_receipts_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_receipts" ADD CONSTRAINT "message_receipts_part_id_message_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."message_parts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -270,7 +330,11 @@ CREATE INDEX "sessions_employee" ON "sessions" USING btree ("employee_id");--> s
 CREATE INDEX "webhook_deliveries_recent" ON "webhook_deliveries" USING btree ("webhook_id","id");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_due" ON "webhook_deliveries" USING btree ("webhook_id","next_attempt_at") WHERE state = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "webhook_deliveries_subject" ON "webhook_deliveries" USING btree ("webhook_id","subject_id") WHERE subject_id is not null;--> statement-breakpoint
+CREATE INDEX "channel_aliases_identity" ON "channel_aliases" USING btree ("identity_id");--> statement-breakpoint
 CREATE INDEX "channels_org" ON "channels" USING btree ("org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "message_parts_position" ON "message_parts" USING btree ("message_id","position");--> statement-breakpoint
+CREATE INDEX "message_receipts_part" ON "message_receipts" USING btree ("part_id");--> statement-breakpoint
+CREATE INDEX "message_receipts_unmatched" ON "message_receipts" USING btree ("created_at") WHERE part_id is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_one_open" ON "conversations" USING btree ("identity_id") WHERE state <> 'closed';--> statement-breakpoint
 CREATE INDEX "conversations_identity" ON "conversations" USING btree ("identity_id","created_at");--> statement-breakpoint
 CREATE INDEX "conversations_customer" ON "conversations" USING btree ("customer_id");--> statement-breakpoint

@@ -65,7 +65,9 @@ export class ChannelDirectory {
   settingsOf<Settings = SettingValues>(channel: ChannelRow): Settings {
     let settings = this.opened.get(channel);
     if (!settings) {
-      const secret = JSON.parse(channel.secrets ? this.secrets.open(channel.secrets) : '{}') as object;
+      const secret = JSON.parse(
+        channel.secrets ? this.secrets.open(channel.secrets) : '{}',
+      ) as object;
       this.opened.set(channel, (settings = { ...channel.settings, ...secret }));
     }
     return settings as Settings;

@@ -2,6 +2,7 @@ import { excerpt, storableText } from '@contact-center/contract/text';
 import { Injectable, Logger } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { Notifications } from '../notifications/notifications.service';
 import { Clock, DAY, SECOND } from '../platform/clock';
 import { Database, only, type Db } from '../platform/database/database';
 import { describeError } from '../platform/errors';
@@ -15,6 +16,7 @@ export class ChannelHealth {
 
   constructor(
     private readonly database: Database,
+    private readonly notifications: Notifications,
     private readonly clock: Clock,
   ) {}
 
@@ -45,14 +47,22 @@ export class ChannelHealth {
       thrown instanceof ChannelError ? thrown : new ChannelError('unknown', 'serverFault');
     if (error.kind === 'hold') return error;
     await this.database.transaction(async (tx) => {
+      const lastError = excerpt(storableText(error.message), 400);
       const isDown = error.kind === 'account';
       const { notifiedAt } = await this.write(tx, channel.id, {
-        lastError: excerpt(storableText(error.message), 400),
+        lastError,
         lastErrorAt: this.clock.now(),
         ...(isDown && { down: true }),
       });
       if (!isDown || (notifiedAt && notifiedAt > this.clock.ago(DAY))) return;
       await this.write(tx, channel.id, { notifiedAt: this.clock.now() });
+      await this.notifications.send(tx, {
+        orgId: channel.orgId,
+        to: await this.notifications.adminsOf(tx, channel.orgId),
+        kind: 'channel_down',
+        params: { channel: channel.name, reason: lastError },
+        path: `/channels/${channel.id}`,
+      });
     });
     return error;
   }

@@ -108,11 +108,13 @@ export class ChannelLinks implements OnApplicationBootstrap {
     const { channel } = link;
     let lost: (error: unknown) => void = () => undefined;
     const ended = new Promise((resolve) => (lost = resolve));
-    const connection = await this.registry.of(channel)?.connect?.(this.directory.contextOf(channel), {
-      receive: async (events) =>
-        this.intake.receive((await this.directory.find(channel.id)) ?? channel, events),
-      lost,
-    });
+    const connection = await this.registry
+      .of(channel)
+      ?.connect?.(this.directory.contextOf(channel), {
+        receive: async (events) =>
+          this.intake.receive((await this.directory.find(channel.id)) ?? channel, events),
+        lost,
+      });
     signal.addEventListener('abort', lost);
     try {
       if (signal.aborted) return undefined;

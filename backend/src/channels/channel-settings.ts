@@ -57,7 +57,8 @@ export function mustReenterSecrets(
     ([name, value]) => /(host|url)$/i.test(name) && value && value !== stored[name],
   );
   const kept = enteredSecrets(adapter).find((name) => stored[name] && given[name] === undefined);
-  if (moves && kept) throw invalidField(kept, 'reenter_secret', 'Enter this again for the new server');
+  if (moves && kept)
+    throw invalidField(kept, 'reenter_secret', 'Enter this again for the new server');
 }
 
 export function guideOf(adapter: ChannelAdapter): ChannelTypeGuide {
@@ -70,6 +71,8 @@ export function guideOf(adapter: ChannelAdapter): ChannelTypeGuide {
       const { input: _, ...schema } = schemas[name] ?? {};
       return { name, initial: defaults[name], ...guide, schema };
     }),
-    generated: generatedOf(adapter).flatMap(([name, { label }]) => (label ? [{ name, label }] : [])),
+    generated: generatedOf(adapter).flatMap(([name, { label }]) =>
+      label ? [{ name, label }] : [],
+    ),
   };
 }

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { ConversationsModule } from '../conversations/conversations.module';
 import { CustomersModule } from '../customers/customers.module';
+import { NotificationsModule } from '../notifications/notifications.module';
 import { OrganizationModule } from '../organization/organization.module';
 import { ChannelDirectory } from './channel-directory';
 import { ChannelHealth } from './channel-health';
@@ -32,7 +33,7 @@ const shared = [
 ];
 
 @Module({
-  imports: [OrganizationModule, CustomersModule, ConversationsModule],
+  imports: [NotificationsModule, OrganizationModule, CustomersModule, ConversationsModule],
   controllers: [ChannelsController, WebhooksController],
   providers: [
     ...shared,

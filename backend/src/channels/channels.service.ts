@@ -86,8 +86,13 @@ export class ChannelsService {
   remove(actor: Actor, id: string): Promise<void> {
     return this.database.transaction(async (tx) => {
       const channel = await this.lock(tx, actor, id);
-      const [used] = await tx.select().from(identities).where(eq(identities.channelId, id)).limit(1);
-      if (used) throw conflict('channel_in_use', 'This channel has conversations; switch it off instead');
+      const [used] = await tx
+        .select()
+        .from(identities)
+        .where(eq(identities.channelId, id))
+        .limit(1);
+      if (used)
+        throw conflict('channel_in_use', 'This channel has conversations; switch it off instead');
       await tx.delete(channels).where(eq(channels.id, id));
       this.announce(tx, channel);
     });
@@ -124,7 +129,9 @@ export class ChannelsService {
       const configured = adapter && settle(adapter, this.directory.settingsOf(before));
       const set = { ...changes, ...configured?.columns };
       if (hasChanges(set)) {
-        const after = only(await tx.update(channels).set(set).where(eq(channels.id, id)).returning());
+        const after = only(
+          await tx.update(channels).set(set).where(eq(channels.id, id)).returning(),
+        );
         if (configured) await this.health.forgetErrors(tx, id);
         if (configured || changes.enabled) await this.upkeep.schedule(tx, after);
         this.announce(tx, after);
@@ -159,7 +166,8 @@ export class ChannelsService {
     return rows.map(({ channel, health }) => {
       const { secrets, settings, createdAt, ...facts } = channel;
       const shared = { ...facts, createdAt: createdAt.toISOString() };
-      if (actor.role !== 'admin') return { ...shared, settings: {}, webhookUrl: null, health: null };
+      if (actor.role !== 'admin')
+        return { ...shared, settings: {}, webhookUrl: null, health: null };
       const hasWebhook = !channel.simulated && this.registry.of(channel)?.webhook;
       return {
         ...shared,

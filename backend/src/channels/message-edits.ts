@@ -22,7 +22,9 @@ export class MessageEdits {
       const changes = await edit(message);
       if (!changes) continue;
       const extras = { ...message.extras, ...changes.extras };
-      changed.push(...(await this.log.change(tx, eq(messages.id, message.id), { ...changes, extras })));
+      changed.push(
+        ...(await this.log.change(tx, eq(messages.id, message.id), { ...changes, extras })),
+      );
     }
     return changed;
   }

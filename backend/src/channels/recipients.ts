@@ -1,6 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gte, inArray, like } from 'drizzle-orm';
-import { conversations, messages, type ConversationRow } from '../conversations/conversations.tables';
+import {
+  conversations,
+  messages,
+  type ConversationRow,
+} from '../conversations/conversations.tables';
 import { customers, identities } from '../customers/customers.tables';
 import { only, type Db } from '../platform/database/database';
 import type { Capabilities } from './adapter/capabilities';
@@ -31,7 +35,8 @@ export class Recipients {
   async isSimulated(db: Db, { simulated, identityId }: ConversationRow): Promise<boolean> {
     const isPretended = like(identities.externalId, `${SIMULATED_PREFIX}%`);
     return (
-      simulated || (await db.$count(identities, and(eq(identities.id, identityId), isPretended))) > 0
+      simulated ||
+      (await db.$count(identities, and(eq(identities.id, identityId), isPretended))) > 0
     );
   }
 
@@ -61,7 +66,11 @@ export class Recipients {
   async load(db: Db, identityId: string, { window }: Capabilities): Promise<Recipient & Reach> {
     const { externalId, name, contact } = only(
       await db
-        .select({ externalId: identities.externalId, name: customers.name, contact: channelContacts })
+        .select({
+          externalId: identities.externalId,
+          name: customers.name,
+          contact: channelContacts,
+        })
         .from(identities)
         .innerJoin(customers, eq(customers.id, identities.customerId))
         .leftJoin(channelContacts, eq(channelContacts.identityId, identities.id))
@@ -87,7 +96,9 @@ export class Recipients {
       .where(and(ofIdentity(db, identityId), eq(messages.sender, 'customer')))
       .orderBy(desc(messages.sentAt))
       .limit(RECENT_MESSAGES);
-    const times = recent.map(({ sentAt, extras }) => new Date(extras.writtenAt ?? sentAt).getTime());
+    const times = recent.map(({ sentAt, extras }) =>
+      new Date(extras.writtenAt ?? sentAt).getTime(),
+    );
     return times.length > 0 ? new Date(Math.max(...times)) : null;
   }
 

@@ -107,7 +107,11 @@ export class ChannelIntake {
         : await this.echoes.apply(channel, event, pause === undefined);
     if (isApplied || pause === undefined) return;
     // A date would come back from the job as text.
-    const later = { channelId: channel.id, event: { ...event, sentAt: undefined }, tries: tries + 1 };
+    const later = {
+      channelId: channel.id,
+      event: { ...event, sentAt: undefined },
+      tries: tries + 1,
+    };
     await this.jobs.enqueue(this.database.db, ApplyLater, later, { runAt: this.clock.in(pause) });
   }
 

@@ -30,7 +30,9 @@ export class Echoes {
     if (providerId && (await this.receipts.messageIdOf(db, channel.id, providerId))) return true;
     if (!isLastTry && unsettled.some(({ isClaimed }) => isClaimed)) return false;
 
-    const timedOut = unsettled.find(({ state, body }) => state === 'unknown' && body === event.text);
+    const timedOut = unsettled.find(
+      ({ state, body }) => state === 'unknown' && body === event.text,
+    );
     if (timedOut && providerId) {
       await this.database.transaction((tx) =>
         this.receipts.markSent(tx, channel.id, timedOut.id, [providerId]),

@@ -104,7 +104,8 @@ export class InboundMedia {
       const { name = media.name, contentType = media.contentType } = file;
       return await this.store(channel, { name, contentType }, media.content);
     } catch (thrown) {
-      const error = thrown instanceof ChannelError ? await this.health.failed(channel, thrown) : null;
+      const error =
+        thrown instanceof ChannelError ? await this.health.failed(channel, thrown) : null;
       if (isLast || error?.kind === 'permanent') return [];
       throw thrown;
     }

@@ -38,7 +38,8 @@ export class MessageChanges {
   private async changesTo(tx: Tx, message: MessageRow, { kind, text }: ChangeEvent) {
     if (message.extras.deleted) return null;
     if (kind === 'reaction') return { extras: { reaction: text || undefined } };
-    if (kind === 'edit') return text === message.body ? null : { body: text, extras: { edited: true } };
+    if (kind === 'edit')
+      return text === message.body ? null : { body: text, extras: { edited: true } };
     const fileIds = message.attachments.map(({ id }) => id);
     await this.files.discard(tx, fileIds);
     return { body: '', attachments: [], extras: { ...ERASED, deleted: true } };

@@ -49,7 +49,11 @@ export class Webhooks {
     const isOwn = ({ accountId }: ChannelEvent) => !accountId || accountId === ownAccount;
     const own = events.filter(isOwn);
     if (own.length < events.length) {
-      await this.passOn(channel, request, events.filter((event) => !isOwn(event)));
+      await this.passOn(
+        channel,
+        request,
+        events.filter((event) => !isOwn(event)),
+      );
     }
     // Refused rather than dropped, so that the provider keeps the message and tries again.
     if (own.length > 0 && !channel.enabled) throw forbidden('channel_off', 'This channel is off');
@@ -58,7 +62,9 @@ export class Webhooks {
     const takeReplies: TakeReplies = async (limit) => {
       const senderIds = own.map(({ senderId }) => senderId);
       const identity = await this.senders.find(this.database.db, channel.id, senderIds);
-      return identity ? this.courier.take({ channel, adapter, identityId: identity.id }, limit) : [];
+      return identity
+        ? this.courier.take({ channel, adapter, identityId: identity.id }, limit)
+        : [];
     };
     return webhook.acknowledge?.(own, this.directory.contextOf(channel), takeReplies);
   }

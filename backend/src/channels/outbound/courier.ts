@@ -86,7 +86,12 @@ export class Courier {
     const { channel, adapter, identityId } = route;
     const deadline = performance.now() + limit.waitMs;
     for (; performance.now() < deadline; await sleep(POLL_MS)) {
-      const { parts } = await this.queue.claim(channel, adapter.capabilities, identityId, limit.parts);
+      const { parts } = await this.queue.claim(
+        channel,
+        adapter.capabilities,
+        identityId,
+        limit.parts,
+      );
       if (parts.length === 0) continue;
       await this.database.transaction((tx) => this.markSent(tx, route, parts, { providerIds: [] }));
       return parts;
@@ -107,11 +112,18 @@ export class Courier {
     }
     const held = parts.filter(({ wasHeld }) => wasHeld).map(({ messageId }) => messageId);
     if (held.length > 0) {
-      await this.edits.apply(tx, inArray(messages.id, held), () => ({ extras: { held: undefined } }));
+      await this.edits.apply(tx, inArray(messages.id, held), () => ({
+        extras: { held: undefined },
+      }));
     }
     const [first] = parts;
     if (first && result.replyContext) {
-      await this.recipients.replaceContext(tx, route.identityId, first.to.context, result.replyContext);
+      await this.recipients.replaceContext(
+        tx,
+        route.identityId,
+        first.to.context,
+        result.replyContext,
+      );
     }
   }
 
@@ -124,7 +136,8 @@ export class Courier {
       );
       return 'rest';
     }
-    const mayRepeat = kind === 'retry' || (kind === 'unknown' && route.adapter.capabilities.idempotent);
+    const mayRepeat =
+      kind === 'retry' || (kind === 'unknown' && route.adapter.capabilities.idempotent);
     if (mayRepeat && part.attempts + 1 < MAX_ATTEMPTS) {
       const notBefore = this.clock.in(retryAfterMs ?? backOff(part.attempts));
       await this.queue.postpone(tx, part, notBefore);

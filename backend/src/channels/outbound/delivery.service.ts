@@ -120,7 +120,7 @@ export class Delivery implements OnModuleDestroy {
     this.runs.set(identityId, run);
     const drain = async () => {
       try {
-        for (let step: Step = 'next'; !this.stopping && (step === 'next' || run.again); ) {
+        for (let step: Step = 'next'; !this.stopping && (step === 'next' || run.again);) {
           run.again = false;
           step = await this.step(destination);
           if (!(step instanceof Date)) continue;

@@ -17,7 +17,10 @@ export const CLAIM_MS = 10 * SECOND;
 const claimExpiry = sql`now() + ${CLAIM_MS} * interval '1 millisecond'`;
 
 /** A literal, so that the partial index serves. */
-export const isWaiting = and(sql`${messages.deliveryState} = 'sending'`, eq(messages.private, false));
+export const isWaiting = and(
+  sql`${messages.deliveryState} = 'sending'`,
+  eq(messages.private, false),
+);
 
 export interface ClaimedPart extends OutboundPart {
   attempts: number;
@@ -101,7 +104,9 @@ export class PartQueue {
   async restart(tx: Tx, messageId: string): Promise<void> {
     const own = eq(messageParts.messageId, messageId);
     const failure = and(eq(receipts.partId, messageParts.id), eq(receipts.state, 'failed'));
-    await tx.delete(messageParts).where(and(own, exists(tx.select().from(receipts).where(failure))));
+    await tx
+      .delete(messageParts)
+      .where(and(own, exists(tx.select().from(receipts).where(failure))));
     await tx
       .update(messageParts)
       .set({ attempts: 0, notBefore: null, claimedUntil: null })

@@ -35,7 +35,13 @@ export class Receipts {
     const { targetId: providerId, state, error = null } = event;
     if (!providerId) return;
     const namedPart = await this.ownPart(tx, channelId, event.partId);
-    const { partId } = await this.note(tx, { channelId, providerId, partId: namedPart, state, error });
+    const { partId } = await this.note(tx, {
+      channelId,
+      providerId,
+      partId: namedPart,
+      state,
+      error,
+    });
     if (partId) await this.settlePart(tx, partId);
   }
 
