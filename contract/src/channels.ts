@@ -73,10 +73,6 @@ export class TemplateMessage {
   @Nested(TemplateChoice) template!: TemplateChoice;
 }
 
-export class CustomerChoice {
-  @Uuid() customerId!: string;
-}
-
 /** A channel on which an agent can start a conversation with this customer. */
 export interface WritableChannel extends Pick<Channel, 'id' | 'type' | 'name' | 'simulated'> {
   address: string;
@@ -84,7 +80,8 @@ export interface WritableChannel extends Pick<Channel, 'id' | 'type' | 'name' | 
   takesSubject: boolean;
 }
 
-export class FirstMessage extends CustomerChoice {
+export class FirstMessage {
+  @Uuid() customerId!: string;
   @Uuid() channelId!: string;
   @Uuid() clientId!: string;
   @Optional() @Text({ max: MAX_MESSAGE_LENGTH }) body?: string;

@@ -18,6 +18,12 @@ export class ChannelRegistry {
     return this.adapters.get(type);
   }
 
+  /** False where customers read from this server. */
+  hasProvider(channel: { type: string }): boolean {
+    const adapter = this.of(channel);
+    return adapter?.send !== undefined || adapter?.connect !== undefined;
+  }
+
   all(): ChannelAdapter[] {
     return [...this.adapters.values()];
   }

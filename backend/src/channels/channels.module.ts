@@ -16,6 +16,7 @@ import { Echoes } from './inbound/echoes';
 import { InboundMedia } from './inbound/inbound-media';
 import { InboundMessages } from './inbound/inbound-messages';
 import { MessageChanges } from './inbound/message-changes';
+import { ProfileNames } from './inbound/profile-names';
 import { Senders } from './inbound/senders';
 import { WebhooksController } from './inbound/webhooks.controller';
 import { Webhooks } from './inbound/webhooks.service';
@@ -26,6 +27,12 @@ import { PartContents } from './outbound/part-contents';
 import { PartQueue } from './outbound/part-queue';
 import { Receipts } from './outbound/receipts.service';
 import { Recipients } from './recipients';
+import { SimulatorController } from './simulator/simulator.controller';
+import { Simulator } from './simulator/simulator.service';
+import { FirstMessages } from './writing/first-messages.service';
+import { Replies } from './writing/replies.service';
+import { Templates } from './writing/templates.service';
+import { WritingController } from './writing/writing.controller';
 
 const shared = [
   ...[ChannelsService, ChannelRegistry, ChannelDirectory, ChannelHealth, ChannelLinks],
@@ -34,11 +41,12 @@ const shared = [
 
 @Module({
   imports: [NotificationsModule, OrganizationModule, CustomersModule, ConversationsModule],
-  controllers: [ChannelsController, WebhooksController],
+  controllers: [ChannelsController, WebhooksController, WritingController, SimulatorController],
   providers: [
     ...shared,
     ...[ChannelMemories, ChannelUpkeep, MessageEdits],
-    ...[Webhooks, InboundMessages, Echoes, MessageChanges, Senders],
+    ...[Webhooks, InboundMessages, Echoes, MessageChanges, Senders, ProfileNames],
+    ...[Templates, Replies, FirstMessages, Simulator],
     ...[Delivery, Courier, PartQueue, PartContents],
   ],
   exports: shared,

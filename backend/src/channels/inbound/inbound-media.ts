@@ -78,7 +78,7 @@ export class InboundMedia {
     const channel = await this.directory.find(job.channelId);
     if (!channel) return;
     const lane = this.lanes.of(channel.id);
-    if (lane.load >= COPIES_PER_CHANNEL) {
+    if (lane.isFull) {
       return this.jobs.enqueue(this.database.db, CopyMedia, job, { runAt: this.clock.in(SECOND) });
     }
     const copied: StoredFile[] = [];

@@ -61,9 +61,7 @@ export class Delivery implements OnModuleDestroy {
   @OnEvent(MessageAwaitsDelivery)
   async accept(tx: Tx, { conversation, message }: MessageAwaitsDelivery): Promise<void> {
     const { channelId, identityId, channelType: type } = conversation;
-    const adapter = this.registry.of({ type });
-    const hasProvider = adapter && ('send' in adapter || 'connect' in adapter);
-    if (hasProvider && !(await this.recipients.isSimulated(tx, conversation))) {
+    if (this.registry.hasProvider({ type }) && !(await this.recipients.isSimulated(tx, conversation))) {
       await this.queue.restart(tx, message.id);
       await this.jobs.enqueue(tx, Deliver, { channelId, identityId });
       return;

@@ -12,6 +12,10 @@ export class Lane {
     return this.running + this.waiting.length;
   }
 
+  get isFull(): boolean {
+    return this.running === this.width;
+  }
+
   async run<Result>(task: () => Promise<Result>): Promise<Result> {
     if (this.running < this.width) this.running++;
     else await new Promise<void>((resolve) => this.waiting.push(resolve));

@@ -1,0 +1,72 @@
+import { excerpt, storableText } from '@contact-center/contract/text';
+import { Injectable } from '@nestjs/common';
+import { and, eq, sql } from 'drizzle-orm';
+import { ConversationStore } from '../../conversations/conversation-store';
+import { ConversationChanged } from '../../conversations/conversations.events';
+import { customers, identities } from '../../customers/customers.tables';
+import { Clock, SECOND } from '../../platform/clock';
+import { Database, type Tx } from '../../platform/database/database';
+import { OnEvent } from '../../platform/events/events';
+import { Job, Jobs, OnJob } from '../../platform/jobs/jobs';
+import { searchVector } from '../../platform/search/tokens';
+import { ChannelError } from '../adapter/channel-error';
+import { ChannelDirectory } from '../channel-directory';
+import { ChannelRegistry } from '../channel-registry';
+import { Lanes } from '../outbound/lanes';
+import { unnamed } from './senders';
+
+const FetchName = new Job<{ conversationId: string }>('channel.fetch-name', 4);
+const CALLS_PER_CHANNEL = 2;
+
+/** Asks the provider for a new customer's name, where its events carry none. */
+@Injectable()
+export class ProfileNames {
+  private readonly lanes = new Lanes(CALLS_PER_CHANNEL);
+
+  constructor(
+    private readonly database: Database,
+    private readonly directory: ChannelDirectory,
+    private readonly registry: ChannelRegistry,
+    private readonly store: ConversationStore,
+    private readonly jobs: Jobs,
+    private readonly clock: Clock,
+  ) {}
+
+  @OnEvent(ConversationChanged)
+  async ask(tx: Tx, { before, after }: ConversationChanged): Promise<void> {
+    if (before || after.simulated || !this.registry.of({ type: after.channelType })?.fetchProfile) return;
+    await this.jobs.enqueue(tx, FetchName, { conversationId: after.id });
+  }
+
+  @OnJob(FetchName)
+  async fetch(job: (typeof FetchName)['payload']): Promise<void> {
+    const { db } = this.database;
+    const conversation = await this.store.find(db, job.conversationId);
+    const channel = conversation && (await this.directory.find(conversation.channelId));
+    if (!conversation || !channel) return;
+    const [identity] = await db.select().from(identities).where(eq(identities.id, conversation.identityId));
+    if (!identity || conversation.customerName !== unnamed(identity.externalId)) return;
+
+    const lane = this.lanes.of(channel.id);
+    if (lane.isFull) return this.jobs.enqueue(db, FetchName, job, { runAt: this.clock.in(SECOND) });
+    const context = this.directory.contextOf(channel);
+    const profile = await lane
+      .run(async () => this.registry.of(channel)?.fetchProfile?.(identity.externalId, context))
+      .catch((error: unknown) => {
+        // Providers often refuse, and the conversation works without a name.
+        if (!(error instanceof ChannelError) || error.kind === 'retry') throw error;
+      });
+    const name = excerpt(storableText(profile?.name ?? ''), 120);
+    if (!name) return;
+
+    await this.database.transaction(async (tx) => {
+      const isStillUnnamed = eq(customers.name, conversation.customerName);
+      await tx
+        .update(customers)
+        .set({ name, search: sql`${customers.search} || ${searchVector(name)}::tsvector` })
+        .where(and(eq(customers.id, conversation.customerId), isStillUnnamed));
+      const locked = await this.store.lock(tx, conversation.id);
+      if (locked) await this.store.change(tx, locked, { language: locked.language ?? profile?.language });
+    });
+  }
+}
