@@ -16,6 +16,7 @@ export function useProviders(...types: string[]) {
   const server = useServer({
     environment: () => Object.assign({ ...NO_PROVIDERS }, ...all.map((one) => one.endpoints())),
   });
+  for (const provider of all) provider.now = () => server.clock.now().getTime();
   afterAll(() => Promise.all(all.map((provider) => provider.stop())));
   return { server, providers, connect: (type: string) => connect(server, type, providers[type]) };
 }

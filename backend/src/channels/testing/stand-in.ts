@@ -55,6 +55,7 @@ export abstract class StandIn {
   calls: Call[] = [];
   faults: Fault[] = [];
   revoked = false;
+  now = () => Date.now();
   /** While set, calls wait for it. */
   stall?: Promise<void>;
   protected uploads = new Map<string, string>();

@@ -28,7 +28,7 @@ export class LineStandIn extends StandIn {
       type: 'message',
       mode: 'active',
       webhookEventId: `event-${id}`,
-      timestamp: Date.now(),
+      timestamp: this.now(),
       replyToken: `reply-${id}`,
       source: { type: 'user', userId: from },
       message: { id, ...content },

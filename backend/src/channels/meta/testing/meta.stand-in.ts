@@ -55,7 +55,7 @@ export class MessengerStandIn extends MetaStandIn {
 
   envelope(from: string, ...events: object[]) {
     const parties = { sender: { id: from }, recipient: { id: this.accountId } };
-    const messaging = events.map((event) => ({ ...parties, timestamp: Date.now(), ...event }));
+    const messaging = events.map((event) => ({ ...parties, timestamp: this.now(), ...event }));
     return { object: this.object, entry: [{ id: this.accountId, messaging }] };
   }
 

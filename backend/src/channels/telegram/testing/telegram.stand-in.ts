@@ -24,7 +24,7 @@ export class TelegramStandIn extends StandIn {
     const sizes = [90, 1280, 320].map((width) => ({ file_id: `p${width}`, width, height: width }));
     const message = {
       message_id: Number(id),
-      date: Math.floor(Date.now() / 1000),
+      date: Math.floor(this.now() / 1000),
       chat: { id: Number(from), type: 'private' },
       from: { id: Number(from), first_name: 'Ana', last_name: 'Lima' },
       ...(photo ? { photo: sizes } : { text }),

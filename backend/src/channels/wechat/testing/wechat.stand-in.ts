@@ -34,7 +34,7 @@ export class WeChatStandIn extends StandIn {
     return {
       ToUserName: 'gh_shop',
       FromUserName: from,
-      CreateTime: Math.floor(Date.now() / 1000),
+      CreateTime: Math.floor(this.now() / 1000),
       MsgId: id,
       ...(photo ? { MsgType: 'image', MediaId: 'media-1' } : { MsgType: 'text', Content: text }),
     };

@@ -49,7 +49,7 @@ export class WhatsAppStandIn extends MetaStandIn {
       : { type: 'text', text: { body: text } };
     return this.envelope({
       contacts: [{ wa_id: from, profile: { name: 'Ana Lima' } }],
-      messages: [{ from, id, timestamp: String(Math.floor(Date.now() / 1000)), ...content }],
+      messages: [{ from, id, timestamp: String(Math.floor(this.now() / 1000)), ...content }],
     });
   }
 

@@ -41,7 +41,7 @@ export class XStandIn extends StandIn {
     return {
       for_user_id: this.settings.userId,
       direct_message_events: [
-        { type: 'message_create', id, created_timestamp: `${Date.now()}`, message_create: created },
+        { type: 'message_create', id, created_timestamp: `${this.now()}`, message_create: created },
       ],
       users: { [from]: { name: 'Ana Lima' } },
     };
@@ -54,7 +54,7 @@ export class XStandIn extends StandIn {
   }
 
   protected refusal(fault: string): Answer {
-    const reset = { 'x-rate-limit-reset': String(Math.ceil(Date.now() / 1000) + 1) };
+    const reset = { 'x-rate-limit-reset': String(Math.ceil(this.now() / 1000) + 1) };
     return { ...refuse({ outage: 503, rateLimit: 429 }[fault] ?? 403, fault), headers: reset };
   }
 
