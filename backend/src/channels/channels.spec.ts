@@ -10,7 +10,9 @@ it('describes a form for every type', async () => {
   const { admin } = await server.company();
   const guides = await admin.list('/channel-types');
   expect(guides.map(({ type }) => type)).toEqual(CHAT_CHANNEL_TYPES);
-  expect(guides.flatMap(({ settings }) => settings).filter(({ schema }) => !schema.type)).toEqual([]);
+  expect(guides.flatMap(({ settings }) => settings).filter(({ schema }) => !schema.type)).toEqual(
+    [],
+  );
 });
 
 it('says which settings are missing or wrong', async () => {
@@ -23,12 +25,22 @@ it('says which settings are missing or wrong', async () => {
 it('seals secrets, shows generated ones once, and keeps them over a change', async () => {
   const { admin, hire } = await server.company();
   const { verifyToken: _, ...entered } = facebook.settings;
-  const { id, generated } = await admin.post('/channels', { type: 'facebook', name: 'P', ...entered });
+  const { id, generated } = await admin.post('/channels', {
+    type: 'facebook',
+    name: 'P',
+    ...entered,
+  });
   const handshake = (token: string) =>
     server
       .client()
-      .request('get', `/webhooks/${id}?hub.mode=subscribe&hub.challenge=1&hub.verify_token=${token}`);
-  const changed = await admin.patch(`/channels/${id}`, { name: 'Page', pageId: facebook.accountId });
+      .request(
+        'get',
+        `/webhooks/${id}?hub.mode=subscribe&hub.challenge=1&hub.verify_token=${token}`,
+      );
+  const changed = await admin.patch(`/channels/${id}`, {
+    name: 'Page',
+    pageId: facebook.accountId,
+  });
   await handshake(generated.verifyToken).expect(200);
   expect(await admin.post(`/channels/${id}/test`)).toEqual({ ok: true, account: 'Example Shop' });
 

@@ -43,7 +43,7 @@ describe('readJson', () => {
     expect(readJson(Buffer.from(body))).toEqual({
       id: '12345678901234567891',
       text: 'a": 12345678901234567',
-      x: 1.2345678901234568,
+      x: Number('1.23456789012345678'),
     });
   });
 });

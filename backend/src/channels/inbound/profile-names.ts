@@ -34,7 +34,8 @@ export class ProfileNames {
 
   @OnEvent(ConversationChanged)
   async ask(tx: Tx, { before, after }: ConversationChanged): Promise<void> {
-    if (before || after.simulated || !this.registry.of({ type: after.channelType })?.fetchProfile) return;
+    if (before || after.simulated || !this.registry.of({ type: after.channelType })?.fetchProfile)
+      return;
     await this.jobs.enqueue(tx, FetchName, { conversationId: after.id });
   }
 
@@ -44,7 +45,10 @@ export class ProfileNames {
     const conversation = await this.store.find(db, job.conversationId);
     const channel = conversation && (await this.directory.find(conversation.channelId));
     if (!conversation || !channel) return;
-    const [identity] = await db.select().from(identities).where(eq(identities.id, conversation.identityId));
+    const [identity] = await db
+      .select()
+      .from(identities)
+      .where(eq(identities.id, conversation.identityId));
     if (!identity || conversation.customerName !== unnamed(identity.externalId)) return;
 
     const lane = this.lanes.of(channel.id);
@@ -66,7 +70,8 @@ export class ProfileNames {
         .set({ name, search: sql`${customers.search} || ${searchVector(name)}::tsvector` })
         .where(and(eq(customers.id, conversation.customerId), isStillUnnamed));
       const locked = await this.store.lock(tx, conversation.id);
-      if (locked) await this.store.change(tx, locked, { language: locked.language ?? profile?.language });
+      if (locked)
+        await this.store.change(tx, locked, { language: locked.language ?? profile?.language });
     });
   }
 }

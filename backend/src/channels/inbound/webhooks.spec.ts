@@ -63,7 +63,9 @@ it('applies quotes, reactions, edits and deletions, also ahead of their message'
   const { admin, hook, accept } = await connect('whatsapp');
   const send = (...messages: object[]) =>
     hook(whatsapp.envelope({ messages: messages.map((one) => ({ from: '1555', ...one })) }));
-  await send({ edit: { original_message_id: 'a', message: { text: { body: 'My card is 4111' } } } });
+  await send({
+    edit: { original_message_id: 'a', message: { text: { body: 'My card is 4111' } } },
+  });
   await send(text('1555', 'a', 'My crad'));
   await server.advance(1000);
   await send(text('1555', 'b', 'This one', { context: { id: 'a' } }));
@@ -147,6 +149,8 @@ it('answers a handshake with the bare challenge', async () => {
       .client()
       .request('get', `/webhooks/${channel.id}`)
       .query({ 'hub.mode': 'subscribe', 'hub.verify_token': token, 'hub.challenge': '<b>7' });
-  await ask('meta-verify-token').expect(200, '<b>7').expect('content-type', /text\/plain/);
+  await ask('meta-verify-token')
+    .expect(200, '<b>7')
+    .expect('content-type', /text\/plain/);
   await ask('guess').expect(403);
 });

@@ -40,7 +40,7 @@ async function renewToken(context: Context): Promise<void> {
       access_token: stored.value,
     });
     const graph = graphAt(context, unversioned, stored.value);
-    const answer = await graph(`refresh_access_token?${query}`);
+    const answer = await graph(`refresh_access_token?${query.toString()}`);
     return { origin, value: textAt(answer, 'access_token') ?? stored.value, since: now };
   });
 }

@@ -61,7 +61,10 @@ export class Delivery implements OnModuleDestroy {
   @OnEvent(MessageAwaitsDelivery)
   async accept(tx: Tx, { conversation, message }: MessageAwaitsDelivery): Promise<void> {
     const { channelId, identityId, channelType: type } = conversation;
-    if (this.registry.hasProvider({ type }) && !(await this.recipients.isSimulated(tx, conversation))) {
+    if (
+      this.registry.hasProvider({ type }) &&
+      !(await this.recipients.isSimulated(tx, conversation))
+    ) {
       await this.queue.restart(tx, message.id);
       await this.jobs.enqueue(tx, Deliver, { channelId, identityId });
       return;

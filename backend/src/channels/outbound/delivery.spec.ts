@@ -77,7 +77,9 @@ it('does not repeat a send that timed out, and lets its receipt settle it', asyn
 
   const [{ id, call }] = whatsapp.delivered;
   const { biz_opaque_callback_data } = call.body;
-  await hook(whatsapp.envelope({ statuses: [{ id, status: 'delivered', biz_opaque_callback_data }] }));
+  await hook(
+    whatsapp.envelope({ statuses: [{ id, status: 'delivered', biz_opaque_callback_data }] }),
+  );
   await becomes(message, { deliveryState: 'delivered', deliveryError: null });
 });
 

@@ -71,7 +71,8 @@ export class Simulator {
   private async open(actor: Actor, { channelId, personId }: SimulatedCustomer) {
     const channel = await this.channels.findFor(actor, channelId);
     const capabilities = this.registry.of(channel)?.capabilities;
-    if (!capabilities) throw invalidField('channelId', 'not_a_chat', 'This channel carries no chats');
+    if (!capabilities)
+      throw invalidField('channelId', 'not_a_chat', 'This channel carries no chats');
     return { channel, capabilities, externalId: SIMULATED_PREFIX + personId };
   }
 }

@@ -56,7 +56,7 @@ export function tokenSource(context: WeChatContext): TokenSource {
 }
 
 export function apiUrl(context: WeChatContext, path: string, query: Record<string, string>) {
-  return `${context.endpoint('WECHAT_API_URL')}/cgi-bin/${path}?${new URLSearchParams(query)}`;
+  return `${context.endpoint('WECHAT_API_URL')}/cgi-bin/${path}?${new URLSearchParams(query).toString()}`;
 }
 
 export const isStaleToken = (body: unknown) => STALE_TOKEN.includes(numberAt(body, 'errcode') ?? 0);

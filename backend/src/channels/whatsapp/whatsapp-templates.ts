@@ -55,7 +55,7 @@ export async function approvedTemplates(context: Context, name?: string) {
   });
   const templates: ApprovedTemplate[] = [];
   for (let count = 0; count < MAX_PAGES; count++) {
-    const path = `${context.settings.businessAccountId}/message_templates?${query}`;
+    const path = `${context.settings.businessAccountId}/message_templates?${query.toString()}`;
     const page = await graphOf(context)(path);
     templates.push(...listAt(page, 'data').flatMap(readTemplate));
     const after = textAt(page, 'paging', 'cursors', 'after');

@@ -44,14 +44,19 @@ export class FirstMessages {
     const channel = await this.channels.findFor(actor, input.channelId);
     const way = this.writable(channel, customer);
     if (!way) {
-      throw invalidField('channelId', 'cannot_write_first', 'This channel cannot reach this customer');
+      throw invalidField(
+        'channelId',
+        'cannot_write_first',
+        'This channel cannot reach this customer',
+      );
     }
     const content = { ...(await this.contentOf(channel, way, input)), clientId: input.clientId };
     return this.database.transaction(async (tx) => {
       const identity = await this.identityFor(tx, channel, customer, way.address);
       const [latest] = await this.store.latestOf(tx, identity.id).for('no key update');
       const mine = { state: 'active', assigneeId: actor.id, simulated: channel.simulated } as const;
-      const open = latest && !latest.closedAt ? latest : await this.store.open(tx, channel, identity, mine);
+      const open =
+        latest && !latest.closedAt ? latest : await this.store.open(tx, channel, identity, mine);
       if (!canSee(actor, open)) {
         throw conflict('with_another_team', 'Another team has an open conversation with them here');
       }
@@ -95,7 +100,15 @@ export class FirstMessages {
     }
     const values = { orgId: channel.orgId, channelId: channel.id, customerId: customer.id };
     const externalId = only(ids);
-    return known ?? only(await tx.insert(identities).values({ ...values, externalId }).returning());
+    return (
+      known ??
+      only(
+        await tx
+          .insert(identities)
+          .values({ ...values, externalId })
+          .returning(),
+      )
+    );
   }
 
   private async customer({ orgId }: Actor, id: string): Promise<CustomerRow> {

@@ -45,7 +45,8 @@ export class Templates {
     const template = (await this.list(channel)).find(
       (one) => one.name === name && one.language === language,
     );
-    if (!template) throw invalidField('template', 'unknown_template', 'Choose an approved template');
+    if (!template)
+      throw invalidField('template', 'unknown_template', 'Choose an approved template');
     if (values.length !== template.valueCount) {
       const message = `This template takes ${template.valueCount} values`;
       throw invalidField('template.values', 'template_values', message);

@@ -31,7 +31,11 @@ export class WritingController {
   }
 
   @Post('conversations/:id/template-messages')
-  async sendTemplate(@CurrentActor() actor: Actor, @Id() id: string, @Body() input: TemplateMessage) {
+  async sendTemplate(
+    @CurrentActor() actor: Actor,
+    @Id() id: string,
+    @Body() input: TemplateMessage,
+  ) {
     return toMessage((await this.replies.sendTemplate(actor, id, input)).message, this.files);
   }
 
