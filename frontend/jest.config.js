@@ -1,0 +1,22 @@
+const project = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  testMatch,
+  setupFiles: ['<rootDir>/../scripts/seed-property-tests.js', '<rootDir>/src/testing/setup.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@react-native|react-native|@?expo|@shopify/flash-list|standard-navigation))',
+    '/contract/dist/',
+  ],
+});
+
+// Components run under both presets; plain modules need only one.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [project('ios', ['**/*.test.ts?(x)']), project('android', ['**/*.test.tsx'])],
+};

@@ -1,0 +1,39 @@
+// `web` builds dist/. `native` compiles the iOS and Android bundles to Hermes bytecode, as a check.
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+function expoExport(...args) {
+  const { status } = spawnSync('npx', ['expo', 'export', ...args], {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+  });
+  if (status !== 0) process.exit(1);
+}
+
+if (process.argv[2] === 'web') {
+  expoExport('-p', 'web');
+  for (const file of readdirSync('dist', { recursive: true })) {
+    if (!/\.(js|css|ttf)$/.test(file)) continue;
+    writeFileSync(
+      join('dist', `${file}.gz`),
+      gzipSync(readFileSync(join('dist', file)), { level: 9 }),
+    );
+  }
+} else {
+  const folder = mkdtempSync(join(tmpdir(), 'contact-center-native-'));
+  // The Hermes compiler has no build for Linux on Arm.
+  const hasCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
+  expoExport(
+    '-p',
+    'ios',
+    '-p',
+    'android',
+    '--output-dir',
+    folder,
+    ...(hasCompiler ? [] : ['--no-bytecode']),
+  );
+  rmSync(folder, { recursive: true });
+}

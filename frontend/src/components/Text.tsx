@@ -1,0 +1,40 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { font, useColors, type Colors } from '@/theme';
+
+const variants = StyleSheet.create({
+  title: { fontFamily: font.title, fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: font.heading, fontSize: 17, lineHeight: 22 },
+  name: { fontFamily: font.heading, fontSize: 15, lineHeight: 20 },
+  body: { fontFamily: font.body, fontSize: 15, lineHeight: 21 },
+  label: { fontFamily: font.medium, fontSize: 14, lineHeight: 19 },
+  small: { fontFamily: font.body, fontSize: 13, lineHeight: 18 },
+  tiny: { fontFamily: font.medium, fontSize: 11, lineHeight: 15 },
+  overline: {
+    fontFamily: font.medium,
+    fontSize: 11,
+    lineHeight: 15,
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
+  },
+});
+
+export interface TextProps extends ComponentProps<typeof NativeText> {
+  variant?: keyof typeof variants;
+  tone?: keyof Colors;
+  /** Takes the free width of a row. */
+  grow?: boolean;
+}
+
+export function Text({ variant = 'body', tone, grow, style, ...rest }: TextProps) {
+  const color =
+    useColors()[tone ?? (['small', 'tiny', 'overline'].includes(variant) ? 'muted' : 'text')];
+  const level = { title: 1, heading: 2 }[variant as string];
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      style={[variants[variant], { color, flexShrink: 1 }, grow && { flex: 1 }, style]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { View } from 'react-native';
+import { radius, space } from '@/theme';
+import { Notice } from './States';
+
+const frame = {
+  width: '90%',
+  maxWidth: 440,
+  borderRadius: radius.control,
+  boxShadow: '0 4px 16px rgba(0,0,0,0.15)',
+} as const;
+
+const toast = (tone: 'danger' | 'success' | 'neutral'): ToastConfig[string] =>
+  function Message({ text1, isVisible }) {
+    return isVisible && text1 ? (
+      <View style={frame}>
+        <Notice tone={tone} text={text1} />
+      </View>
+    ) : null;
+  };
+
+const CONFIG = { error: toast('danger'), success: toast('success'), info: toast('neutral') };
+
+export function Toasts() {
+  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + space.lg} />;
+}

@@ -1,0 +1,72 @@
+import type { InputClass } from '@contact-center/contract/field-schema';
+import { validateInput } from '@contact-center/contract/validate';
+import {
+  useForm as useHookForm,
+  type DefaultValues,
+  type FieldPath,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { ApiError, errorText } from '@/api/errors';
+import { refusalText } from '@/i18n';
+
+export type Form<Values extends object> = UseFormReturn<Values> & {
+  /** Checks the fields with the server's own DTO, then saves. */
+  submit: () => void;
+  busy: boolean;
+  /** A refusal that belongs to no field. */
+  failure: string | undefined;
+};
+
+/** An empty box means "left out" wherever the DTO will not take an empty text. */
+function validateTyped<Values extends object>(input: InputClass<Values>, typed: object) {
+  const { problems = {} } = validateInput(input, typed);
+  const given = Object.entries(typed).filter(
+    ([name, value]) => value !== '' || !(name in problems),
+  );
+  return validateInput(input, Object.fromEntries(given));
+}
+
+export function useForm<Values extends object>(
+  input: InputClass<Values>,
+  defaults: Partial<NoInfer<Values>>,
+  save: (values: Values) => unknown,
+): Form<Values> {
+  const form = useHookForm<Values>({ defaultValues: defaults as DefaultValues<Values> });
+  const { isSubmitting, errors } = form.formState;
+
+  /** Puts each message beside its field, or above the buttons if the form shows no such field. */
+  const show = (messages: [path: string, message: string][]) => {
+    const shown = [...form.control._names.mount];
+    for (const [path, message] of messages) {
+      const name = shown.find((name) => `${path}.`.startsWith(`${name}.`));
+      form.setError((name as FieldPath<Values> | undefined) ?? 'root', { message });
+    }
+  };
+
+  const checkAndSave = async (typed: Values) => {
+    const { value, problems } = validateTyped(input, typed);
+    if (problems)
+      return show(Object.entries(problems).map(([path, problem]) => [path, refusalText(problem)]));
+    try {
+      await save(value);
+      form.reset(undefined, { keepValues: true, keepDirty: false });
+    } catch (error) {
+      const { fields, code } =
+        error instanceof ApiError ? error.body : { fields: undefined, code: '' };
+      const messages = Object.entries(fields ?? { root: '' });
+      show(
+        messages.map(([path, message]) => [
+          path,
+          code === 'invalid_input' ? message : errorText(error),
+        ]),
+      );
+    }
+  };
+
+  const submit = () => {
+    if (isSubmitting) return;
+    form.clearErrors();
+    void form.handleSubmit(checkAndSave)();
+  };
+  return { ...form, submit, busy: isSubmitting, failure: errors.root?.message };
+}

@@ -1,0 +1,64 @@
+import type { Health } from '@contact-center/contract/api';
+import type { Me } from '@contact-center/contract/auth';
+import { Stack } from 'expo-router';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useOnline } from '@/api/online';
+import { refresh, useRecord } from '@/api/queries';
+import { useSession } from '@/api/session';
+import { Text } from '@/components/Text';
+import { useCommonT } from '@/i18n/common';
+import { useResync, useServerEvent } from '@/realtime/hooks';
+import { makeStyles, space, useIsWide } from '@/theme';
+import { BottomTabs, TopBar } from './Bars';
+import { useT } from './i18n';
+
+/** Keeps the signed-in employee, and everything on screen, as the server has it. */
+function useFreshData(): void {
+  const { data: me } = useRecord<Me>('/me', undefined, { cache: false });
+  useEffect(() => void (me && useSession.setState({ me })), [me]);
+  useResync(() => void refresh());
+  useServerEvent('agent.status', ({ employeeId, status }) => {
+    const { me } = useSession.getState();
+    if (me?.id === employeeId) useSession.setState({ me: { ...me, agentStatus: status } });
+  });
+}
+
+export function SignedInLayout() {
+  const t = useT();
+  const common = useCommonT();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const isOnline = useOnline();
+  const isDemo = useRecord<Health>('/health').data?.demo;
+  useFreshData();
+  return (
+    <SafeAreaView style={styles.page}>
+      {isDemo && (
+        <Text variant="tiny" tone="bot" style={[styles.strip, styles.demo]}>
+          {t('sample')}
+        </Text>
+      )}
+      {isWide && <TopBar />}
+      {!isOnline && (
+        <Text variant="small" tone="attention" role="alert" style={[styles.strip, styles.offline]}>
+          {common('offline')}
+        </Text>
+      )}
+      <View role="main" style={styles.page}>
+        <Stack screenOptions={{ headerShown: false, contentStyle: styles.page }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </View>
+      {!isWide && <BottomTabs />}
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  strip: { textAlign: 'center', padding: space.xs, flexShrink: 0 },
+  demo: { backgroundColor: colors.botFill },
+  offline: { backgroundColor: colors.attentionFill },
+}));
