@@ -9,11 +9,13 @@ import { MAX_TICKET_TEXT, type Ticket, type TicketRelation } from './tickets';
 export const TICKET_EVENT_KINDS = [
   'created',
   'comment',
+  'acknowledgement',
   'status',
   'change',
   'link',
   'unlink',
   'alert',
+  'rule',
   'rating',
 ] as const;
 export type TicketEventKind = (typeof TICKET_EVENT_KINDS)[number];

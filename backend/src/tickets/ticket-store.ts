@@ -1,0 +1,149 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
+import { canSee, scopeOf, type Actor, type RecordScope } from '../platform/access/policy';
+import { Clock } from '../platform/clock';
+import { only, type Db, type Tx } from '../platform/database/database';
+import { found } from '../platform/errors';
+import { Files } from '../platform/files/files.service';
+import { Realtime } from '../platform/realtime/realtime';
+import { eventWords, ticketWords } from './rules/search-words';
+import { union } from './rules/ticket-diff';
+import { newEvent, type EventDraft } from './rules/ticket-life';
+import { TicketSetups } from './setup/ticket-setup.cache';
+import { nextTimes } from './sla/sla-clocks';
+import { findTicket, insertTicket, lockTicket } from './ticket-statements';
+import { takeNumbers, updateTicket } from './ticket-statements';
+import type { TicketActor } from './tickets.events';
+import { ticketEvents, tickets, ticketSearch } from './tickets.tables';
+import type { TicketEventRow, TicketRow } from './tickets.tables';
+import { ticketColumns, toTicket, toTicketEvent } from './tickets.views';
+
+const seenBy = (actor: Actor, row: TicketRow | undefined) =>
+  found(row && canSee(actor, row) ? row : undefined, 'Ticket');
+
+/** Reads, locks and writes tickets. Every write goes through here and is announced. */
+@Injectable()
+export class TicketStore {
+  constructor(
+    private readonly setups: TicketSetups,
+    private readonly realtime: Realtime,
+    private readonly files: Files,
+    private readonly clock: Clock,
+  ) {}
+
+  select(db: Db, where: SQL | undefined) {
+    return db.select(ticketColumns).from(tickets).where(where);
+  }
+
+  async find(db: Db, id: string): Promise<TicketRow | undefined> {
+    return (await findTicket(db).execute({ id }))[0];
+  }
+
+  async lock(tx: Tx, id: string): Promise<TicketRow | undefined> {
+    return (await lockTicket(tx).execute({ id }))[0];
+  }
+
+  async findFor(db: Db, actor: Actor, id: string): Promise<TicketRow> {
+    return seenBy(actor, await this.find(db, id));
+  }
+
+  async lockFor(tx: Tx, actor: Actor, id: string): Promise<TicketRow> {
+    return seenBy(actor, await this.lock(tx, id));
+  }
+
+  /** The ticket that holds this one's history now, locked: itself unless it was merged. */
+  async survivorOf(tx: Tx, ticket: TicketRow): Promise<TicketRow> {
+    const next = ticket.mergedIntoId && (await this.lock(tx, ticket.mergedIntoId));
+    return next ? this.survivorOf(tx, next) : ticket;
+  }
+
+  /** The first of `count` new numbers. Within a transaction, other new tickets wait for its end. */
+  async takeNumbers(db: Db, orgId: string, count = 1): Promise<number> {
+    const alone = !('afterCommit' in db);
+    return only(await takeNumbers(db).execute({ orgId, count, alone })).last - count + 1;
+  }
+
+  async insert(tx: Tx, ticket: TicketRow, actor: TicketActor, created: EventDraft): Promise<void> {
+    const events = [newEvent(ticket, actor, created, ticket.createdAt)];
+    await this.write(tx, insertTicket, ticket, events, ticketWords(ticket, events));
+    this.announce(tx, ticket, events);
+  }
+
+  /** Numbers and stores many tickets, and tells no socket. */
+  async insertQuietly(tx: Tx, orgId: string, rows: TicketRow[], actor: TicketActor): Promise<void> {
+    let number = await this.takeNumbers(tx, orgId, rows.length);
+    for (const row of rows) {
+      const events = [newEvent(row, actor, { kind: 'created' }, row.createdAt)];
+      await this.write(tx, insertTicket, { ...row, number: number++ }, events, ticketWords(row, []));
+    }
+  }
+
+  /** Writes `changes` into the locked `ticket`, in memory too, together with these events. */
+  async save(
+    tx: Tx,
+    ticket: TicketRow,
+    changes: Partial<TicketRow>,
+    actor: TicketActor,
+    drafts: EventDraft[],
+  ): Promise<TicketEventRow[]> {
+    const now = this.clock.now();
+    const scopeBefore = scopeOf(ticket);
+    const updatedAt = drafts.some(({ kind }) => kind !== 'alert' && kind !== 'rule')
+      ? now
+      : ticket.updatedAt;
+    Object.assign(ticket, changes, { revision: ticket.revision + 1, updatedAt });
+    const events = drafts.map((draft) => newEvent(ticket, actor, draft, now));
+    await this.write(tx, updateTicket, ticket, events, eventWords(events));
+    this.announce(tx, ticket, events, scopeBefore);
+    return events;
+  }
+
+  /** For when words were taken away, which adding cannot express. */
+  async reindex(tx: Tx, ticket: TicketRow): Promise<void> {
+    const { kind, text, attachments, ticketId } = ticketEvents;
+    const written = await tx
+      .select({ kind, text, attachments })
+      .from(ticketEvents)
+      .where(and(eq(ticketId, ticket.id), inArray(kind, ['created', 'comment'])));
+    await tx
+      .update(ticketSearch)
+      .set({ words: ticketWords(ticket, written) })
+      .where(eq(ticketSearch.ticketId, ticket.id));
+  }
+
+  async findEvent(db: Db, where: SQL | undefined): Promise<TicketEventRow | undefined> {
+    return (await db.select().from(ticketEvents).where(where))[0];
+  }
+
+  announce(tx: Tx, ticket: TicketRow, rows: TicketEventRow[], before?: RecordScope): void {
+    tx.afterCommit(() => {
+      const { id, orgId } = ticket;
+      const scope = scopeOf(ticket);
+      this.realtime.sendNow({ orgId, seeing: scope }, 'ticket.updated', {
+        ticket: toTicket(ticket),
+        events: rows.map((row) => toTicketEvent(row, this.files)),
+      });
+      if (!before || isDeepStrictEqual(before, scope)) return;
+      this.realtime.sendNow({ orgId, seeing: before, notSeeing: scope }, 'ticket.removed', { id });
+    });
+  }
+
+  private async write(
+    tx: Tx,
+    statement: typeof updateTicket,
+    ticket: TicketRow,
+    events: TicketEventRow[],
+    words: string,
+  ): Promise<void> {
+    const { settings } = await this.setups.of(tx, ticket.orgId);
+    Object.assign(ticket, nextTimes(ticket, settings.autoCloseDays));
+    ticket.participantIds = union(ticket.followerIds, ticket.mentionedIds);
+    const logged = await statement(tx).execute({
+      ...ticket,
+      words,
+      events: JSON.stringify(events),
+    });
+    events.forEach((event, index) => Object.assign(event, logged[index]));
+  }
+}
