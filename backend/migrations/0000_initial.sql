@@ -1,3 +1,4 @@
+CREATE TYPE "public"."ticket_priority" AS ENUM('low', 'normal', 'high', 'urgent');--> statement-breakpoint
 CREATE TABLE "email_codes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"account_key" text NOT NULL,
@@ -297,6 +298,130 @@ CREATE TABLE "leases" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sla_policies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"department_id" uuid,
+	"priority" text,
+	"first_response_minutes" integer,
+	"resolution_minutes" integer,
+	"warning_percent" integer NOT NULL,
+	"around_the_clock" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_fields" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"type" text NOT NULL,
+	"choices" text[] DEFAULT '{}' NOT NULL,
+	"required_to_resolve" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_filters" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"shared" boolean DEFAULT false NOT NULL,
+	"filter" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_settings" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"auto_close_days" integer NOT NULL,
+	"acknowledge" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ticket_events_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"client_id" uuid,
+	"kind" text NOT NULL,
+	"actor_kind" text NOT NULL,
+	"actor_id" uuid,
+	"actor_name" text,
+	"text" text NOT NULL,
+	"public" boolean DEFAULT false NOT NULL,
+	"customer_id" uuid,
+	"attachments" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"delivery_state" text,
+	"delivery_error" text,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_links" (
+	"ticket_id" uuid NOT NULL,
+	"other_id" uuid NOT NULL,
+	CONSTRAINT "ticket_links_ticket_id_other_id_pk" PRIMARY KEY("ticket_id","other_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_numbers" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"last" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_search" (
+	"ticket_id" uuid PRIMARY KEY NOT NULL,
+	"words" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"client_id" uuid,
+	"external_id" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"status" text NOT NULL,
+	"priority" "ticket_priority" NOT NULL,
+	"source" text NOT NULL,
+	"assignee_id" uuid,
+	"department_id" uuid,
+	"customer_id" uuid,
+	"conversation_id" uuid,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"fields" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"follower_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"mentioned_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"participant_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"reply_to" text,
+	"language" text,
+	"page_key" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"wrote_on_channel_id" uuid,
+	"wrote_at" timestamp (3) with time zone,
+	"awaits_reply" boolean DEFAULT false NOT NULL,
+	"merged_into_id" uuid,
+	"follow_up_of_id" uuid,
+	"rating" integer,
+	"reopen_count" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"sla_spent_minutes" double precision DEFAULT 0 NOT NULL,
+	"sla_running_since" timestamp (3) with time zone,
+	"first_response_warn_at" timestamp (3) with time zone,
+	"first_response_due_at" timestamp (3) with time zone,
+	"first_response_breached" boolean DEFAULT false NOT NULL,
+	"resolution_warn_at" timestamp (3) with time zone,
+	"resolution_due_at" timestamp (3) with time zone,
+	"resolution_breached" boolean DEFAULT false NOT NULL,
+	"sent_alerts" text[] DEFAULT '{}' NOT NULL,
+	"deadline_at" timestamp (3) with time zone,
+	"timer_at" timestamp (3) with time zone,
+	"first_responded_at" timestamp (3) with time zone,
+	"resolved_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"status_changed_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -322,6 +447,18 @@ ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_organizations_id_fk
 ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sla_policies" ADD CONSTRAINT "sla_policies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sla_policies" ADD CONSTRAINT "sla_policies_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_fields" ADD CONSTRAINT "ticket_fields_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_filters" ADD CONSTRAINT "ticket_filters_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_settings" ADD CONSTRAINT "ticket_settings_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_events" ADD CONSTRAINT "ticket_events_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_links" ADD CONSTRAINT "ticket_links_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_links" ADD CONSTRAINT "ticket_links_other_id_tickets_id_fk" FOREIGN KEY ("other_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_search" ADD CONSTRAINT "ticket_search_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_codes_account" ON "email_codes" USING btree ("account_key","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "passkeys_credential" ON "passkeys" USING btree ("credential_id");--> statement-breakpoint
 CREATE INDEX "passkeys_employee" ON "passkeys" USING btree ("employee_id");--> statement-breakpoint
@@ -356,4 +493,29 @@ CREATE INDEX "notifications_unmailed" ON "notifications" USING btree ("unmailed_
 CREATE INDEX "departments_org" ON "departments" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_email" ON "employees" USING btree ("org_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "organizations_code" ON "organizations" USING btree ("code");--> statement-breakpoint
-CREATE INDEX "files_unattached" ON "files" USING btree ("created_at") WHERE not attached;
+CREATE INDEX "files_unattached" ON "files" USING btree ("created_at") WHERE not attached;--> statement-breakpoint
+CREATE INDEX "ticket_filters_org" ON "ticket_filters" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "ticket_events_timeline" ON "ticket_events" USING btree ("ticket_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "ticket_events_client_id" ON "ticket_events" USING btree ("org_id","client_id") WHERE client_id is not null;--> statement-breakpoint
+CREATE INDEX "ticket_events_customer" ON "ticket_events" USING btree ("customer_id") WHERE customer_id is not null;--> statement-breakpoint
+CREATE INDEX "ticket_links_other" ON "ticket_links" USING btree ("other_id");--> statement-breakpoint
+CREATE INDEX "ticket_search_words" ON "ticket_search" USING gin ("words");--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_number" ON "tickets" USING btree ("org_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_client_id" ON "tickets" USING btree ("org_id","client_id") WHERE "tickets"."client_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_external_id" ON "tickets" USING btree ("org_id","external_id") WHERE "tickets"."external_id" is not null;--> statement-breakpoint
+CREATE INDEX "tickets_created" ON "tickets" USING btree ("org_id","created_at","number");--> statement-breakpoint
+CREATE INDEX "tickets_updated" ON "tickets" USING btree ("org_id","updated_at","number");--> statement-breakpoint
+CREATE INDEX "tickets_status" ON "tickets" USING btree ("org_id","status","created_at","number");--> statement-breakpoint
+CREATE INDEX "tickets_priority" ON "tickets" USING btree ("org_id","priority","created_at","number");--> statement-breakpoint
+CREATE INDEX "tickets_deadline" ON "tickets" USING btree ("org_id",coalesce(deadline_at, 'infinity'),"number");--> statement-breakpoint
+CREATE INDEX "tickets_assignee" ON "tickets" USING btree ("assignee_id","created_at","number") WHERE "tickets"."assignee_id" is not null;--> statement-breakpoint
+CREATE INDEX "tickets_held" ON "tickets" USING btree ("assignee_id","created_at","number") WHERE assignee_id is not null and status in ('open', 'in_progress', 'pending');--> statement-breakpoint
+CREATE INDEX "tickets_unassigned" ON "tickets" USING btree ("org_id","created_at","number") WHERE assignee_id is null and status in ('open', 'in_progress', 'pending');--> statement-breakpoint
+CREATE INDEX "tickets_resolved" ON "tickets" USING btree ("org_id","resolved_at") WHERE "tickets"."resolved_at" is not null;--> statement-breakpoint
+CREATE INDEX "tickets_customer" ON "tickets" USING btree ("customer_id") WHERE "tickets"."customer_id" is not null;--> statement-breakpoint
+CREATE INDEX "tickets_conversation" ON "tickets" USING btree ("conversation_id") WHERE "tickets"."conversation_id" is not null;--> statement-breakpoint
+CREATE INDEX "tickets_merged" ON "tickets" USING btree ("merged_into_id") WHERE "tickets"."merged_into_id" is not null;--> statement-breakpoint
+CREATE INDEX "tickets_follow_up" ON "tickets" USING btree ("follow_up_of_id") WHERE "tickets"."follow_up_of_id" is not null;--> statement-breakpoint
+CREATE INDEX "tickets_timer" ON "tickets" USING btree ("timer_at") WHERE "tickets"."timer_at" is not null;--> statement-breakpoint
+CREATE INDEX "tickets_tags" ON "tickets" USING gin ("tags") WHERE tags <> '{}';--> statement-breakpoint
+CREATE INDEX "tickets_fields" ON "tickets" USING gin ("fields" jsonb_path_ops) WHERE fields <> '{}';

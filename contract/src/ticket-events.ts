@@ -1,5 +1,5 @@
 import { PageQuery, type Timestamp } from './api';
-import { Flag, OneOf, Optional, Text, Uuid } from './fields';
+import { Flag, Numeric, OneOf, Optional, Text, Uuid } from './fields';
 import { MAX_ATTACHMENTS, type Attachment } from './files';
 import type { DeliveryState } from './messages';
 import type {} from './socket';
@@ -67,6 +67,8 @@ export interface TicketEventDetails {
   via?: string;
   /** Sent by a machine, such as an out-of-office reply. */
   automatic?: boolean;
+  /** The earlier mail that an answer quoted. */
+  quoted?: string;
   /** The number of the merged ticket on which it happened. */
   fromNumber?: number;
 }
@@ -98,6 +100,13 @@ export class NewTicketComment {
   @Optional() @Uuid() clientId?: string;
   @Optional() @Uuid({ list: MAX_ATTACHMENTS }) attachmentIds?: string[];
   @Optional() @Uuid({ list: 20 }) mentionIds?: string[];
+}
+
+/** What the forms on the customer's page post: a reply or a rating. */
+export class TicketPagePost {
+  @Optional() @Text({ max: MAX_TICKET_TEXT }) text?: string;
+  @Optional() @Uuid() clientId?: string;
+  @Optional() @Numeric({ min: 1, max: 5 }) rating?: number;
 }
 
 /** Pages run from the oldest event, or from the newest with `latest`; each is oldest first. */

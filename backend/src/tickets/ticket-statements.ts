@@ -26,7 +26,8 @@ const everyColumn = Object.fromEntries(
 
 function withEvents(db: Db, name: string, row: WithSubquery, words: SQL) {
   const indexed = db.$with('indexed', {}).as(words);
-  const logged = db.$with('logged', {}).as(sql`
+  const position = sql`position`.mapWith(Number).as('position');
+  const logged = db.$with('logged', { position }).as(sql`
     insert into ticket_events (id, org_id, ticket_id, client_id, kind, actor_kind, actor_id,
       actor_name, text, public, customer_id, attachments, details, delivery_state, delivery_error, at)
     select * from json_to_recordset(${value('events')}) as event (id uuid, "orgId" uuid,
@@ -36,7 +37,7 @@ function withEvents(db: Db, name: string, row: WithSubquery, words: SQL) {
     returning position`);
   return db
     .with(row, indexed, logged)
-    .select({ position: sql`position`.mapWith(Number) })
+    .select()
     .from(logged)
     .orderBy(sql`position`)
     .prepare(name);
