@@ -10,7 +10,6 @@ import { ownRecord } from '../platform/access/policy';
 import type { Db } from '../platform/database/database';
 import { invalidField } from '../platform/errors';
 import { BusinessCalendar } from '../routing/calendar/business-calendar';
-import { RoutingSettingsService } from '../routing/routing-settings.service';
 import { mustBeResolvable, withFieldValues } from './rules/field-values';
 import { union } from './rules/ticket-diff';
 import { movedTo } from './rules/ticket-life';
@@ -25,10 +24,7 @@ const AROUND_THE_CLOCK = new BusinessCalendar(null);
 /** Works out what a ticket would be after a change, or refuses the change. It writes nothing. */
 @Injectable()
 export class TicketEditor {
-  constructor(
-    private readonly setups: TicketSetups,
-    private readonly routing: RoutingSettingsService,
-  ) {}
+  constructor(private readonly setups: TicketSetups) {}
 
   async edited(db: Db, before: TicketRow, changes: TicketChanges, now: Date): Promise<TicketRow> {
     const { fields } = await this.setups.of(db, before.orgId);
@@ -67,10 +63,7 @@ export class TicketEditor {
     if (isUnmoved || after.source === 'import') return after;
 
     const { policies } = await this.setups.of(db, after.orgId);
-    const calendarOf = (ticket: TicketRow) =>
-      policyFor(policies, ticket)?.aroundTheClock
-        ? AROUND_THE_CLOCK
-        : this.routing.calendarFor(ticket.orgId, ticket.departmentId, db);
+    const calendarOf = (_ticket: TicketRow) => Promise.resolve(AROUND_THE_CLOCK);
     // Time so far counts on the calendar under which it passed.
     const stopped = resolutionClockAt(
       { ...after, status: 'pending' },

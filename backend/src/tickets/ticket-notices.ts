@@ -17,7 +17,8 @@ export class TicketNotices {
 
   @OnEvent(TicketCreated)
   async created(tx: Tx, { ticket, actor }: TicketCreated): Promise<void> {
-    const kind = actor.kind === 'customer' && ticket.followUpOfId ? 'ticket_reply' : 'ticket_assigned';
+    const kind =
+      actor.kind === 'customer' && ticket.followUpOfId ? 'ticket_reply' : 'ticket_assigned';
     await this.tell(tx, ticket, actor, [ticket.assigneeId], { kind, params: named(ticket) });
   }
 
@@ -72,6 +73,12 @@ export class TicketNotices {
     content: NotificationContent,
   ): Promise<void> {
     const to = people.filter((person): person is string => person !== null && person !== actor?.id);
-    return this.notifications.send(tx, { ...content, orgId, to, customerId, path: `/tickets/${id}` });
+    return this.notifications.send(tx, {
+      ...content,
+      orgId,
+      to,
+      customerId,
+      path: `/tickets/${id}`,
+    });
   }
 }

@@ -61,7 +61,12 @@ export class TicketOpener {
     const blank = { ...blankTicket(orgId, now), source };
     const changes = { ...input, customerId: customerId ?? conversation?.customerId, departmentId };
     return {
-      ...(await this.editor.timed(db, null, await this.editor.edited(db, blank, changes, now), now)),
+      ...(await this.editor.timed(
+        db,
+        null,
+        await this.editor.edited(db, blank, changes, now),
+        now,
+      )),
       number: await this.store.takeNumbers(db, orgId),
       clientId: input.clientId ?? null,
       conversationId: conversation?.id ?? null,

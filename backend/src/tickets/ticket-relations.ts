@@ -143,10 +143,13 @@ export class TicketRelations {
     other: TicketRow,
   ): Promise<void> {
     const after = await this.editor.timed(tx, ticket, { ...ticket, ...values }, this.clock.now());
-    await this.store.save(tx, ticket, { ...after, version: ticket.version + 1 }, asEmployee(actor), [
-      linkEvent('link', relation, other),
-      ...eventsFor(diffTickets(ticket, after)),
-    ]);
+    await this.store.save(
+      tx,
+      ticket,
+      { ...after, version: ticket.version + 1 },
+      asEmployee(actor),
+      [linkEvent('link', relation, other), ...eventsFor(diffTickets(ticket, after))],
+    );
   }
 
   /** In the order of their ids, so that two opposite merges cannot deadlock. */

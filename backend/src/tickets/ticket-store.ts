@@ -75,7 +75,13 @@ export class TicketStore {
     let number = await this.takeNumbers(tx, orgId, rows.length);
     for (const row of rows) {
       const events = [newEvent(row, actor, { kind: 'created' }, row.createdAt)];
-      await this.write(tx, insertTicket, { ...row, number: number++ }, events, ticketWords(row, []));
+      await this.write(
+        tx,
+        insertTicket,
+        { ...row, number: number++ },
+        events,
+        ticketWords(row, []),
+      );
     }
   }
 

@@ -1,5 +1,14 @@
-import { NewTicketComment, TicketEventQuery, TicketViewing } from '@contact-center/contract/ticket-events';
-import { NewTicket, NewTicketLink, TicketChanges, TicketMerge } from '@contact-center/contract/tickets';
+import {
+  NewTicketComment,
+  TicketEventQuery,
+  TicketViewing,
+} from '@contact-center/contract/ticket-events';
+import {
+  NewTicket,
+  NewTicketLink,
+  TicketChanges,
+  TicketMerge,
+} from '@contact-center/contract/tickets';
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Put, Query } from '@nestjs/common';
 import { CurrentActor, Id } from '../platform/access/decorators';
 import { scopeOf, type Actor } from '../platform/access/policy';

@@ -31,7 +31,12 @@ const shared = [TicketsService, TicketStore, TicketSetups, TicketQueries, Public
 @Module({
   imports: [OrganizationModule, NotificationsModule, ConversationsModule, RoutingModule],
   // The queue's fixed paths come before `tickets/:id`.
-  controllers: [TicketQueueController, TicketsController, TicketSetupController, CustomerPageController],
+  controllers: [
+    TicketQueueController,
+    TicketsController,
+    TicketSetupController,
+    CustomerPageController,
+  ],
   providers: [
     ...shared,
     ...[TicketDesk, TicketEditor, TicketOpener, TicketRelations, TicketNotices, TicketTimers],

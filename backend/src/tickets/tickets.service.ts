@@ -77,7 +77,10 @@ export class TicketsService {
     const stored = await this.alreadyStored(tx, ticket, clientId);
     if (stored) return stored;
     if (isPublic && ticket.status === 'closed') {
-      throw invalid('ticket_closed', 'This ticket is closed; open a new one to write to the customer');
+      throw invalid(
+        'ticket_closed',
+        'This ticket is closed; open a new one to write to the customer',
+      );
     }
     const mentionIds = union(input.mentionIds);
     await this.editor.colleagues(tx, ticket.orgId, 'mentionIds', mentionIds);

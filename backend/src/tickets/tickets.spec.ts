@@ -25,7 +25,10 @@ describe('working a ticket', () => {
     const copies = await fourTimes(() => admin.post('/tickets', { title: 'Once', clientId }));
     expect(new Set(copies.map(({ id }) => id)).size).toBe(1);
     await fourTimes(() => note(admin, copies[0], 'Once', { clientId }));
-    expect((await eventsOf(admin, copies[0])).map(({ kind }) => kind)).toEqual(['created', 'comment']);
+    expect((await eventsOf(admin, copies[0])).map(({ kind }) => kind)).toEqual([
+      'created',
+      'comment',
+    ]);
   });
 
   it('records every change with who made it, and sends it to the socket', async () => {
@@ -65,8 +68,12 @@ describe('working a ticket', () => {
     expect((await ticketOf(admin, held)).assigneeId).toBeNull();
 
     const path = `/tickets/${held.id}`;
-    expect((await refusal(admin, 'post', '/tickets', { title: '  ' })).fields).toHaveProperty('title');
-    expect((await refusal(admin, 'patch', path, { assigneeId: gone.id })).code).toBe('employee_disabled');
+    expect((await refusal(admin, 'post', '/tickets', { title: '  ' })).fields).toHaveProperty(
+      'title',
+    );
+    expect((await refusal(admin, 'patch', path, { assigneeId: gone.id })).code).toBe(
+      'employee_disabled',
+    );
     await edit(admin, held, { status: 'closed' });
     expect((await refusal(admin, 'patch', path, { status: 'open' })).code).toBe('ticket_closed');
   });
@@ -99,7 +106,9 @@ describe('working a ticket', () => {
     const ticket = await admin.post('/tickets', { title: 'Logs' });
     await follower.put(`/tickets/${ticket.id}/follow`);
     const upload = admin.request('post', '/files?name=trace.txt').type('text/plain').send('boom');
-    const { attachments } = await note(admin, ticket, 'See', { attachmentIds: [(await upload).body.id] });
+    const { attachments } = await note(admin, ticket, 'See', {
+      attachmentIds: [(await upload).body.id],
+    });
     expect(await (await fetch(server.url + attachments[0].url)).text()).toBe('boom');
     expect(await noticesOf(follower)).toEqual(['ticket_comment']);
   });
@@ -111,7 +120,8 @@ describe('merges and links', () => {
     const a = await admin.post('/tickets', { title: 'A', description: 'Kettle', tags: ['x'] });
     const b = await admin.post('/tickets', { title: 'B' });
     const c = await admin.post('/tickets', { title: 'C' });
-    const merge = (from, into) => admin.request('post', `/tickets/${from.id}/merge`, { intoId: into.id });
+    const merge = (from, into) =>
+      admin.request('post', `/tickets/${from.id}/merge`, { intoId: into.id });
     await note(admin, a, 'Early');
     expect((await merge(a, a).expect(422)).body.code).toBe('merge_into_itself');
     await merge(a, b).expect(200);

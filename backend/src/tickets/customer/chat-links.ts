@@ -46,7 +46,8 @@ export class ChatLinks {
     // What a closed conversation took without reopening was its rating.
     const answers = messages.filter(({ sentAt }) => !closedAt || sentAt < closedAt);
     const [first] = answers;
-    const linked = first && conversation.ticket && (await this.store.lock(tx, conversation.ticket.id));
+    const linked =
+      first && conversation.ticket && (await this.store.lock(tx, conversation.ticket.id));
     if (!linked) return;
 
     let ticket = await this.replies.currentOf(tx, linked, customerId, (next) =>
@@ -69,7 +70,8 @@ export class ChatLinks {
   @OnEvent(TicketChanged)
   async followChange(tx: Tx, { ticket, changes }: TicketChanged): Promise<void> {
     const formerCustomer = changes.find(({ field }) => field === 'customerId')?.from;
-    if (typeof formerCustomer === 'string') await this.redirect(tx, ticket.id, formerCustomer, null);
+    if (typeof formerCustomer === 'string')
+      await this.redirect(tx, ticket.id, formerCustomer, null);
     else if (ticket.wroteAt && changes.some(({ field }) => field === 'assigneeId')) {
       await this.redirect(tx, ticket.id, ticket.customerId, ticket);
     }

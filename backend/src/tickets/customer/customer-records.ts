@@ -1,6 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNull, ne, or, sql } from 'drizzle-orm';
-import { CustomerErased, CustomerExported, CustomersMerged } from '../../customers/customers.events';
+import {
+  CustomerErased,
+  CustomerExported,
+  CustomersMerged,
+} from '../../customers/customers.events';
 import { scopeOf } from '../../platform/access/policy';
 import type { Tx } from '../../platform/database/database';
 import { OnEvent } from '../../platform/events/events';
@@ -65,7 +69,9 @@ export class CustomerRecords {
       erased.filter(({ id }) => !ids.includes(id)),
     );
     for (const ticket of own) {
-      this.realtime.send(tx, { orgId, seeing: scopeOf(ticket) }, 'ticket.removed', { id: ticket.id });
+      this.realtime.send(tx, { orgId, seeing: scopeOf(ticket) }, 'ticket.removed', {
+        id: ticket.id,
+      });
     }
   }
 

@@ -65,11 +65,13 @@ export class CustomerReplies {
 
   /** `answered` is locked. Returns the ticket that took the reply. */
   async receive(tx: Tx, answered: TicketRow, reply: CustomerReply): Promise<TicketRow> {
-    const { customerId, name, text, clientId = null, files = [], details } = reply;
+    const { customerId, name, text, clientId = null, files = [] } = reply;
     const ticket = await this.currentOf(tx, answered, customerId, (id) => this.store.lock(tx, id));
     if (clientId && ticket.clientId === clientId) return ticket;
     if (await this.tickets.alreadyStored(tx, ticket, clientId)) return ticket;
     const actor: TicketActor = { kind: 'customer', id: customerId, name };
+    const isGuest = answered.mergedIntoId !== null && answered.customerId !== ticket.customerId;
+    const details = { ...reply.details, fromNumber: isGuest ? answered.number : undefined };
     if (ticket.status === 'closed' && !details.automatic) {
       return this.followUp(tx, ticket, actor, reply);
     }
@@ -123,7 +125,12 @@ export class CustomerReplies {
       tx,
       orgId,
       { kind: 'customer', id: request.customerId, name: customer?.name },
-      { ...request, source: 'widget', title: excerpt(body, WIDGET_TITLE_LENGTH), description: body },
+      {
+        ...request,
+        source: 'widget',
+        title: excerpt(body, WIDGET_TITLE_LENGTH),
+        description: body,
+      },
     );
     event.ticketNumber = ticket.number;
   }

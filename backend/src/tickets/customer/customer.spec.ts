@@ -19,7 +19,11 @@ async function ticketFromChat() {
   const visitor = await company.visitor();
   const { conversationId } = await visitor.say('My kettle leaks');
   await server.settle();
-  const ticket = await agent.post('/tickets', { title: 'Kettle', conversationId, assigneeId: agent.id });
+  const ticket = await agent.post('/tickets', {
+    title: 'Kettle',
+    conversationId,
+    assigneeId: agent.id,
+  });
   const says = async (text) => {
     await visitor.say(text);
     await server.settle();
@@ -87,7 +91,10 @@ describe("the customer's page", () => {
   it('shows public replies as text, and nothing internal', async () => {
     const company = await server.company();
     const { admin } = company;
-    const ticket = await ticketOfNewCustomer(company, 'Li', { description: 'Hush1', tags: ['hush2'] });
+    const ticket = await ticketOfNewCustomer(company, 'Li', {
+      description: 'Hush1',
+      tags: ['hush2'],
+    });
     await note(admin, ticket, 'Hush3');
     await reply(admin, ticket, '<script>alert(1)</script>');
     const page = await pageOf(admin, ticket);
@@ -116,7 +123,10 @@ describe("the customer's page", () => {
   it('keeps two customers apart through a merge, an export and an erasure', async () => {
     const company = await server.company();
     const { admin } = company;
-    const [li, bo] = [await ticketOfNewCustomer(company, 'Li'), await ticketOfNewCustomer(company, 'Bo')];
+    const [li, bo] = [
+      await ticketOfNewCustomer(company, 'Li'),
+      await ticketOfNewCustomer(company, 'Bo'),
+    ];
     const [lis, bos] = [await pageOf(admin, li), await pageOf(admin, bo)];
     await admin.post(`/tickets/${li.id}/merge`, { intoId: bo.id });
     await lis.post({ text: 'Lilac' });
@@ -124,7 +134,9 @@ describe("the customer's page", () => {
     expect((await lis.open()).text).toContain('Lilac');
     expect((await lis.open()).text).not.toMatch(/Borage|For Bo/);
     expect((await bos.open()).text).not.toMatch(/Lilac|For Li/);
-    await admin.request('post', `/tickets/${li.id}/comments`, { text: 'Hi', public: true }).expect(422);
+    await admin
+      .request('post', `/tickets/${li.id}/comments`, { text: 'Hi', public: true })
+      .expect(422);
 
     const exported = JSON.stringify(await emit(new CustomerExported(company.id, bo.customerId)));
     expect([exported.includes('Borage'), exported.includes('Lilac')]).toEqual([true, false]);
@@ -139,8 +151,12 @@ it('opens one ticket for a message left in the widget, answered at the typed add
   const company = await server.company();
   const { id: customerId } = await addCustomer(server, company, 'Visitor');
   const request = { orgId: company.id, clientId: randomUUID(), customerId, departmentId: null };
-  const leave = () => emit(new TicketRequested({ ...request, body: 'Hi', replyTo: 'v@example.com' }));
-  expect(await Promise.all([leave(), leave()])).toMatchObject([{ ticketNumber: 1 }, { ticketNumber: 1 }]);
+  const leave = () =>
+    emit(new TicketRequested({ ...request, body: 'Hi', replyTo: 'v@example.com' }));
+  expect(await Promise.all([leave(), leave()])).toMatchObject([
+    { ticketNumber: 1 },
+    { ticketNumber: 1 },
+  ]);
   const [{ id }] = await company.admin.list('/tickets');
   const { replyRoute } = await company.admin.get(`/tickets/${id}/context`);
   expect(replyRoute).toEqual({ via: 'email', address: 'v@example.com' });

@@ -128,13 +128,19 @@ export class PublicReplies {
 
   private async routeOf(db: Db, ticket: TicketRow): Promise<Route> {
     if (ticket.replyTo) return { via: 'email', address: ticket.replyTo };
-    const linked = ticket.conversationId && (await this.conversations.find(db, ticket.conversationId));
+    const linked =
+      ticket.conversationId && (await this.conversations.find(db, ticket.conversationId));
     if (!linked) {
-      return ticket.customerEmail ? { via: 'email', address: ticket.customerEmail } : { via: 'none' };
+      return ticket.customerEmail
+        ? { via: 'email', address: ticket.customerEmail }
+        : { via: 'none' };
     }
     if (linked.channelType === 'email') {
       // The ticket's own mail thread, so that the answer lands on the ticket alone.
-      const [sender] = await db.select().from(identities).where(eq(identities.id, linked.identityId));
+      const [sender] = await db
+        .select()
+        .from(identities)
+        .where(eq(identities.id, linked.identityId));
       if (sender) return { via: 'email', address: sender.externalId, channelId: linked.channelId };
     }
     const [latest = linked] = linked.closedAt
@@ -149,7 +155,13 @@ export class PublicReplies {
       : {};
   }
 
-  private async dispatch(tx: Tx, ticket: TicketRow, event: TicketEventRow, route: Route, again = false) {
+  private async dispatch(
+    tx: Tx,
+    ticket: TicketRow,
+    event: TicketEventRow,
+    route: Route,
+    again = false,
+  ) {
     if (route.via === 'none') return event;
     const withLink = `${event.text}\n\n${linkLine(ticket.language, this.pageUrl(ticket))}`;
     const byPerson = event.actorKind === 'employee';

@@ -43,7 +43,10 @@ export class CustomerPageController {
       return response.redirect(303, `${token}#end`);
     }
     if (value?.text) {
-      return response.redirect(303, `${await this.page.reply(ticket, value.text, value.clientId)}#end`);
+      return response.redirect(
+        303,
+        `${await this.page.reply(ticket, value.text, value.clientId)}#end`,
+      );
     }
     send(response, 422, pageHtml(await this.page.view(ticket), languageOf(request), typed ?? ''));
   }

@@ -1,6 +1,13 @@
 import { hasRole } from '@contact-center/contract/organization';
-import { MAX_SAVED_FILTERS, MAX_TICKET_COUNT, TICKET_VIEWS } from '@contact-center/contract/ticket-views';
-import type { NewSavedTicketFilter, SavedTicketFilter } from '@contact-center/contract/ticket-views';
+import {
+  MAX_SAVED_FILTERS,
+  MAX_TICKET_COUNT,
+  TICKET_VIEWS,
+} from '@contact-center/contract/ticket-views';
+import type {
+  NewSavedTicketFilter,
+  SavedTicketFilter,
+} from '@contact-center/contract/ticket-views';
 import type { TicketCounts, TicketFilter } from '@contact-center/contract/ticket-views';
 import { Injectable } from '@nestjs/common';
 import { and, eq, or, sql, type SQL } from 'drizzle-orm';

@@ -28,7 +28,9 @@ function likeness(a: string[], b: string[]): number {
 /** Matches a text that has any two of the words. */
 function anyTwoOf(words: string[]): string {
   const telling = words.toSorted((a, b) => b.length - a.length).slice(0, MAX_KEY_WORDS);
-  const pairs = telling.flatMap((a, index) => telling.slice(index + 1).map((b) => `'${a}' & '${b}'`));
+  const pairs = telling.flatMap((a, index) =>
+    telling.slice(index + 1).map((b) => `'${a}' & '${b}'`),
+  );
   return pairs.join(' | ') || `'${telling[0]}'`;
 }
 

@@ -23,7 +23,11 @@ export class TicketSetupController {
   }
 
   @Patch('ticket-fields/:id')
-  changeField(@CurrentActor() { orgId }: Actor, @Id() id: string, @Body() changes: TicketFieldChanges) {
+  changeField(
+    @CurrentActor() { orgId }: Actor,
+    @Id() id: string,
+    @Body() changes: TicketFieldChanges,
+  ) {
     return this.setup.changeField(orgId, id, changes);
   }
 

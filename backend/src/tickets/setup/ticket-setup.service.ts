@@ -73,7 +73,10 @@ export class TicketSetupService {
       if (!policy.firstResponseMinutes && !policy.resolutionMinutes) {
         throw invalidField('resolutionMinutes', 'no_target', 'Set at least one of the two targets');
       }
-      if (departmentId && !(await tx.$count(departments, ownRecord(departments, orgId, departmentId)))) {
+      if (
+        departmentId &&
+        !(await tx.$count(departments, ownRecord(departments, orgId, departmentId)))
+      ) {
         throw invalidField('departmentId', 'unknown_department', 'There is no such department');
       }
       const twin = policies.find(

@@ -60,9 +60,27 @@ describe('SLA due times', () => {
       60,
       '2027-01-11T13:30Z',
     ],
-    ['a shift until 24:00', everyDay('20:00', '24:00'), '2027-01-11T22:00Z', 90, '2027-01-12T19:30Z'],
-    ['clocks going forward', everyDay('01:00', '04:00'), '2027-03-28T00:00Z', 150, '2027-03-28T23:30Z'],
-    ['clocks going back', everyDay('01:00', '04:00'), '2027-10-30T23:00Z', 210, '2027-10-31T02:30Z'],
+    [
+      'a shift until 24:00',
+      everyDay('20:00', '24:00'),
+      '2027-01-11T22:00Z',
+      90,
+      '2027-01-12T19:30Z',
+    ],
+    [
+      'clocks going forward',
+      everyDay('01:00', '04:00'),
+      '2027-03-28T00:00Z',
+      150,
+      '2027-03-28T23:30Z',
+    ],
+    [
+      'clocks going back',
+      everyDay('01:00', '04:00'),
+      '2027-10-30T23:00Z',
+      210,
+      '2027-10-31T02:30Z',
+    ],
   ])('respects %s', (_, shifts, from, minutes, due) => {
     const policy = policyOf({ firstResponseMinutes: minutes, resolutionMinutes: minutes });
     const ticket = opened(from, policy, berlin(shifts));

@@ -31,7 +31,10 @@ describe('SLA', () => {
     await Promise.all([server, second].map(({ app }) => app.get(TicketTimers).sweep()));
     await second.stop();
     await server.advance(DAY);
-    expect(await alertsOf(admin, ticket)).toEqual(['first_response_warning', 'first_response_breach']);
+    expect(await alertsOf(admin, ticket)).toEqual([
+      'first_response_warning',
+      'first_response_breach',
+    ]);
     expect(await noticesOf(supervisor)).toEqual(['ticket_sla_breach']);
   });
 
@@ -47,7 +50,11 @@ describe('SLA', () => {
 
   it('stops the resolution clock while pending, and follows a change of priority', async () => {
     const { admin } = await companyWithPolicy({ resolutionMinutes: 600 });
-    await admin.post('/sla-policies', { name: 'Urgent', priority: 'urgent', resolutionMinutes: 120 });
+    await admin.post('/sla-policies', {
+      name: 'Urgent',
+      priority: 'urgent',
+      resolutionMinutes: 120,
+    });
     const ticket = await admin.post('/tickets', { title: 'Waits' });
     const minutesLeft = ({ deadlineAt }) =>
       Math.round((+new Date(deadlineAt) - +server.clock.now()) / MINUTE);

@@ -31,7 +31,7 @@ export class TicketTimers {
   @Every(10 * SECOND)
   async sweep(): Promise<void> {
     const failed: string[] = [];
-    for (let isFull = true; isFull; ) {
+    for (let isFull = true; isFull;) {
       const due = await this.database.db
         .select({ id: tickets.id })
         .from(tickets)
@@ -66,6 +66,7 @@ export class TicketTimers {
 
     const { settings } = await this.setups.of(tx, ticket.orgId);
     const closing = closesAt(ticket, settings.autoCloseDays);
-    if (closing && closing <= now) await this.tickets.change(tx, ticket, SYSTEM, { status: 'closed' });
+    if (closing && closing <= now)
+      await this.tickets.change(tx, ticket, SYSTEM, { status: 'closed' });
   }
 }
