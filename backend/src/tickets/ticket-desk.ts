@@ -114,7 +114,7 @@ export class TicketDesk {
 
   async timeline(actor: Actor, id: string, query: TicketEventQuery): Promise<Page<TicketEvent>> {
     await this.find(actor, id);
-    const { after, orderBy, limit, page } = paging<TicketEventRow>(query, {
+    const pages = paging<TicketEventRow>(query, {
       by: [ticketEvents.position],
       direction: query.latest ? 'desc' : 'asc',
       of: (row) => [row.position],
@@ -122,10 +122,10 @@ export class TicketDesk {
     const rows = await this.database.db
       .select()
       .from(ticketEvents)
-      .where(and(eq(ticketEvents.ticketId, id), after))
-      .orderBy(...orderBy)
-      .limit(limit);
-    const { items, nextCursor } = page(rows, (row) => toTicketEvent(row, this.files));
+      .where(and(eq(ticketEvents.ticketId, id), pages.after))
+      .orderBy(...pages.orderBy)
+      .limit(pages.limit);
+    const { items, nextCursor } = pages.page(rows, (row) => toTicketEvent(row, this.files));
     return { items: query.latest ? items.reverse() : items, nextCursor };
   }
 

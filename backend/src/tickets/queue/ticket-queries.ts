@@ -73,17 +73,17 @@ export class TicketQueries {
         ? []
         : await this.store.select(db, and(filtered, eq(number, typed)));
     const byDeadline = query.view === 'due_soon' || query.view === 'overdue';
-    const { after, orderBy, limit, page } = paging(
+    const pages = paging(
       { ...query, limit: Math.max(1, (query.limit ?? DEFAULT_PAGE_SIZE) - exact.length) },
       ORDERS[query.sort ?? (byDeadline ? 'deadline' : 'newest')],
     );
     const matching = query.q ? await this.matching(actor, query.q) : undefined;
     const others = typed === undefined ? undefined : ne(number, typed);
     const rows = await this.store
-      .select(db, and(filtered, matching, others, after))
-      .orderBy(...orderBy)
-      .limit(limit);
-    const { items, nextCursor } = page(rows, toTicket);
+      .select(db, and(filtered, matching, others, pages.after))
+      .orderBy(...pages.orderBy)
+      .limit(pages.limit);
+    const { items, nextCursor } = pages.page(rows, toTicket);
     return { items: [...exact.map(toTicket), ...items], nextCursor };
   }
 
