@@ -298,6 +298,33 @@ CREATE TABLE "leases" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ratings" (
+	"conversation_id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"employee_id" uuid,
+	"score" smallint NOT NULL,
+	"comment" text,
+	"rated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "routing_marks" (
+	"conversation_id" uuid PRIMARY KEY NOT NULL,
+	"away_until" timestamp (3) with time zone,
+	"position_told_at" timestamp (3) with time zone,
+	"alerted_at" timestamp (3) with time zone,
+	"passed_over_id" uuid,
+	"asked" text,
+	"asked_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "routing_settings" (
+	"org_id" uuid NOT NULL,
+	"department_id" uuid,
+	"rules" jsonb,
+	"hours" jsonb,
+	CONSTRAINT "routing_settings_level" UNIQUE NULLS NOT DISTINCT("org_id","department_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sla_policies" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -447,6 +474,10 @@ ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_organizations_id_fk
 ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routing_marks" ADD CONSTRAINT "routing_marks_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routing_settings" ADD CONSTRAINT "routing_settings_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routing_settings" ADD CONSTRAINT "routing_settings_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sla_policies" ADD CONSTRAINT "sla_policies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sla_policies" ADD CONSTRAINT "sla_policies_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_fields" ADD CONSTRAINT "ticket_fields_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -494,6 +525,7 @@ CREATE INDEX "departments_org" ON "departments" USING btree ("org_id");--> state
 CREATE UNIQUE INDEX "employees_email" ON "employees" USING btree ("org_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "organizations_code" ON "organizations" USING btree ("code");--> statement-breakpoint
 CREATE INDEX "files_unattached" ON "files" USING btree ("created_at") WHERE not attached;--> statement-breakpoint
+CREATE INDEX "ratings_org" ON "ratings" USING btree ("org_id","rated_at");--> statement-breakpoint
 CREATE INDEX "ticket_filters_org" ON "ticket_filters" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "ticket_events_timeline" ON "ticket_events" USING btree ("ticket_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "ticket_events_client_id" ON "ticket_events" USING btree ("org_id","client_id") WHERE client_id is not null;--> statement-breakpoint

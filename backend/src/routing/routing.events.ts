@@ -1,0 +1,3 @@
+export class RoutingChanged {
+  constructor(readonly orgId: string) {}
+}
