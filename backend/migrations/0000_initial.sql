@@ -124,6 +124,12 @@ CREATE TABLE "message_receipts" (
 	CONSTRAINT "message_receipts_channel_id_provider_id_pk" PRIMARY KEY("channel_id","provider_id")
 );
 --> statement-breakpoint
+CREATE TABLE "conversation_labels" (
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "conversation_labels_org_id_name_pk" PRIMARY KEY("org_id","name")
+);
+--> statement-breakpoint
 CREATE TABLE "conversations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -135,6 +141,11 @@ CREATE TABLE "conversations" (
 	"assignee_id" uuid,
 	"participant_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"state" text NOT NULL,
+	"priority" text DEFAULT 'normal' NOT NULL,
+	"labels" text[] DEFAULT '{}' NOT NULL,
+	"snoozed" boolean DEFAULT false NOT NULL,
+	"snoozed_until" timestamp (3) with time zone,
+	"blocked" boolean DEFAULT false NOT NULL,
 	"handoff" jsonb,
 	"ticket" jsonb,
 	"language" text,
@@ -161,6 +172,7 @@ CREATE TABLE "messages" (
 	"conversation_id" uuid NOT NULL,
 	"channel_id" uuid NOT NULL,
 	"seq" integer NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"sender" text NOT NULL,
 	"author_id" uuid,
 	"author_name" text,
@@ -174,6 +186,16 @@ CREATE TABLE "messages" (
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	"delivery_state" text NOT NULL,
 	"delivery_error" text
+);
+--> statement-breakpoint
+CREATE TABLE "saved_replies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"shortcut" text NOT NULL,
+	"body" text NOT NULL,
+	"shared" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "customers" (
@@ -509,11 +531,14 @@ CREATE INDEX "conversations_customer" ON "conversations" USING btree ("customer_
 CREATE INDEX "conversations_state" ON "conversations" USING btree ("org_id","state","state_since","id");--> statement-breakpoint
 CREATE INDEX "conversations_assignee" ON "conversations" USING btree ("assignee_id") WHERE state = 'active';--> statement-breakpoint
 CREATE INDEX "conversations_created" ON "conversations" USING btree ("org_id","created_at");--> statement-breakpoint
+CREATE INDEX "conversations_labelled" ON "conversations" USING gin ("labels");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_seq" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_provider_id" ON "messages" USING btree ("channel_id","provider_id") WHERE provider_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_id" ON "messages" USING btree ("conversation_id","client_id") WHERE client_id is not null and sender <> 'customer';--> statement-breakpoint
 CREATE INDEX "messages_sending" ON "messages" USING btree ("conversation_id","seq") WHERE delivery_state = 'sending';--> statement-breakpoint
 CREATE INDEX "messages_search" ON "messages" USING gin ("search");--> statement-breakpoint
+CREATE UNIQUE INDEX "saved_replies_shared" ON "saved_replies" USING btree ("org_id","shortcut") WHERE shared;--> statement-breakpoint
+CREATE UNIQUE INDEX "saved_replies_own" ON "saved_replies" USING btree ("author_id","shortcut") WHERE not shared;--> statement-breakpoint
 CREATE INDEX "customers_newest" ON "customers" USING btree ("org_id","id");--> statement-breakpoint
 CREATE INDEX "customers_search" ON "customers" USING gin ("search");--> statement-breakpoint
 CREATE UNIQUE INDEX "identities_external" ON "identities" USING btree ("channel_id","external_id");--> statement-breakpoint

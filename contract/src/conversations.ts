@@ -1,14 +1,20 @@
 import { SearchQuery, type Timestamp } from './api';
 import type { ChannelType } from './channel-types';
-import { Numeric, OneOf, Optional, Uuid } from './fields';
+import { Numeric, OneOf, Optional, Text, Uuid } from './fields';
 import type { Message, Sender } from './messages';
 import type {} from './socket';
 
 export const CONVERSATION_STATES = ['bot', 'queued', 'active', 'closed'] as const;
 export type ConversationState = (typeof CONVERSATION_STATES)[number];
 
-export const INBOX_VIEWS = ['mine', 'queue', 'bot', 'closed', 'team'] as const;
+export const INBOX_VIEWS = ['mine', 'queue', 'bot', 'closed', 'team', 'snoozed'] as const;
 export type InboxView = (typeof INBOX_VIEWS)[number];
+
+export const CONVERSATION_PRIORITIES = ['low', 'normal', 'high', 'urgent'] as const;
+export type ConversationPriority = (typeof CONVERSATION_PRIORITIES)[number];
+
+export const Label = (options: { list?: number } = {}) =>
+  Text({ ...options, max: 40, normalize: (text) => text.replace(/\s+/g, ' ').toLowerCase() });
 
 export const HANDOFF_REASONS = [
   'asked_for_person',
@@ -49,6 +55,15 @@ export interface Conversation {
   assigneeId: string | null;
   assigneeName: string | null;
   state: ConversationState;
+  /** When it entered its present state. */
+  stateSince: Timestamp;
+  priority: ConversationPriority;
+  labels: string[];
+  /** Out of its assignee's way until the customer writes, or until `snoozedUntil`. */
+  snoozed: boolean;
+  snoozedUntil: Timestamp | null;
+  /** The sender's messages are kept here, but reopen nothing and alert nobody. */
+  blocked: boolean;
   handoff: Handoff | null;
   ticket: LinkedTicket | null;
   /** The customer's language tag, where known. */
@@ -68,11 +83,18 @@ export interface Conversation {
   closedAt: Timestamp | null;
 }
 
+/** With `q`, a row that matched by a message names the latest such message. */
+export interface FoundConversation extends Conversation {
+  hit?: { seq: number; excerpt: string };
+}
+
 export class ConversationQuery extends SearchQuery {
   @Optional() @OneOf(INBOX_VIEWS) view?: InboxView;
   @Optional() @Uuid() channelId?: string;
   @Optional() @Uuid() departmentId?: string;
   @Optional() @Uuid() customerId?: string;
+  @Optional() @Uuid() assigneeId?: string;
+  @Optional() @Label() label?: string;
 }
 
 export type InboxCounts = Record<Exclude<InboxView, 'closed'>, number>;

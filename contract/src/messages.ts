@@ -1,6 +1,6 @@
 import { PageQuery, type Timestamp } from './api';
-import { Flag, Numeric, Optional, Text, Uuid } from './fields';
-import type { Attachment } from './files';
+import { Email, Flag, Nested, Numeric, Optional, Text, Uuid } from './fields';
+import { MAX_ATTACHMENTS, type Attachment } from './files';
 
 export const MAX_MESSAGE_LENGTH = 10_000;
 
@@ -52,7 +52,15 @@ export interface MessageExtras {
   /** Not shown to the customer yet; says what it waits for. */
   held?: string;
   template?: { name: string; language: string; values: string[] };
-  email?: { subject?: string; cc?: string[]; quotedText?: string; html?: string };
+  email?: {
+    subject?: string;
+    /** The writer, when it is not the customer. */
+    from?: string;
+    replyTo?: string;
+    cc?: string[];
+    quotedText?: string;
+    html?: string;
+  };
   /** Set on a ticket's public reply. */
   ticketId?: string;
 }
@@ -62,6 +70,8 @@ export interface Message extends MessageExtras {
   conversationId: string;
   /** Counts up from 1 within the conversation, without gaps. */
   seq: number;
+  /** Rises with every change; of two copies, the higher one is current. */
+  version: number;
   clientId: string | null;
   sender: Sender;
   authorId: string | null;
@@ -82,6 +92,25 @@ export class NewMessage {
   @Uuid() clientId!: string;
   @Text({ max: MAX_MESSAGE_LENGTH }) body!: string;
   @Optional() @Flag() private?: boolean;
+}
+
+export class EmailOptions {
+  @Optional() @Text({ max: 300 }) subject?: string;
+  @Optional() @Email({ list: 20 }) cc?: string[];
+}
+
+/** A reply or a private note. It needs a text or a file. */
+export class AgentMessage {
+  /** Chosen by the sender; repeating it returns the message already stored. */
+  @Uuid() clientId!: string;
+  @Optional() @Text({ max: MAX_MESSAGE_LENGTH, allowEmpty: true }) body?: string;
+  @Optional() @Flag() private?: boolean;
+  @Optional() @Uuid({ list: MAX_ATTACHMENTS }) attachmentIds?: string[];
+  /** The id of a message in this conversation. */
+  @Optional() @Uuid() quoteId?: string;
+  /** In a note: the colleagues to notify, who may see the conversation from then on. */
+  @Optional() @Uuid({ list: 20 }) mentionIds?: string[];
+  @Optional() @Nested(EmailOptions) email?: EmailOptions;
 }
 
 /** A page is always in rising `seq`. It starts at the oldest, unless `latest` or `before` is set. */

@@ -48,6 +48,8 @@ export function prepareAppend(db: Db, name: string, whichConversation: SQL | und
         unreadCount: sql`case when ${answers} then 0 else unread_count + (${awaitsAnswer})::int end`,
         waitingSince: sql`case when ${answers} then null
           when ${awaitsAnswer} then coalesce(waiting_since, ${sentAt}) else waiting_since end`,
+        snoozed: sql`snoozed and not ${fromCustomer}`,
+        snoozedUntil: sql`case when not ${fromCustomer} then snoozed_until end`,
         firstResponseAt: sql`coalesce(first_response_at, case when ${answers} then ${sentAt} end)`,
       })
       .where(whichConversation)
@@ -94,6 +96,7 @@ function contentOf(draft: Draft, sentAt: Date) {
   const isOutbound = draft.sender !== 'customer' && !draft.private;
   return {
     id: newId(),
+    version: 1,
     sender: draft.sender,
     authorId: draft.authorId ?? null,
     authorName: draft.authorName ?? null,

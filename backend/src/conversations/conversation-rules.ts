@@ -1,4 +1,5 @@
 import type { DeliveryState } from '@contact-center/contract/messages';
+import { excerpt } from '@contact-center/contract/text';
 import { HOUR } from '../platform/clock';
 
 const REOPEN_WINDOW = 48 * HOUR;
@@ -16,3 +17,14 @@ export const DELIVERY_FOLLOWS: Record<DeliveryState, DeliveryState[]> = {
   read: ['sending', 'unknown', 'sent', 'delivered', 'failed'],
   failed: ['sending', 'unknown', 'sent'],
 };
+
+const LEAD_IN = 24;
+
+/** A line of the text that shows the first word searched for. */
+export function excerptAround(text: string, searched: string): string {
+  const [word = ''] = searched.toLowerCase().split(/\s+/);
+  const at = text.toLowerCase().indexOf(word);
+  const before = [...text.slice(0, Math.max(0, at))];
+  if (before.length <= LEAD_IN) return excerpt(text);
+  return excerpt(`…${before.slice(-LEAD_IN).join('')}${text.slice(at)}`);
+}

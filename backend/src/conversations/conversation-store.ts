@@ -14,6 +14,8 @@ import type { ChannelFacts } from './inbound';
 
 export type ConversationChanges = Partial<typeof conversations.$inferInsert>;
 
+export const AWAKE = { snoozed: false, snoozedUntil: null };
+
 /** Reads, locks and changes conversations. Every change goes through here and is announced. */
 @Injectable()
 export class ConversationStore {
@@ -104,7 +106,7 @@ export class ConversationStore {
       active: {},
       closed: { closedAt: now, waitingSince: null, unreadCount: 0, readSeq: before.lastSeq },
     };
-    return { stateSince: now, closedAt: null, ...implied[state] };
+    return { stateSince: now, closedAt: null, ...AWAKE, ...implied[state] };
   }
 
   private async publish(

@@ -1,5 +1,5 @@
 import { ConversationQuery, ReadMark } from '@contact-center/contract/conversations';
-import { MessageQuery, NewMessage } from '@contact-center/contract/messages';
+import { AgentMessage, MessageQuery } from '@contact-center/contract/messages';
 import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
 import { CurrentActor, Id } from '../platform/access/decorators';
 import type { Actor } from '../platform/access/policy';
@@ -55,7 +55,13 @@ export class ConversationsController {
   }
 
   @Post(':id/messages')
-  send(@CurrentActor() actor: Actor, @Id() id: string, @Body() input: NewMessage) {
+  send(@CurrentActor() actor: Actor, @Id() id: string, @Body() input: AgentMessage) {
     return this.thread.send(actor, id, input);
+  }
+
+  @Post(':id/messages/:messageId/retry')
+  @HttpCode(200)
+  retry(@CurrentActor() actor: Actor, @Id() id: string, @Id('messageId') messageId: string) {
+    return this.thread.retry(actor, id, messageId);
   }
 }

@@ -61,6 +61,9 @@ export class MessageChanged {
   ) {}
 }
 
+/** The assignee is writing a reply; repeated every few seconds while they do. */
+export const AgentTyping = new Topic<{ identityId: string; conversationId: string }>('typing');
+
 /** For a customer's own live view. It carries no private message. */
 export const CustomerFeed = new Topic<{
   identityId: string;

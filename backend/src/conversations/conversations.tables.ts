@@ -1,5 +1,8 @@
 import { CHANNEL_TYPES } from '@contact-center/contract/channel-types';
-import { CONVERSATION_STATES } from '@contact-center/contract/conversations';
+import {
+  CONVERSATION_PRIORITIES,
+  CONVERSATION_STATES,
+} from '@contact-center/contract/conversations';
 import type { Conversation, Handoff, LinkedTicket } from '@contact-center/contract/conversations';
 import { DELIVERY_STATES, SENDERS, type MessageExtras } from '@contact-center/contract/messages';
 import { sql } from 'drizzle-orm';
@@ -9,6 +12,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -35,6 +39,11 @@ export const conversations = pgTable(
     assigneeId: uuid(),
     participantIds: uuid().array().notNull().default([]),
     state: text({ enum: CONVERSATION_STATES }).notNull(),
+    priority: text({ enum: CONVERSATION_PRIORITIES }).notNull().default('normal'),
+    labels: text().array().notNull().default([]),
+    snoozed: boolean().notNull().default(false),
+    snoozedUntil: instant(),
+    blocked: boolean().notNull().default(false),
     handoff: jsonb().$type<Handoff>(),
     ticket: jsonb().$type<LinkedTicket>(),
     language: text(),
@@ -69,7 +78,15 @@ export const conversations = pgTable(
       .on(table.assigneeId)
       .where(sql`state = 'active'`),
     index('conversations_created').on(table.orgId, table.createdAt),
+    index('conversations_labelled').using('gin', table.labels),
   ],
+);
+
+/** Every label that an organisation has used, for pickers and filters. */
+export const conversationLabels = pgTable(
+  'conversation_labels',
+  { orgId: uuid().notNull(), name: text().notNull() },
+  (table) => [primaryKey({ columns: [table.orgId, table.name] })],
 );
 
 export const messages = pgTable(
@@ -82,6 +99,7 @@ export const messages = pgTable(
       .references(() => conversations.id, { onDelete: 'cascade' }),
     channelId: uuid().notNull(),
     seq: integer().notNull(),
+    version: integer().notNull().default(1),
     sender: text({ enum: SENDERS }).notNull(),
     authorId: uuid(),
     authorName: text(),

@@ -2,22 +2,30 @@ import type { Page } from '@contact-center/contract/api';
 import type {
   Conversation,
   ConversationQuery,
+  FoundConversation,
   InboxCounts,
   InboxView,
 } from '@contact-center/contract/conversations';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
-import { customers } from '../customers/customers.tables';
+import { and, arrayContains, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { visibleTo, type Actor } from '../platform/access/policy';
 import { Database, only } from '../platform/database/database';
 import { paging, type Order } from '../platform/database/paging';
-import { matchesSearch } from '../platform/search/tokens';
+import { ConversationSearch } from './conversation-search';
 import { ConversationStore } from './conversation-store';
-import { conversations, messages, type ConversationRow } from './conversations.tables';
+import { conversations, type ConversationRow } from './conversations.tables';
 import { toConversation } from './conversations.views';
 
+const heldBy = (actor: Actor, snoozed: boolean) =>
+  and(
+    eq(conversations.state, 'active'),
+    eq(conversations.assigneeId, actor.id),
+    eq(conversations.snoozed, snoozed),
+  );
+
 const inView = (actor: Actor): Record<InboxView, SQL | undefined> => ({
-  mine: and(eq(conversations.state, 'active'), eq(conversations.assigneeId, actor.id)),
+  mine: heldBy(actor, false),
+  snoozed: heldBy(actor, true),
   queue: eq(conversations.state, 'queued'),
   bot: eq(conversations.state, 'bot'),
   closed: eq(conversations.state, 'closed'),
@@ -35,6 +43,7 @@ const sortedBy = (
 
 const ORDERS: Record<InboxView | 'all', Order<ConversationRow>> = {
   mine: sortedBy('lastMessageAt', 'desc'),
+  snoozed: sortedBy('lastMessageAt', 'desc'),
   queue: sortedBy('stateSince', 'asc'),
   bot: sortedBy('stateSince', 'desc'),
   closed: sortedBy('stateSince', 'desc'),
@@ -48,20 +57,26 @@ export class Inbox {
   constructor(
     private readonly database: Database,
     private readonly store: ConversationStore,
+    private readonly search: ConversationSearch,
   ) {}
 
   async get(actor: Actor, id: string): Promise<Conversation> {
     return toConversation(await this.store.findFor(this.database.db, actor, id));
   }
 
-  async list(actor: Actor, query: ConversationQuery): Promise<Page<Conversation>> {
+  async list(actor: Actor, query: ConversationQuery): Promise<Page<FoundConversation>> {
     const { after, orderBy, limit, page } = paging(query, ORDERS[query.view ?? 'all']);
-    const where = and(this.matching(actor, query), query.view && inView(actor)[query.view], after);
+    const where = and(
+      await this.matching(actor, query),
+      query.view && inView(actor)[query.view],
+      after,
+    );
     const rows = await this.store
       .select(this.database.db, where)
       .orderBy(...orderBy)
       .limit(limit);
-    return page(rows, toConversation);
+    const hits = query.q ? await this.search.hitsIn(rows, query.q) : undefined;
+    return page(rows, (row) => ({ ...toConversation(row), hit: hits?.get(row.id) }));
   }
 
   async counts(actor: Actor, query: ConversationQuery): Promise<InboxCounts> {
@@ -72,42 +87,26 @@ export class Inbox {
       await this.database.db
         .select({
           mine: count('mine'),
+          snoozed: count('snoozed'),
           queue: count('queue'),
           bot: count('bot'),
           team: count('team'),
         })
         .from(conversations)
-        .where(and(this.matching(actor, query), isOpen)),
+        .where(and(await this.matching(actor, query), isOpen)),
     );
   }
 
-  private matching(actor: Actor, { channelId, departmentId, customerId, q }: ConversationQuery) {
+  private async matching(actor: Actor, query: ConversationQuery) {
+    const { channelId, departmentId, customerId, assigneeId, label, q } = query;
     return and(
       visibleTo(actor, conversations),
       channelId ? eq(conversations.channelId, channelId) : undefined,
       departmentId ? eq(conversations.departmentId, departmentId) : undefined,
       customerId ? eq(conversations.customerId, customerId) : undefined,
-      q ? this.containing(q) : undefined,
-    );
-  }
-
-  private containing(text: string): SQL | undefined {
-    const { db } = this.database;
-    return or(
-      inArray(
-        conversations.customerId,
-        db
-          .select({ id: customers.id })
-          .from(customers)
-          .where(matchesSearch(customers.search, text)),
-      ),
-      inArray(
-        conversations.id,
-        db
-          .select({ id: messages.conversationId })
-          .from(messages)
-          .where(matchesSearch(messages.search, text)),
-      ),
+      assigneeId ? eq(conversations.assigneeId, assigneeId) : undefined,
+      label ? arrayContains(conversations.labels, [label]) : undefined,
+      q ? await this.search.containing(actor.orgId, q) : undefined,
     );
   }
 }

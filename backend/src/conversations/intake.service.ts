@@ -81,6 +81,7 @@ export class Intake {
         .update(conversations)
         .set({ followUpSeq: null })
         .where(eq(conversations.id, conversationId));
+      if (conversation.blocked) return;
       await this.events.emit(tx, new CustomerWrote(conversation, written));
     });
   }
@@ -103,7 +104,7 @@ export class Intake {
     const [latest] = identity.isNew
       ? []
       : await this.store.latestOf(tx, identity.id).for('no key update');
-    if (latest && !latest.closedAt) return latest;
+    if (latest && (!latest.closedAt || latest.blocked)) return latest;
 
     if (latest?.closedAt && reopens(latest.closedAt, this.clock.now())) {
       const { staysClosed } = await this.events.emit(

@@ -7,7 +7,7 @@ import type { Actor } from '../platform/access/policy';
 import { Database, type Tx } from '../platform/database/database';
 import { conflict, forbidden } from '../platform/errors';
 import { OnEvent } from '../platform/events/events';
-import { ConversationStore } from './conversation-store';
+import { AWAKE, ConversationStore } from './conversation-store';
 import { conversations, type ConversationRow } from './conversations.tables';
 import { MessageLog } from './message-log';
 
@@ -21,6 +21,13 @@ export const heldBy = ({ assigneeName }: ConversationRow) =>
   });
 
 export const alreadyClosed = () => conflict('conversation_closed', 'This conversation is closed');
+
+/** An open conversation is steered by its assignee, by a supervisor, or by anyone while it has none. */
+export function mustBeAbleToSteer(actor: Actor, conversation: ConversationRow): void {
+  if (conversation.state === 'closed') throw alreadyClosed();
+  const isAnothers = conversation.assigneeId && conversation.assigneeId !== actor.id;
+  if (isAnothers && !hasRole(actor.role, 'supervisor')) throw heldBy(conversation);
+}
 
 /** Moves conversations through bot, queued, active and closed. Methods with a `tx` take a locked row. */
 @Injectable()
@@ -47,8 +54,7 @@ export class Lifecycle {
     return this.database.transaction(async (tx) => {
       const conversation = await this.store.lockFor(tx, actor, id);
       if (conversation.state === 'closed') return conversation;
-      const isAnothers = conversation.assigneeId && conversation.assigneeId !== actor.id;
-      if (isAnothers && !hasRole(actor.role, 'supervisor')) throw heldBy(conversation);
+      mustBeAbleToSteer(actor, conversation);
       return this.close(tx, conversation, actor);
     });
   }
@@ -65,7 +71,12 @@ export class Lifecycle {
       { kind: 'assigned', params: { name } },
       `Assigned to ${name}`,
     );
-    return this.store.change(tx, conversation, { state: 'active', assigneeId: id }, actorId);
+    return this.store.change(
+      tx,
+      conversation,
+      { state: 'active', assigneeId: id, ...AWAKE },
+      actorId,
+    );
   }
 
   /** From the bot to the queue. In any other state a person is already on the way. */

@@ -5,6 +5,7 @@ import type {
   MessageQuery,
   TimelineEvent,
 } from '@contact-center/contract/messages';
+import { excerpt } from '@contact-center/contract/text';
 import { Injectable } from '@nestjs/common';
 import { and, asc, desc, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../platform/clock';
@@ -18,7 +19,12 @@ import { prepareAppend, type Appended, type Draft } from './append-statement';
 import { DELIVERY_FOLLOWS } from './conversation-rules';
 import { ConversationStore } from './conversation-store';
 import { MessageAwaitsDelivery, MessageChanged } from './conversations.events';
-import { conversations, messages, type MessageRow } from './conversations.tables';
+import {
+  conversations,
+  messages,
+  type ConversationRow,
+  type MessageRow,
+} from './conversations.tables';
 import { messageFields, toMessage } from './conversations.views';
 
 type MessageChanges = Partial<
@@ -79,13 +85,14 @@ export class MessageLog {
     const search = changes.body === undefined ? undefined : searchVector(changes.body);
     const changed = await tx
       .update(messages)
-      .set({ ...changes, search })
+      .set({ ...changes, search, version: sql`version + 1` })
       .where(where)
       .returning(messageFields);
     for (const id of new Set(changed.map(({ conversationId }) => conversationId))) {
       const conversation = found(await this.store.find(tx, id), 'Conversation');
       for (const message of changed.filter(({ conversationId }) => conversationId === id)) {
         tx.afterCommit(() => this.announcer.message('updated', conversation, message));
+        if (changes.body !== undefined) await this.correctPreview(tx, conversation, message);
         await this.events.emit(tx, new MessageChanged(conversation, message));
         if (changes.deliveryState === 'sending' && !message.private) {
           await this.events.emit(tx, new MessageAwaitsDelivery(conversation, message));
@@ -119,6 +126,13 @@ export class MessageLog {
       items: backwards ? items.reverse() : items,
       nextCursor: edge ? `${backwards ? 'before' : 'after'}-${edge.seq}` : null,
     };
+  }
+
+  /** What a customer edited or took back must not live on in the Inbox's row. */
+  private async correctPreview(tx: Tx, conversation: ConversationRow, message: MessageRow) {
+    const { sender, body, sentAt } = message;
+    if (message.private || sentAt.getTime() !== conversation.lastMessageAt.getTime()) return;
+    await this.store.change(tx, conversation, { lastMessage: { sender, excerpt: excerpt(body) } });
   }
 }
 

@@ -1,10 +1,18 @@
 import type { Page } from '@contact-center/contract/api';
-import type { Message, MessageQuery, NewMessage } from '@contact-center/contract/messages';
+import type {
+  AgentMessage,
+  Message,
+  MessageExtras,
+  MessageQuery,
+} from '@contact-center/contract/messages';
+import { excerpt } from '@contact-center/contract/text';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, ne } from 'drizzle-orm';
+import { Notifications } from '../notifications/notifications.service';
+import { Actors } from '../organization/actors.service';
 import type { Actor } from '../platform/access/policy';
-import { Database } from '../platform/database/database';
-import { conflict } from '../platform/errors';
+import { Database, type Tx } from '../platform/database/database';
+import { conflict, found, invalidField } from '../platform/errors';
 import { Files } from '../platform/files/files.service';
 import { ConversationStore } from './conversation-store';
 import { messages, type ConversationRow } from './conversations.tables';
@@ -20,6 +28,8 @@ export class Thread {
     private readonly store: ConversationStore,
     private readonly log: MessageLog,
     private readonly files: Files,
+    private readonly actors: Actors,
+    private readonly notifications: Notifications,
   ) {}
 
   async list(actor: Actor, id: string, query: MessageQuery): Promise<Page<Message>> {
@@ -27,7 +37,17 @@ export class Thread {
     return this.log.page(id, query, 'team');
   }
 
-  send(actor: Actor, id: string, input: NewMessage): Promise<Message> {
+  /** `extras` is for other modules, such as a channel's template. */
+  send(
+    actor: Actor,
+    id: string,
+    input: AgentMessage,
+    extras: MessageExtras = {},
+  ): Promise<Message> {
+    const { clientId, body = '', attachmentIds = [], quoteId, mentionIds = [] } = input;
+    if (!body && attachmentIds.length === 0) {
+      throw invalidField('body', 'empty_message', 'Write a message or attach a file');
+    }
     return this.database.transaction(async (tx) => {
       const conversation = await this.store.lockFor(tx, actor, id);
       // Before the other checks: a retry gets its answer even if the conversation has moved on.
@@ -35,17 +55,51 @@ export class Thread {
         tx,
         and(
           eq(messages.conversationId, id),
-          eq(messages.clientId, input.clientId),
+          eq(messages.clientId, clientId),
           ne(messages.sender, 'customer'),
         ),
       );
       if (stored) return toMessage(stored, this.files);
 
       if (!input.private) mustBeAbleToReply(actor, conversation);
-      const author = { sender: 'agent', authorId: actor.id, authorName: actor.name } as const;
-      const { message } = await this.log.append(tx, id, { ...input, ...author });
+      else if (mentionIds.length > 0) await this.mention(tx, actor, conversation, mentionIds, body);
+      const { message } = await this.log.append(tx, id, {
+        ...writtenBy(actor),
+        ...{ clientId, body, private: input.private },
+        attachments: await this.files.attach(tx, actor.orgId, actor.id, attachmentIds),
+        extras: {
+          ...extras,
+          quote: quoteId ? await this.quote(tx, id, quoteId, input.private) : undefined,
+          email: input.private || conversation.channelType !== 'email' ? undefined : input.email,
+        },
+      });
       return toMessage(message, this.files);
     });
+  }
+
+  /** Starts delivery again for a message that failed or may have. */
+  retry(actor: Actor, id: string, messageId: string): Promise<Message> {
+    return this.database.transaction(async (tx) => {
+      const conversation = await this.store.lockFor(tx, actor, id);
+      const isMessage = and(eq(messages.conversationId, id), eq(messages.id, messageId));
+      found((await this.log.select(tx, isMessage))[0], 'Message');
+      mustHaveIm(actor);
+      // A bounce often comes after closing.
+      if (conversation.state !== 'closed') mustBeAbleToReply(actor, conversation);
+      await this.log.setDelivery(tx, isMessage, 'sending');
+      return toMessage(found((await this.log.select(tx, isMessage))[0], 'Message'), this.files);
+    });
+  }
+
+  /** For a channel that knows how far its customer has read. */
+  async markReadByCustomer(id: string, seq: number): Promise<void> {
+    const seen = and(
+      eq(messages.conversationId, id),
+      lte(messages.seq, seq),
+      inArray(messages.sender, ['agent', 'bot']),
+      inArray(messages.deliveryState, ['sent', 'delivered']),
+    );
+    await this.database.transaction((tx) => this.log.setDelivery(tx, seen, 'read'));
   }
 
   /** Only the assignee's reading counts, so that a colleague's glance hides nothing from them. */
@@ -66,7 +120,45 @@ export class Thread {
       return this.store.change(tx, conversation, { readSeq, unreadCount }, actor.id);
     });
   }
+
+  private async quote(tx: Tx, id: string, messageId: string, inNote = false) {
+    const where = and(eq(messages.conversationId, id), eq(messages.id, messageId));
+    const [quoted] = await this.log.select(tx, where);
+    if (!quoted)
+      throw invalidField('quoteId', 'unknown_quote', 'Quote a message of this conversation');
+    if (quoted.private && !inNote) {
+      throw invalidField(
+        'quoteId',
+        'private_quote',
+        'A private note cannot be quoted to the customer',
+      );
+    }
+    return { messageId, excerpt: excerpt(quoted.body || (quoted.attachments[0]?.name ?? '')) };
+  }
+
+  /** Someone disabled since the note was written is left out, so that the note itself is kept. */
+  private async mention(
+    tx: Tx,
+    by: Actor,
+    conversation: ConversationRow,
+    ids: string[],
+    text: string,
+  ) {
+    const colleagues = await this.actors.active(tx, by.orgId, ids);
+    const to = colleagues.map(({ id }) => id).filter((id) => id !== by.id);
+    const participantIds = [...new Set([...conversation.participantIds, ...to])];
+    await this.store.change(tx, conversation, { participantIds }, by.id);
+    await this.notifications.send(tx, {
+      ...{ orgId: by.orgId, to, customerId: conversation.customerId },
+      kind: 'conversation_mention',
+      params: { customer: conversation.customerName, by: by.name, text: excerpt(text) },
+      path: `/inbox/${conversation.id}`,
+    });
+  }
 }
+
+export const writtenBy = ({ id, name }: Actor) =>
+  ({ sender: 'agent', authorId: id, authorName: name }) as const;
 
 function mustBeAbleToReply(actor: Actor, conversation: ConversationRow): void {
   mustHaveIm(actor);
