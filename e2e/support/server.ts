@@ -5,6 +5,7 @@ import { mkdtempSync, openSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
+import { NO_PROVIDERS } from '../../backend/src/channels/testing/no-providers';
 
 export const BIN = join(__dirname, '../../bin/contact-center.js');
 
@@ -28,7 +29,7 @@ export class Server {
     const from = statSync(path).size;
     const PORT = this.url ? new URL(this.url).port : '0';
     this.child = spawn(process.execPath, [BIN, 'start', ...flags], {
-      env: { PATH: process.env.PATH, DATA_DIR: this.dataDir, PORT, RATE_LIMIT_SCALE: '1000', ...environment },
+      env: { PATH: process.env.PATH, DATA_DIR: this.dataDir, PORT, RATE_LIMIT_SCALE: '1000', ...NO_PROVIDERS, ...environment },
       stdio: ['ignore', log, log],
     });
     const ready = /ready at (http\S+)/;

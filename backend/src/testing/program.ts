@@ -2,6 +2,7 @@ import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { NO_PROVIDERS } from '../channels/testing/no-providers';
 import { packagePath } from '../platform/paths';
 import { eventually } from './eventually';
 import { TestClient } from './test-client';
@@ -35,7 +36,7 @@ export class ServerProcess {
   }
 
   static async start(environment: object, ...flags: string[]) {
-    const env = { PATH: process.env.PATH, PORT: '0', ...environment };
+    const env = { PATH: process.env.PATH, PORT: '0', ...NO_PROVIDERS, ...environment };
     const server = new ServerProcess(spawn(process.execPath, [BIN, 'start', ...flags], { env }));
     [, server.port] = await server.printed(/ready at http:\/\/localhost:(\d+)/);
     return server;

@@ -3,6 +3,7 @@ import { Test, type TestingModuleBuilder } from '@nestjs/testing';
 import { randomUUID } from 'node:crypto';
 import { AppModule } from '../app.module';
 import { Sessions } from '../auth/sessions.service';
+import { NO_PROVIDERS } from '../channels/testing/no-providers';
 import { OrganizationsService } from '../organization/organizations.service';
 import { Clock } from '../platform/clock';
 import { Installation } from '../platform/config/installation';
@@ -52,6 +53,7 @@ export class TestServer {
     this.environment ??= {
       ...(given?.DATABASE_URL ? {} : await newInstallation()),
       ...{ PORT: '0', RATE_LIMIT_SCALE: '1000', LOG_LEVEL: 'error' },
+      ...NO_PROVIDERS,
       ...given,
     };
     const installation = await Installation.open(this.environment);
