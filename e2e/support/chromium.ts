@@ -4,7 +4,9 @@ import which from 'which';
 export function chromiumOptions() {
   const names = ['chromium', 'chromium-browser', 'google-chrome'];
   return {
-    executablePath: process.env.CHROMIUM ?? names.map((name) => which.sync(name, { nothrow: true })).find(Boolean),
+    executablePath:
+      process.env.CHROMIUM ??
+      names.map((name) => which.sync(name, { nothrow: true })).find(Boolean),
     args: [
       '--disable-quic',
       '--disable-background-networking',

@@ -5,19 +5,30 @@ import { BIN, type Server } from './server';
 
 /** The API with one token; paths are below /api. Anything but success throws. */
 export function apiClient(server: Server, token = '') {
-  const send = (method: string) => async (path: string, body?: object): Promise<any> => {
-    const response = await fetch(`${server.url}/api${path}`, {
-      method,
-      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-    });
-    const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path}: ${response.status} ${text}`);
-    return JSON.parse(text || 'null');
-  };
+  const send =
+    (method: string) =>
+    async (path: string, body?: object): Promise<any> => {
+      const response = await fetch(`${server.url}/api${path}`, {
+        method,
+        headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+        body: JSON.stringify(body),
+      });
+      const text = await response.text();
+      if (!response.ok) throw new Error(`${method} ${path}: ${response.status} ${text}`);
+      return JSON.parse(text || 'null');
+    };
   const get = send('GET');
   const list = async (path: string): Promise<any[]> => (await get(path)).items;
-  return { server, token, get, list, post: send('POST'), put: send('PUT'), patch: send('PATCH'), delete: send('DELETE') };
+  return {
+    server,
+    token,
+    get,
+    list,
+    post: send('POST'),
+    put: send('PUT'),
+    patch: send('PATCH'),
+    delete: send('DELETE'),
+  };
 }
 
 export type Person = Awaited<ReturnType<typeof signIn>>;
@@ -32,7 +43,11 @@ async function signIn(server: Server, email: string) {
   const api = apiClient(server, token);
   const me = await api.get('/me');
   const reply = (conversationId: string, body: string, more: object = {}) =>
-    api.post(`/conversations/${conversationId}/messages`, { clientId: randomUUID(), body, ...more });
+    api.post(`/conversations/${conversationId}/messages`, {
+      clientId: randomUUID(),
+      body,
+      ...more,
+    });
   return { ...api, me, id: me.id as string, name: me.name as string, email, reply };
 }
 
@@ -40,7 +55,16 @@ async function signIn(server: Server, email: string) {
 export async function createCompany(server: Server) {
   const code = `c${randomUUID().slice(0, 8)}`;
   const adminEmail = `admin@${code}.example`;
-  const flags = ['--name', 'Test Company', '--code', code, '--admin-name', 'Test Admin', '--admin-email', adminEmail];
+  const flags = [
+    '--name',
+    'Test Company',
+    '--code',
+    code,
+    '--admin-name',
+    'Test Admin',
+    '--admin-email',
+    adminEmail,
+  ];
   await promisify(execFile)(process.execPath, [BIN, 'org', 'create', ...flags], {
     env: { PATH: process.env.PATH, DATA_DIR: server.dataDir },
   });
@@ -56,8 +80,12 @@ export async function createCompany(server: Server) {
   };
 
   const visitor = async (channelId = webChannelId) => {
-    const api = apiClient(server, (await apiClient(server).post('/widget/visitors', { channelId })).token);
-    const say = (body: string, more: object = {}) => api.post('/widget/messages', { clientId: randomUUID(), body, ...more });
+    const api = apiClient(
+      server,
+      (await apiClient(server).post('/widget/visitors', { channelId })).token,
+    );
+    const say = (body: string, more: object = {}) =>
+      api.post('/widget/messages', { clientId: randomUUID(), body, ...more });
     return { ...api, say };
   };
 

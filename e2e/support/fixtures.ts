@@ -18,7 +18,8 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  server: async ({ browserName: _ }, use) => use(new Server(...(JSON.parse(process.env.E2E_SERVER) as [string, string]))),
+  server: async ({ browserName: _ }, use) =>
+    use(new Server(...(JSON.parse(process.env.E2E_SERVER) as [string, string]))),
   baseURL: ({ server }, use) => use(server.url),
   ownServer: async ({ browserName: _ }, use) => {
     const server = new Server();
@@ -38,7 +39,10 @@ export const test = base.extend<Fixtures>({
             { name: 'session', value: JSON.stringify({ version: 1, state: { me: person.me } }) },
           ]
         : [];
-      const context = await browser.newContext({ baseURL: origin, storageState: { cookies: [], origins: [{ origin, localStorage }] } });
+      const context = await browser.newContext({
+        baseURL: origin,
+        storageState: { cookies: [], origins: [{ origin, localStorage }] },
+      });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
@@ -54,12 +58,21 @@ export const test = base.extend<Fixtures>({
 export async function checkScreen(page: Page, name: string): Promise<void> {
   if (process.env.SCREENSHOTS) {
     await page.evaluate(() => document.fonts.ready);
-    await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}-${test.info().project.name}.png`) });
+    await page.screenshot({
+      path: join(process.env.SCREENSHOTS, `${name}-${test.info().project.name}.png`),
+    });
   }
   // Repeated, as a control that is fading in has too little contrast for a moment.
   await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(['wcag2a', 'wcag2aa']).analyze();
-    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-    expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`))).toEqual([]);
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .withTags(['wcag2a', 'wcag2aa'])
+      .analyze();
+    const serious = violations.filter(
+      ({ impact }) => impact === 'serious' || impact === 'critical',
+    );
+    expect(
+      serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`)),
+    ).toEqual([]);
   }).toPass({ timeout: 20_000, intervals: [500] });
 }

@@ -5,9 +5,17 @@ import { mkdtempSync, openSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
-import { NO_PROVIDERS } from '../../backend/src/channels/testing/no-providers';
+import { WEBHOOK_ADAPTERS } from '../../backend/dist/channels/webhook-adapters';
 
 export const BIN = join(__dirname, '../../bin/contact-center.js');
+
+/** No test may reach a real provider. */
+const NO_PROVIDERS = Object.fromEntries(
+  WEBHOOK_ADAPTERS.flatMap(({ endpoints = {} }) => Object.keys(endpoints)).map((name) => [
+    name,
+    'about:blank',
+  ]),
+);
 
 /** The built server with its built-in database. Its output goes to a file, which every worker can read. */
 export class Server {
@@ -29,7 +37,14 @@ export class Server {
     const from = statSync(path).size;
     const PORT = this.url ? new URL(this.url).port : '0';
     this.child = spawn(process.execPath, [BIN, 'start', ...flags], {
-      env: { PATH: process.env.PATH, DATA_DIR: this.dataDir, PORT, RATE_LIMIT_SCALE: '1000', ...NO_PROVIDERS, ...environment },
+      env: {
+        PATH: process.env.PATH,
+        DATA_DIR: this.dataDir,
+        PORT,
+        RATE_LIMIT_SCALE: '1000',
+        ...NO_PROVIDERS,
+        ...environment,
+      },
       stdio: ['ignore', log, log],
     });
     const ready = /ready at (http\S+)/;
@@ -49,7 +64,13 @@ export class Server {
   async sql(text: string, values?: unknown[]): Promise<any[]> {
     const read = (name: string) => readFileSync(join(this.dataDir, name), 'utf8');
     const port = Number(read('postgres/data/postmaster.pid').split('\n')[3]);
-    const client = new Client({ host: '127.0.0.1', port, user: 'contact_center', database: 'postgres', password: read('database-password') });
+    const client = new Client({
+      host: '127.0.0.1',
+      port,
+      user: 'contact_center',
+      database: 'postgres',
+      password: read('database-password'),
+    });
     await client.connect();
     return (await client.query(text, values).finally(() => client.end())).rows;
   }
