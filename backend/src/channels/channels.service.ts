@@ -70,7 +70,8 @@ export class ChannelsService {
     return this.change(actor, id, changes, (adapter, stored) => {
       const given = settingsIn(adapter, body);
       mustReenterSecrets(adapter, stored, given);
-      return hasChanges(given) ? this.configure(adapter, { ...stored, ...given }) : undefined;
+      const connects = hasChanges(given) || body.simulated === false;
+      return connects ? this.configure(adapter, { ...stored, ...given }) : undefined;
     });
   }
 

@@ -78,7 +78,7 @@ export function ChannelForm({ guide, channel, onClose }: ChannelFormProps) {
   const form = useForm(input, { ...defaults, name: channel?.name ?? typeName }, async (values) => {
     const body = { ...toSave(settings, values, stored), name: values.name };
     const saved = await (channel
-      ? api.patch<Channel>(`/channels/${channel.id}`, body)
+      ? api.patch<Channel>(`/channels/${channel.id}`, { ...body, simulated: false })
       : api.post<Channel>('/channels', { ...body, type }));
     await afterSaving(saved);
     onClose();

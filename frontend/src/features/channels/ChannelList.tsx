@@ -47,7 +47,11 @@ function ChannelRow({ channel }: { channel: Channel }) {
   const typeName = useChannelName()(channel.type);
   const department = useDepartments().find(({ id }) => id === channel.departmentId);
   const time = channel.health?.lastMessageAt;
-  const facts = [typeName, department?.name, time && t('lastMessageAt', { time: formatTime(time) })];
+  const facts = [
+    typeName,
+    department?.name,
+    time && t('lastMessageAt', { time: formatTime(time) }),
+  ];
   return (
     <RowCard
       leading={<ChannelIcon type={channel.type} />}
@@ -68,8 +72,17 @@ export function ChannelList() {
   return (
     <Section title={t('channels')} hint={t('channelsHint')}>
       <Row wrap>
-        <Button kind="primary" icon={Plus} label={t('addChannel')} onPress={() => setAdding(true)} />
-        <Button icon={FlaskConical} label={t('simulator')} onPress={() => router.push('/simulator')} />
+        <Button
+          kind="primary"
+          icon={Plus}
+          label={t('addChannel')}
+          onPress={() => setAdding(true)}
+        />
+        <Button
+          icon={FlaskConical}
+          label={t('simulator')}
+          onPress={() => router.push('/simulator')}
+        />
       </Row>
       {channels?.map((channel) => <ChannelRow key={channel.id} channel={channel} />) ?? (
         <Pending query={list} />

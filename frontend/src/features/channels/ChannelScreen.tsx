@@ -24,11 +24,14 @@ function HandlingCard({ channel }: { channel: Channel }) {
   const t = useT();
   const path = `/channels/${channel.id}`;
   const departments = [{ value: null, label: t('everyone') }, ...asOptions(useDepartments())];
-  const { run: change } = useAction((changes: ChannelChanges) => api.patch<Channel>(path, changes), {
-    refresh: ['/channels'],
-    done: useCommonT()('saved'),
-    onDone: (saved) => setRecord(path, saved),
-  });
+  const { run: change } = useAction(
+    (changes: ChannelChanges) => api.patch<Channel>(path, changes),
+    {
+      refresh: ['/channels'],
+      done: useCommonT()('saved'),
+      onDone: (saved) => setRecord(path, saved),
+    },
+  );
   return (
     <Card>
       <Text variant="heading">{t('handling')}</Text>

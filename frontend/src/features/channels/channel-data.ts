@@ -13,6 +13,7 @@ export const useGenerated = create<{ channelId?: string; values?: Record<string,
 );
 
 export function afterSaving({ id, generated = {} }: Channel): Promise<void> {
-  if (Object.keys(generated).length > 0) useGenerated.setState({ channelId: id, values: generated });
+  if (Object.keys(generated).length > 0)
+    useGenerated.setState({ channelId: id, values: generated });
   return refresh('/channels');
 }

@@ -21,7 +21,11 @@ function ruleFor({ schema, secret }: Setting): PropertyDecorator {
   if (schema.type === 'array') return Text({ max: ANY_LENGTH, list: schema.maxItems });
   if (schema.format === 'email' && !schema.optional) return Email();
   if (schema.type === 'integer' || schema.type === 'number') {
-    return Numeric({ min: schema.minimum, max: schema.maximum, fractions: schema.type === 'number' });
+    return Numeric({
+      min: schema.minimum,
+      max: schema.maximum,
+      fractions: schema.type === 'number',
+    });
   }
   return Text({ max: schema.maxLength ?? ANY_LENGTH, allowEmpty: schema.optional && !secret });
 }

@@ -10,26 +10,28 @@ import { Button, IconButton } from '@/components/Button';
 import { useChannelName } from '@/components/ChannelIcon';
 import { Chip } from '@/components/Chip';
 import { Input } from '@/components/form/Inputs';
-import { Select } from '@/components/form/Select';
+import { Select, type Option } from '@/components/form/Select';
 import { Column, Row } from '@/components/Layout';
 import { RoleGate, Screen } from '@/components/Screen';
 import { space } from '@/theme';
 import { CHANNELS_TAB } from '../channel-data';
 import { useT } from '../i18n';
 import { Bubbles } from './Bubbles';
-import { useSimulation } from './useSimulation';
+import { useSimulation, type Player } from './useSimulation';
+
+type Place = Option<string> & Omit<Player, 'personId'>;
 
 /** Every channel, and every type that has none yet. */
-function usePlaces() {
+function usePlaces(): Place[] {
   const t = useT();
   const typeName = useChannelName();
   const channels = useChannels();
-  return CHAT_CHANNEL_TYPES.flatMap((type) => {
+  return CHAT_CHANNEL_TYPES.flatMap<Place>((type) => {
     const own = channels.filter((channel) => channel.type === type);
     const missing = { value: type, type, label: t('notConnected', { type: typeName(type) }) };
     return own.length > 0
       ? own.map(({ id, name }) => ({ value: id, type, label: name, channelId: id }))
-      : [{ ...missing, channelId: undefined as string | undefined }];
+      : [missing];
   });
 }
 
@@ -73,7 +75,10 @@ function Simulator() {
           />
         </Row>
       )}
-      <Bubbles bubbles={bubbles} onChoose={({ id, label }) => say.run({ body: label, buttonId: id })} />
+      <Bubbles
+        bubbles={bubbles}
+        onChoose={({ id, label }) => say.run({ body: label, buttonId: id })}
+      />
       <Row align="flex-end" style={{ paddingBottom: space.lg }}>
         <Column grow>
           <Input

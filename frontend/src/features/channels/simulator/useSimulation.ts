@@ -18,8 +18,18 @@ export interface Player {
 export function useSimulation(player: Player, onChannel: (channelId: string) => void) {
   const { type, channelId, personId } = player;
   const name = useChannelName()(type);
-  const query = useRecord<SimulatedChat>(channelId ? PATH : null, { channelId, personId }, { cache: false });
-  const reloadIfOurs = ({ channelId: changed, simulated }: { channelId: string; simulated: boolean }) => {
+  const query = useRecord<SimulatedChat>(
+    channelId ? PATH : null,
+    { channelId, personId },
+    { cache: false },
+  );
+  const reloadIfOurs = ({
+    channelId: changed,
+    simulated,
+  }: {
+    channelId: string;
+    simulated: boolean;
+  }) => {
     if (simulated && changed === channelId) void refresh(PATH);
   };
   useServerEvent('message.new', ({ conversation }) => reloadIfOurs(conversation));

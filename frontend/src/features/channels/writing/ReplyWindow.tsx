@@ -53,11 +53,15 @@ export function ReplyWindowNotice({ conversation, replyWindow }: ReplyWindowNoti
   const { blocked, msLeft, sendsLeft, hasTemplates } = replyWindow;
 
   if (blocked) {
-    const offer = <Button kind="primary" label={t('sendTemplate')} onPress={() => setChoosing(true)} />;
+    const offer = (
+      <Button kind="primary" label={t('sendTemplate')} onPress={() => setChoosing(true)} />
+    );
     return (
       <>
         <Notice text={reason(describeDelivery(blocked))} action={hasTemplates && offer} />
-        {isChoosing && <TemplateSheet conversation={conversation} onClose={() => setChoosing(false)} />}
+        {isChoosing && (
+          <TemplateSheet conversation={conversation} onClose={() => setChoosing(false)} />
+        )}
       </>
     );
   }

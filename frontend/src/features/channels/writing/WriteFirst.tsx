@@ -41,7 +41,10 @@ function FirstMessageSheet({ customer, channels, onClose }: FirstMessageSheetPro
   const choice = useField<string, FirstMessage>({ form, name: 'channelId' });
   const template = useField<TemplateChoice | undefined, FirstMessage>({ form, name: 'template' });
   const channel = channels.find(({ id }) => id === choice.value);
-  const options = channels.map(({ id, name, address }) => ({ value: id, label: `${name} · ${address}` }));
+  const options = channels.map(({ id, name, address }) => ({
+    value: id,
+    label: `${name} · ${address}`,
+  }));
   const choose = (channelId: string) => {
     template.onChange(undefined);
     choice.onChange(channelId);
