@@ -1,0 +1,60 @@
+import { pattern } from '../engine/patterns';
+import { clausesOf } from '../engine/words';
+import { PERSON_PHRASES } from './person-phrases';
+import { typoMender } from './typos';
+
+const mend = typoMender(
+  `human agent person someone somebody operator representative supervisor manager advisor customer
+   speak speaking talk talking chatting connect contact contacting transfer escalate support service please
+   real live with humano agente persona alguien operador hablar asesor atendente pessoa alguem falar
+   humain conseiller parler quelquun mitarbeiter menschen sprechen verbinden manusia bicara petugas`,
+  `humans agents agen agenten agentes personne personal personas persons operators operadora manage managed
+   managers manajer adviser advisors woman tall task walk tale tank tak taking walking peak steak sneak spear
+   correct contract content contato transfers transfere transfira services read deal meal rear really reale
+   like love give five life line lives lived liver wish will width lease customers asesora hablas falta
+   falo fala parle parlez pessoal pessoas mitarbeitern verbinde verbindet verbunden age urgent`,
+);
+
+const LANGUAGES = Object.values(PERSON_PHRASES).map(({ staff, anyone, asks, ignores, padding }) => {
+  const expand = (source: string) => source.replaceAll('STAFF', staff).replaceAll('ANYONE', anyone);
+  return {
+    asks: pattern(expand(asks)),
+    ignores: pattern(expand(ignores), 'g'),
+    staff: pattern(staff, 'g'),
+    padding: pattern(`^(${padding}|)$`),
+  };
+});
+
+type Language = (typeof LANGUAGES)[number];
+
+/** "Agent!", "a human please": nothing but a word for staff and its padding. */
+function namesOnlyStaff({ staff, padding }: Language, clause: string): boolean {
+  const rest = clause.replace(staff, ' ');
+  return rest !== clause && rest.split(' ').every((word) => padding.test(word));
+}
+
+/** Each language is tried, as customers do not keep to the one that their browser names. */
+export function asksForPerson(text: string): boolean {
+  return clausesOf(text).some((typed) => {
+    const clause = mend(typed);
+    if (clause === 'person' || clause === 'support') return typed === clausesOf(text).join(' ');
+    const kept = LANGUAGES.reduce((rest, { ignores }) => rest.replace(ignores, '#'), clause);
+    return LANGUAGES.some((language) => language.asks.test(kept) || namesOnlyStaff(language, kept));
+  });
+}
+
+const DECLINES = pattern(
+  '<(dont|not|no|nao|pas|kein|keinen|nicht|tidak|gak|nggak|لا)>|不|无需|别|いりません|いらない|結構|필요 ?없',
+);
+
+/** The text without clauses such as "I don't need an agent", or undefined if it has none. */
+export function withoutDeclinedPerson(text: string): string | undefined {
+  const clauses = clausesOf(text);
+  const kept = clauses.map((clause) =>
+    LANGUAGES.reduce(
+      (rest, { ignores }) => rest.replace(ignores, (found) => (DECLINES.test(found) ? '#' : found)),
+      clause,
+    ).replace(/^.*#/, ''),
+  );
+  return kept.join() === clauses.join() ? undefined : kept.join(' ').trim();
+}

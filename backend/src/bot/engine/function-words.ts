@@ -1,0 +1,54 @@
+import * as stopword from 'stopword';
+import { fold } from './words';
+
+/** Words that open a request in any topic, which the library's lists leave out. */
+const ENGLISH_FILLERS =
+  'please pls want need know tell help im ive id ill dont doesnt didnt cant not no does will why when its whats wheres hows us so just able possible let hi hello hey thanks thank u';
+const CHINESE_FILLERS = '吗 呢 吧 啊 请 请问 怎么 如何 什么 可以 一下 想 帮 我的 我想 我要 你们 一个';
+
+/** In order of preference when a text fits several equally. */
+const LISTS = {
+  en: [...stopword.eng, ...ENGLISH_FILLERS.split(' ')],
+  es: stopword.spa,
+  pt: stopword.porBr,
+  fr: stopword.fra,
+  de: stopword.deu,
+  id: stopword.ind,
+  zh: [...stopword.zho, ...CHINESE_FILLERS.split(' ')],
+  ja: stopword.jpn,
+  ko: stopword.kor,
+  ar: stopword.ara,
+  it: stopword.ita,
+  nl: stopword.nld,
+  ru: stopword.rus,
+  tr: stopword.tur,
+  pl: stopword.pol,
+  vi: stopword.vie,
+  th: stopword.tha,
+  hi: stopword.hin,
+};
+
+const LANGUAGES = Object.entries(LISTS).map(([language, words]) => ({
+  language,
+  words: new Set(words.map(fold)),
+}));
+
+export interface FunctionWords {
+  language?: string;
+  words: ReadonlySet<string>;
+  /** How many more of the text's words this language explains than the next best does. */
+  lead: number;
+}
+
+/** One language's list at a time, since "die" and "war" are only function words in German. */
+export function functionWordsFor(words: readonly string[]): FunctionWords {
+  let best: Omit<FunctionWords, 'lead'> = { words: new Set() };
+  let [most, next] = [0, 0];
+  for (const list of LANGUAGES) {
+    let found = 0;
+    for (const word of words) if (list.words.has(word)) found++;
+    if (found > most) [best, most, next] = [list, found, most];
+    else next = Math.max(next, found);
+  }
+  return { ...best, lead: most - next };
+}
