@@ -24,7 +24,9 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
     asks: `<(talk|talking|speak|speaking|chat|chatting|discuss|deal|communicate|a word|conversation) ~2(t?too?|with|w|2) ~3(STAFF|ANYONE)>|
       <(talk|speak|chat) (an? )?(STAFF|person|someone)>|
       <(connect|transfer|put|pass|forward|switch|redirect|route|hand|patch|direct|escalate|refer|send) (me|us|this chat|this conversation|the chat) ~5(STAFF|ANYONE)>|
-      <(connect|transfer|switch|escalate|forward|through|over|handoff|get) ~1(to|with) ~2(STAFF)>|
+      <(connect(ed)?|transfer(red)?|switch(ed)?|escalated?|forward(ed)?|redirect(ed)?|passed|through|over|handoff|get) ~1(to|with) ~2(STAFF)>|<(hand|pass) (this|it) ~1to ~2(STAFF|ANYONE)>|
+      <(want|need|like|rather|prefer|can|could|please|pls|any|get|give|bring|wheres|possible) ~6(an? (real |live |actual )?human|humans|(real|live|actual) (person|people|human|agent))>|
+      <(STAFF|person|someone|somebody|anyone) (is )?(available|free|around|there) to (help|talk|chat|speak|assist)>|<any (STAFF) (there|here|around)>|
       <(contact|contacting|reach|reaching|hold of|touch with|connect with|connect to) ~2(?!customer )(STAFF|person|someone|somebody|assistant)>|
       <(want|need|get|give|gimme|find|like|prefer|request|requesting|demand|bring|fetch|call|have|wheres|where is|waiting for|asked for|asking for|use) (me |us )?(an? |the |your |some |one of your )?(real |live |actual |human |proper |damn |fucking )*(?!customer |employee|staff )(STAFF)>|
       <(want|need|get me|give me|prefer|like) a person>|<get me (someone|somebody)>|<(need|want) (someone|somebody) (to (help|assist)|who|from|real)>|<(transfer|direct|connect) to me ~1(STAFF|ANYONE)>|
@@ -40,7 +42,7 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
       <no need ~6(STAFF|ANYONE)>|<(dont|do not|no need to) (transfer|connect|put|pass|escalate)>.*|<(without|rather not) ~4(STAFF|ANYONE)>|^no (STAFF)>( needed| please)?|
       <(travel|estate|insurance|booking|user|cleaning|letting|leasing|customs|shipping|delivery|tour|mobile|network|phone|password|task|package|file|secret|free|sales tax|tax|financial|property|my|our|his|her|their) (agents?|operators?|managers?|advis[eo]rs?|representatives?|consultant|supervisor|assistant|colleagues?|staff|employee)>|
       <human (resources?|rights|error|body|hair|trafficking)>|<(are|r) (you|u) ~4(STAFF|person|bot|robot)>( or ~3(STAFF|person|bot|robot)>)?|
-      <(am i|if i am|if im|whether im|i was|i have been|ive been) (talking|speaking|chatting)>.*|<(youre|you are|im|i am) not ~2(bot|robot)>|<in person>|<do i (have|need) to>.*|<(send|sent|pay|paid) (?!me|us)~6to (the|an) agent>|
+      <(am i|if i am|if im|whether im|i was|i have been|ive been) (talking|speaking|chatting)>.*|<(youre|you are|im|i am) not ~2(bot|robot)>|<in person>|(?<!what )<do i (have|need) to>.*|<(send|sent|pay|paid) (?!me|us)~6to (the|an) agent>|
       <(STAFF) (account|login|portal|discount|number|id|code|fees?|commission|job|position|role|hours)>|<how (do you|do i|to|would you|would i) say>.*|<remind(er)?>.*`,
     padding: 'a|an|the|please|pls|plz|now|real|live|human|actual|just|yes|no|ok|hi|hello|hey|i|said|help|thanks|only|right|me',
   },
@@ -48,7 +50,7 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
     staff: `humano|ser humano|agentes?|operadora?|asesora?|representante|supervisora?|encargad[oa]|gerente|ejecutiv[oa]|persona (real|de verdad|fisica|humana)|(atencion|servicio) al cliente|atencion humana`,
     anyone: 'persona|alguien|soporte|emplead[oa]|responsable|personal|equipo',
     asks: `<(hablar|hablo|chatear|conversar|platicar|comunic[a-z]+|contact[a-z]+|pas[ae]r?me|pasas?|pases?|pon[a-z]*me|pones|conect[a-z]+|transf[a-z]+me|transfieres?|deriv[a-z]+) ~2(con|a|al) ~3(STAFF|ANYONE)>|
-      <(quiero|necesito|quisiera|prefiero|dame|deme|solicito|pasame) (a )?(una? |el )?(STAFF|persona)>|<(atienda|atiende|atenderme|atendid[oa] por|ayude|llame) ~1(STAFF|ANYONE)>|
+      <(quiero|necesito|quisiera|prefiero|dame|deme|solicito|pasame) (a )?(una? |el )?(STAFF|persona)>|<(atienda|atiende|atender|ayudar|ayudarme|atenderme|atendid[oa] por|ayude|llame) ~1(STAFF|ANYONE)>|
       <hay (alguien|alguna persona|(algun|un) (STAFF))>|<(STAFF|ANYONE) (que )?me (atienda|ayude|pueda)>|<(no quiero|basta de|hart[oa] de|no mas) ~3(bots?|robots?|maquina)>`,
     ignores: `<no (quiero|necesito|hace falta|es necesario|me pases|deseo) (?:(?!bot|robot|maquina|quiero)[a-z]+ ){0,5}(STAFF|ANYONE)>|<agente (de viajes?|inmobiliario|de seguros)>|<mi (STAFF)>|<eres ~2(STAFF|persona)>`,
     padding: 'un|una|por|favor|porfa|ya|ahora|real|humano|hola|con',
@@ -57,7 +59,7 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
     staff: `humano|ser humano|atendentes?|agente|operadora?|representante|supervisora?|gerente|consultora?|pessoa (real|de verdade)|gente de verdade|atendimento (humano|ao cliente)`,
     anyone: 'pessoa|alguem|suporte|funcionari[oa]|responsavel|equipe|atendimento',
     asks: `<(falar|falo|fala|conversar|contato|contactar|contatar) ~2(com|c) ~3(STAFF|ANYONE)>|<(me (passa|passe|passar|transfere|transfira|transferir|encaminh[a-z]+|conect[a-z]+|coloc[a-z]+)|(passe|transfira|ligue) me) ~5(STAFF|ANYONE)>|
-      <(quero|preciso|queria|prefiro|chama|chame|chamar|cade|gostaria|transferir para) (de )?(uma? |o )?(STAFF)>|<(quero|preciso de) uma pessoa>|<atendid[oa] por ~1(STAFF|ANYONE)>|
+      <(quero|preciso|queria|prefiro|chama|chame|chamar|cade|gostaria|transferir para) (de )?(uma? |o )?(STAFF)>|<(quero|preciso de) uma pessoa>|<(transferid[oa]|encaminhad[oa]|ajuda) (para|de) ~1(STAFF)>|<atendid[oa] por ~1(STAFF|ANYONE)>|
       <(tem|ha) (alguem|alguma pessoa|(algum|um) (STAFF))>|<(STAFF|ANYONE) ~2me (atender|atenda)>|<(nao quero|chega de|cansei de) ~3(bots?|robos?|maquina)>`,
     ignores: `<nao (quero|preciso|precisa|me transfira) (?:(?!bot|robo|maquina|quero)[a-z]+ ){0,5}(STAFF|ANYONE)>|<agente de (viagens?|seguros)>|<(meu|minha) (STAFF)>|<voce e ~2(STAFF|pessoa)>`,
     padding: 'um|uma|por|favor|pfv|ja|agora|real|humano|oi|ola|com',
@@ -66,7 +68,7 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
     staff: `humain|etre humain|conseill(er|ere)|agent|operat(eur|rice)|representant|superviseur|responsable|vraie personne|personne (reelle|physique)|service (client|clientele)`,
     anyone: 'une personne|quelquun|quelqu un|support|employe|equipe|technicien|interlocuteur',
     asks: `<(parler|parle|discuter|echanger|joindre|contacter|relation|contact|passez moi|passe moi|me passer|transferez moi|me transferer) ~4(STAFF|ANYONE)>|
-      <(veux|voudrais|souhaite|besoin|prefere|demande|jaimerais|avoir|appelez) (d?une? |le )?(vrai )?(STAFF)>|<y a (t il )?(quelquun|un (STAFF))>|<(marre|assez|veux pas|veux plus) ~4(bots?|robots?|machine)>|<quun (STAFF) me>`,
+      <(veux|voudrais|souhaite|besoin|prefere|demande|jaimerais|avoir|appelez) (d?une? |le )?(vrai )?(STAFF)>|<y a (t il )?(quelquun|un (STAFF))>|<(marre|assez|veux pas|veux plus) ~4(bots?|robots?|machine)>|<quun (STAFF) me>|<(STAFF|quelquun) ~2(maider|me repondre|me rappeler|disponible)>`,
     ignores: `<(pas besoin|veux pas|souhaite pas|inutile de|pas la peine) (?:(?!bot|robot|machine|je )[a-z]+ ){0,5}(STAFF|ANYONE)>|<agent (de voyages?|immobilier|dassurance)>|<(mon|ma) (agent|responsable)>|<(es tu|etes vous) ~2(STAFF)>`,
     padding: 'un|une|svp|stp|sil|vous|te|plait|vrai|humain|bonjour|vite|maintenant',
   },
@@ -74,7 +76,7 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
     staff: `mensch(en)?|(service|kunden|support)?mitarbeiter(in|n)?|(kunden)?berater(in)?|agent(en)?|vorgesetzten?|kunden(dienst|service|betreuer)|(echten?|realen?|richtigen?) person|ansprechpartner|sachbearbeiter`,
     anyone: 'person|jemand(em|en)?|support|team|chef',
     asks: `<(STAFF|ANYONE) ~3(sprechen|reden|chatten|verbinden|verbunden|weiterleiten|weitergeleitet|durchstellen|erreichen|telefonieren)>|<(verbinde|verbinden|verbindet|leite|leiten|stell|stellen) (sie )?mich ~4(STAFF|ANYONE)>|
-      <(will|mochte|brauche|hatte|gib|geben|hol|holen) ~3(einen?|den|zum|zu einem) (echten |richtigen )?(STAFF)>|<(ist|gibt es) ~2(jemand|STAFF) ~1(da|erreichbar|verfugbar|online)>|<(kein|keinen|keinem|nicht mit) ~1(bot|roboter|chatbot|maschine)>`,
+      <(will|mochte|brauche|hatte|gib|geben|hol|holen) ~3(einen?|den|zum|zu einem) (echten |richtigen )?(STAFF)>|<(ist|gibt es) ~2(jemand|STAFF) ~1(da|erreichbar|verfugbar|online)>|<(kann|konnte) mir ~1(STAFF) ~1helfen>|<(kein|keinen|keinem|nicht mit) ~1(bot|roboter|chatbot|maschine)>`,
     ignores: `<(kein|keinen|keine|keinem|nicht mit|ohne) (einem |einer )?(echten )?(STAFF|ANYONE)>|<(mein|meinem|meinen) (STAFF|chef)>|<(bist du|sind sie) ~2(STAFF)>`,
     padding: 'ein|einen|eine|bitte|echter|echten|sofort|jetzt|hallo|zum',
   },
@@ -99,7 +101,7 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
     staff: 'オペレータ[ー-]?|担当者|担当の方|スタッフ|係の(人|方)|係員|人間|有人(チャット|対応|サポート)?|責任者|上司|カスタマー(サポート|サービス)',
     anyone: '人|誰か|だれか|サポート|店員|担当',
     asks: `(STAFF|ANYONE)(の方|の人|さん)?(と|に|へ).{0,5}(話|はなし|繋|つな|代わ|かわ|替わ|変わ|相談|チャット|連絡|転送|切り替|対応して|聞きたい)|(STAFF)(の方|さん)?(を|で|の対応を?|対応を?)?(お願い|おねがい|呼んで|出して|希望)|(STAFF|誰か)(の方)?は?(いますか|いませんか)|(ボット|ロボット|自動応答|bot|ai)(では|じゃ)な`,
-    ignores: `(STAFF|ANYONE).{0,8}(不要|いりません|いらない|結構です|必要(は)?(ありません|ない)|なくて(いい|大丈夫)|ないで)|人間(ですか|ドック)`,
+    ignores: `(STAFF|ANYONE).{0,8}(不要|いりません|いらない|結構です|必要(は)?(ありません|ない)|なくて(いい|大丈夫)|(?<!つ)ないで)|人間(ですか|ドック)`,
     padding: 'ください|すみません|至急',
   },
   ko: {

@@ -1,4 +1,4 @@
-import { featuresOf } from '../../bot/engine/features';
+import { featuresOf, hashOf } from '../../bot/engine/features';
 import { fill, type Template, templateOf } from './scrub';
 
 /** A message that the customer could see. Notes never become one. */
@@ -12,6 +12,8 @@ export interface Context {
   asked: number[];
   lastReply: number[];
   history: number[];
+  /** The words of `asked` that carry its topic. */
+  topic: number[];
 }
 
 export interface Exchange {
@@ -19,21 +21,24 @@ export interface Exchange {
   template: Template;
 }
 
-const HISTORY_LINES = 12;
+const HISTORY_LINES = 20;
 const LONGEST_REPLY = 2000;
 const OPENING = [1];
 
-/** Keeps the three parts of a context apart in one index. */
+/** Keeps the four parts of a context apart in one index. */
 const inPart = (part: number) => (hash: number) => (hash & ~3) | part;
 
 export interface ReadLine extends Line {
   words: number[];
   phrases: number[];
+  topic: number[];
 }
 
 export function read(line: Line): ReadLine {
-  const { words, neighbours } = featuresOf(line.text).blocks;
-  return { ...line, words: [...words.keys()], phrases: [...words.keys(), ...neighbours.keys()] };
+  const { blocks, topic } = featuresOf(line.text);
+  const words = [...blocks.words.keys()];
+  const phrases = [...words, ...blocks.neighbours.keys()];
+  return { ...line, words, phrases, topic: topic.map((word) => hashOf(word, 1)) };
 }
 
 /** The customer's messages since the last reply by a person; the bot's turns do not end them. */
@@ -58,6 +63,10 @@ export function contextOf(lines: readonly ReadLine[]): Context {
     history: unique(
       recent.flatMap(({ words }) => words),
       2,
+    ),
+    topic: unique(
+      unanswered(recent).flatMap(({ topic }) => topic),
+      3,
     ),
   };
 }

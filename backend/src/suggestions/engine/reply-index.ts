@@ -2,9 +2,8 @@ import { highest } from '../../bot/engine/sparse';
 import type { Context, Exchange } from './exchanges';
 import type { Template } from './scrub';
 
-const E = (n: string, d: number) => Number(process.env[n] ?? d);
-const PARTS = ['asked', 'lastReply', 'history'] as const;
-const SHARES = { asked: E('A', 0.4), lastReply: E('L', 0.3), history: E('H', 0.3) };
+const PARTS = ['asked', 'lastReply', 'history', 'topic'] as const;
+const SHARES = { asked: 0.15, lastReply: 0.25, history: 0.57, topic: 0.03 };
 
 export interface PastReply {
   conversationId: string;
@@ -15,8 +14,9 @@ export interface PastReply {
 
 export interface Neighbour extends PastReply {
   similarity: number;
-  /** The similarity of the customer's message alone, and of the reply before it. */
+  /** The similarity of the customer's message alone, of its topic, and of the reply before it. */
   asked: number;
+  topic: number;
   lastReply: number;
 }
 
@@ -46,7 +46,7 @@ export class ReplyIndex {
   nearest(context: Context, count: number): Neighbour[] {
     this.updateNorms();
     const total = new Float32Array(this.size);
-    const [asked, lastReply] = PARTS.map((part, at) => {
+    const [asked, lastReply, , topic] = PARTS.map((part, at) => {
       const cosines = this.cosines(context[part], this.norms[at] ?? total);
       const share = SHARES[part];
       for (let row = 0; row < total.length; row++) {
@@ -56,7 +56,7 @@ export class ReplyIndex {
     });
     return highest(total, count, 0).flatMap((row) => {
       const reply = this.replies[row];
-      const scores = { asked: asked?.[row] ?? 0, lastReply: lastReply?.[row] ?? 0 };
+      const scores = { asked: asked?.[row] ?? 0, lastReply: lastReply?.[row] ?? 0, topic: topic?.[row] ?? 0 };
       return reply ? { ...reply, ...scores, similarity: total[row] ?? 0 } : [];
     });
   }
@@ -64,7 +64,7 @@ export class ReplyIndex {
   /** The square of the feature's IDF. */
   private weightOf(hash: number): number {
     const uses = this.postings.get(hash)?.length ?? 0;
-    return (Math.log((1 + this.size) / (1 + uses)) + 1) ** E('I', 2);
+    return (Math.log((1 + this.size) / (1 + uses)) + 1) ** 2;
   }
 
   private cosines(hashes: number[], norms: Float32Array): Float32Array {
@@ -94,7 +94,7 @@ export class ReplyIndex {
       return grown;
     });
     for (let row = from; row < this.size; row++) {
-      const squares = [0, 0, 0];
+      const squares = PARTS.map(() => 0);
       for (const hash of this.contexts[row] ?? []) {
         squares[hash & 3] = (squares[hash & 3] ?? 0) + this.weightOf(hash);
       }

@@ -1,16 +1,16 @@
 import { fold, jaccard, wordsOf } from '../../bot/engine/words';
 import type { Line } from './exchanges';
 import type { Neighbour } from './reply-index';
-import { type Detail, fill } from './scrub';
+import { BLANK, type Detail, fill } from './scrub';
 
-const E = (n: string, d: number) => Number(process.env[n] ?? d);
-export const NEIGHBOURS = E('N', 60);
-export const SAME_REPLY = E('J', 0.6);
-const SHARPNESS = E('P', 4);
-const ALREADY_SAID = E('S', 0.15);
-const ONE_OFF = E('O', 0.5);
-/** A context fits when the customer's words are this alike, or the same question was put to them. */
-const FITS = { asked: E('FA', 0.2), lastReply: E('FL', 0.5) };
+export const NEIGHBOURS = 60;
+export const SAME_REPLY = 0.7;
+/** Raising similarity to this power lets the closest contexts decide. */
+const SHARPNESS = 7;
+const DISCOUNTS = { alreadySaid: 0.5, oneOff: 0.25, perBlank: 0.5 };
+const ECHO_BONUS = 3;
+const LEAST_SHARE_OF_WINNER = 0.42;
+const FITS = { topic: 0.2, asked: 0.6, lastReply: 0.3 };
 /** A capitalised word used with this many customers is the company's, not one of theirs. */
 const CUSTOMERS_FOR_COMMON_WORD = 3;
 
@@ -47,41 +47,57 @@ function detailFilter(neighbours: readonly Neighbour[], shownTexts: readonly str
     (!certain && (customers.get(text)?.size ?? 0) >= CUSTOMERS_FOR_COMMON_WORD);
 }
 
+/** The customer raised a known topic, or is answering a question that agents have put before. */
+function anyFits(neighbours: readonly Neighbour[], lines: readonly Line[]): boolean {
+  const answering =
+    lines.some(({ from }) => from === 'agent') && !/[?？؟]\s*$/.test(lines.at(-1)?.text ?? '');
+  return neighbours.some(
+    ({ topic, asked, lastReply }) =>
+      topic >= FITS.topic || asked >= FITS.asked || (answering && lastReply >= FITS.lastReply),
+  );
+}
+
 /**
  * Similar contexts vote on groups of nearly equal replies. A detail survives only if this
  * conversation, or one of the company's `published` texts, already has it.
  */
 export function vote(neighbours: Neighbour[], lines: readonly Line[], published: string[] = []): Draft[] {
-  const opening = !lines.some(({ from }) => from === 'agent');
-  const fitting = neighbours
-    .filter(({ asked, lastReply }) => asked >= FITS.asked || (!opening && lastReply >= FITS.lastReply))
-    .slice(0, NEIGHBOURS);
-  const mayShow = detailFilter(fitting, [...lines.map(({ text }) => text), ...published]);
+  if (!anyFits(neighbours, lines)) return [];
+  const mayShow = detailFilter(neighbours, [...lines.map(({ text }) => text), ...published]);
   const said = lines.filter(({ from }) => from !== 'customer').map(({ text }) => wordSet(text));
-  const ballots = fitting.map(({ template, similarity }) => {
-    const text = fill(template, mayShow);
-    return { template, text, similarity, words: wordSet(text), weight: similarity ** SHARPNESS };
+  const heard = new Set(lines.flatMap(({ from, text }) => (from === 'customer' ? wordsOf(text) : [])));
+  const ballots = neighbours.map(({ template, similarity }) => {
+    const [text, wording] = [fill(template, mayShow), fill(template)];
+    return { text, wording, words: wordSet(text), gist: wordSet(wording), similarity };
   });
-  const distinct = [...new Map(ballots.map((ballot) => [ballot.text, ballot])).values()];
-  const ranked = distinct
-    .map((reply) => {
-      const voters = ballots
-        .map((ballot) => ({ ...ballot, likeness: jaccard(reply.words, ballot.words) }))
-        .filter(({ likeness }) => likeness >= SAME_REPLY);
-      const votes = voters.reduce((sum, { weight, likeness }) => sum + weight * likeness, 0);
-      const repeats = said.some((words) => jaccard(words, reply.words) >= SAME_REPLY);
-      const discount = (repeats ? ALREADY_SAID : 1) * (voters.length === 1 ? ONE_OFF : 1);
-      return { ...reply, votes: votes * discount, closest: voters[0]?.similarity ?? 0 };
-    })
-    .sort((a, b) => b.votes - a.votes);
-  const [winner] = ranked;
-  const kept: typeof ranked = [];
-  for (const reply of ranked) {
-    if (kept.every(({ words }) => jaccard(words, reply.words) < SAME_REPLY)) kept.push(reply);
+  const distinct = new Map(ballots.map((ballot) => [ballot.text, ballot]));
+  const replies = Array.from(distinct.values(), (reply) => {
+    const voters = ballots.filter(({ gist }) => jaccard(reply.gist, gist) >= SAME_REPLY);
+    const echoed = [...reply.words].filter((word) => word.length > 3 && heard.has(word));
+    const factors = [
+      said.some((words) => jaccard(words, reply.words) >= SAME_REPLY) ? DISCOUNTS.alreadySaid : 1,
+      voters.length === 1 ? DISCOUNTS.oneOff : 1,
+      DISCOUNTS.perBlank ** (reply.text.split(BLANK).length - 1),
+      1 + (ECHO_BONUS * echoed.length) / Math.max(1, reply.words.size),
+    ];
+    const votes = voters.reduce(
+      (sum, { similarity, words }) => sum + similarity ** SHARPNESS * jaccard(reply.words, words),
+      0,
+    );
+    const closest = voters[0]?.similarity ?? 0;
+    return { ...reply, closest, votes: factors.reduce((product, factor) => product * factor, votes) };
+  });
+  const kept: typeof replies = [];
+  for (const reply of replies.sort((a, b) => b.votes - a.votes)) {
+    if (reply.votes > 0 && kept.every(({ gist }) => jaccard(gist, reply.gist) < SAME_REPLY)) kept.push(reply);
   }
-  return kept.map(({ text, template, votes }) => ({
-    text,
-    wording: fill(template),
-    score: winner ? Math.min(1, winner.closest) * (votes / winner.votes) ** 0.25 : 0,
-  }));
+  const [winner] = kept;
+  if (!winner) return [];
+  return kept
+    .map(({ text, wording, votes }) => ({
+      text,
+      wording,
+      score: Math.min(1, winner.closest) * (votes / winner.votes) ** (1 / SHARPNESS),
+    }))
+    .filter(({ score }) => score >= winner.closest * LEAST_SHARE_OF_WINNER);
 }
