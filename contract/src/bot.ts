@@ -4,7 +4,8 @@ import { Nested, Nullable, OneOf, Optional, Text, Uuid } from './fields';
 import { CUSTOMER_LANGUAGES, type CustomerLanguage } from './languages';
 import type { QuickReply } from './messages';
 
-export const MAX_ANSWERS = 2000;
+export const MAX_ANSWERS = 1000;
+export const MAX_QUESTIONS = 20_000;
 export const MAX_QUESTIONS_PER_ANSWER = 500;
 export const MAX_QUESTION_LENGTH = 1000;
 export const MAX_ANSWER_LENGTH = 4000;
@@ -112,7 +113,7 @@ export interface MissedGroup {
   agentReply: string | null;
 }
 
-export const MAX_MISSED_GROUP = 2000;
+export const MAX_MISSED_GROUP = 1000;
 
 export const LESSON_KINDS = ['add', 'create', 'no_answer', 'dismiss'] as const;
 export type LessonKind = (typeof LESSON_KINDS)[number];

@@ -20,6 +20,7 @@ interface Scene {
   memory: Memory;
   knowledge: Knowledge;
   moves: Moves;
+  hurried?: boolean;
 }
 
 /** The part of a turn that is a question: "hi", "where is my order?" asks only the second. */
@@ -36,7 +37,7 @@ export function decide(memory: Memory, turn: Turn, knowledge: Knowledge): Decisi
   // A name, a number or a button's label says nothing of the customer's language.
   const language = expected && (buttonId || memory.collecting) ? expected : replyLanguage(text, expected);
   const moves = new Moves(memory, knowledge, language);
-  const scene = { memory, knowledge, moves };
+  const scene = { memory, knowledge, moves, hurried: turn.hurried };
 
   if (buttonId ? buttonId === PERSON_BUTTON : turn.texts.some(asksForPerson)) {
     const others = turn.texts.filter((other) => !asksForPerson(other) && !smallTalkOf(other));
@@ -60,8 +61,13 @@ export function decide(memory: Memory, turn: Turn, knowledge: Knowledge): Decisi
   const question = withoutDeclinedPerson(text) ?? text;
   const matches = knowledge.match(question);
   const talk = smallTalkOf(question);
-  return talk ? onSmallTalk(scene, talk.kind, matches[0], text) : onQuestion(scene, matches, text);
+  if (talk) {
+    return { ...onSmallTalk(scene, talk.kind, matches[0], text), tentative: talk.kind === 'greeting' };
+  }
+  return { ...onQuestion(scene, matches, text), tentative: !isConfident(matches[0]) };
 }
+
+const isConfident = (match?: Match) => (match?.confidence ?? 0) >= ANSWER_THRESHOLD;
 
 function typedButton({ buttons = [] }: Memory, text: string): string | undefined {
   const typed = clausesOf(text).join(' ');
@@ -111,11 +117,15 @@ function onQuestion(scene: Scene, matches: Match[], question: string): Decision 
   const { memory, knowledge, moves } = scene;
   const [best] = matches;
   if (best?.negated) return moves.handOff('negated_request', question, { question });
-  if (best?.id === NO_ANSWER && best.confidence >= ANSWER_THRESHOLD) {
+  if (best?.id === NO_ANSWER && isConfident(best)) {
     return moves.handOff('low_confidence', question);
   }
-  const answer = best && best.confidence >= ANSWER_THRESHOLD && knowledge.answers.get(best.id);
+  const answer = best && isConfident(best) && knowledge.answers.get(best.id);
   if (answer) {
+    const last = memory.answered?.at(-1);
+    if (scene.hurried && last?.id === answer.id && !sameWording(last.question, question)) {
+      return moves.say([], { buttons: memory.buttons });
+    }
     return wasAsked(memory, answer.id, question)
       ? moves.handOff('repeated_question', question, { question, answerId: answer.id })
       : moves.answer(answer, question);
@@ -131,13 +141,14 @@ function onQuestion(scene: Scene, matches: Match[], question: string): Decision 
   );
 }
 
+const sameWording = (a: string, b: string) =>
+  jaccard(new Set(wordsOf(a)), new Set(wordsOf(b))) >= SAME_WORDING;
+
 /** The same answer twice running, or an earlier question again in nearly the same words. */
 function wasAsked({ answered = [] }: Memory, answerId: string, question: string): boolean {
-  const words = new Set(wordsOf(question));
   return answered.some(
     (earlier, at) =>
       earlier.id === answerId &&
-      (at === answered.length - 1 ||
-        jaccard(words, new Set(wordsOf(earlier.question))) >= SAME_WORDING),
+      (at === answered.length - 1 || sameWording(earlier.question, question)),
   );
 }

@@ -27,17 +27,17 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
       <(connect(ed)?|transfer(red)?|switch(ed)?|escalated?|forward(ed)?|redirect(ed)?|passed|through|over|handoff|get) ~1(to|with) ~2(STAFF)>|<(hand|pass) (this|it) ~1to ~2(STAFF|ANYONE)>|
       <(want|need|like|rather|prefer|can|could|please|pls|any|get|give|bring|wheres|possible) ~6(an? (real |live |actual )?human|humans|(real|live|actual) (person|people|human|agent))>|
       <(STAFF|person|someone|somebody|anyone) (is )?(available|free|around|there) to (help|talk|chat|speak|assist)>|<any (STAFF) (there|here|around)>|
-      <(contact|contacting|reach|reaching|hold of|touch with|connect with|connect to) ~2(?!customer )(STAFF|person|someone|somebody|assistant)>|
-      <(want|need|get|give|gimme|find|like|prefer|request|requesting|demand|bring|fetch|call|have|wheres|where is|waiting for|asked for|asking for|use) (me |us )?(an? |the |your |some |one of your )?(real |live |actual |human |proper |damn |fucking )*(?!customer |employee|staff )(STAFF)>|
+      <(contact|contacting|reach|reaching|hold of|touch with|connect with|connect to) ~3(?!customer )(STAFF|person|someone|somebody|assistant)>|
+      <(want|need|get|give|gimme|find|like|prefer|request|requesting|demand|bring|fetch|call|have|wheres|where is|waiting for|asked for|asking for|use) (me |us )?(an? |the |your |some |one of your )?(real |live |actual |human |proper |damn |fucking |customer (service|support|care) |support )*(?!customer |employee|staff )(STAFF)>|
       <(want|need|get me|give me|prefer|like) a person>|<get me (someone|somebody)>|<(need|want) (someone|somebody) (to (help|assist)|who|from|real)>|<(transfer|direct|connect) to me ~1(STAFF|ANYONE)>|
       <(help|assistance|answer|reply|hear|support) from ~2(STAFF|person|someone|somebody)>|
       <(is|are) there ~2(STAFF|person|someone|somebody|anyone|anybody)( (there|here|available|online|around|real|(i|we) (can|could)|(to|who can|that can) (talk|speak|chat|help))>|$)|
       <(STAFF|person|someone|anyone) (available|online|on duty|on the line|please|pls|plz|asap)$|
       <(can|could|let|have|would) (an? |the |your )?(STAFF|person) ~1(help|assist|look|take|handle|call|contact|join|answer|check)>|
-      <(someone|somebody|anyone|person|STAFF) (~1(i can|i could|to) (talk|speak|chat)|(to |please )?(call|ring|phone|contact) me|take over|from (your|the) (team|staff|support))>|
+      <(someone|somebody|anyone|person|STAFF) (~1(i can|i could|to) (talk|speak|chat)|(to |please )?(call|ring|phone|contact) me|(could |can |to )?take over|from (your|the) (team|staff|support))>|
       <(someone|somebody|anyone) (real|human|alive|in charge|with a pulse)>|<(live|human) (agent|support|operator|help|assistance|representative)>|<flesh and blood>|
       <(not|no|no more|stop|enough|tired of|sick of|done with|instead of|rather than|dont want|hate) ~4(bots?|robots?|chatbots?|automated (replies|answers|responses|messages))>|
-      <(dont|not) ~2(talk|speak|chat|talking) (to|with) (an? )?(machine|computer|ai)>|<escalate( (this|it|my|please)>|$)|<(transfer|connect) me( please| now)?$|<put me through>`,
+      <(dont|not|done|stop) ~2(talk|speak|chat|talking) (to|with) (an? )?(machine|computer|ai|bot|robot)>|<who (can|could|do|should) i (talk|speak) (to|with)>|<put an? (STAFF|person) on>|<escalate( (this|it|my|please)>|$)|<(transfer|connect) me( please| now)?$|<put me through>`,
     ignores: `<(dont|do not|didnt|did not|never|no longer|not) (really |actually |even )?(want|wanna|need|wish|require|ask for|asking for|asking|looking for|have to) (?:(?!bot|robot|chatbot|machine|i |this |just |get |give )[a-z]+ ){0,6}(STAFF|ANYONE)>|
       <no need ~6(STAFF|ANYONE)>|<(dont|do not|no need to) (transfer|connect|put|pass|escalate)>.*|<(without|rather not) ~4(STAFF|ANYONE)>|^no (STAFF)>( needed| please)?|
       <(travel|estate|insurance|booking|user|cleaning|letting|leasing|customs|shipping|delivery|tour|mobile|network|phone|password|task|package|file|secret|free|sales tax|tax|financial|property|my|our|his|her|their) (agents?|operators?|managers?|advis[eo]rs?|representatives?|consultant|supervisor|assistant|colleagues?|staff|employee)>|
@@ -76,7 +76,7 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
     staff: `mensch(en)?|(service|kunden|support)?mitarbeiter(in|n)?|(kunden)?berater(in)?|agent(en)?|vorgesetzten?|kunden(dienst|service|betreuer)|(echten?|realen?|richtigen?) person|ansprechpartner|sachbearbeiter`,
     anyone: 'person|jemand(em|en)?|support|team|chef',
     asks: `<(STAFF|ANYONE) ~3(sprechen|reden|chatten|verbinden|verbunden|weiterleiten|weitergeleitet|durchstellen|erreichen|telefonieren)>|<(verbinde|verbinden|verbindet|leite|leiten|stell|stellen) (sie )?mich ~4(STAFF|ANYONE)>|
-      <(will|mochte|brauche|hatte|gib|geben|hol|holen) ~3(einen?|den|zum|zu einem) (echten |richtigen )?(STAFF)>|<(ist|gibt es) ~2(jemand|STAFF) ~1(da|erreichbar|verfugbar|online)>|<(kann|konnte) mir ~1(STAFF) ~1helfen>|<(kein|keinen|keinem|nicht mit) ~1(bot|roboter|chatbot|maschine)>`,
+      <(will|mochte|brauche|hatte|gib|geben|hol|holen) ~3(einen?|den|zum|zu einem) (echten |richtigen )?(STAFF)>|<(ist|gibt es) ~2(jemand|STAFF)( ~1(da|erreichbar|verfugbar|online)>|$)|<(kann|konnte) mir ~1(STAFF) ~1helfen>|<(kein|keinen|keinem|nicht mit) ~1(bot|roboter|chatbot|maschine)>`,
     ignores: `<(kein|keinen|keine|keinem|nicht mit|ohne) (einem |einer )?(echten )?(STAFF|ANYONE)>|<(mein|meinem|meinen) (STAFF|chef)>|<(bist du|sind sie) ~2(STAFF)>`,
     padding: 'ein|einen|eine|bitte|echter|echten|sofort|jetzt|hallo|zum',
   },

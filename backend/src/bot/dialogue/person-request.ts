@@ -4,10 +4,10 @@ import { PERSON_PHRASES } from './person-phrases';
 import { typoMender } from './typos';
 
 const mend = typoMender(
-  `human agent person someone somebody operator representative supervisor manager advisor customer
+  `human humain agent person someone somebody operator representative supervisor manager advisor customer
    speak speaking talk talking chatting connect contact contacting transfer escalate support service please
    real live with humano agente persona alguien operador hablar asesor atendente pessoa alguem falar
-   humain conseiller parler quelquun mitarbeiter menschen sprechen verbinden manusia bicara petugas`,
+   conseiller parler quelquun mitarbeiter menschen sprechen verbinden manusia bicara petugas`,
   `humans agents agen agenten agentes personne personal personas persons operators operadora manage managed
    managers manajer adviser advisors woman tall task walk tale tank tak taking walking peak steak sneak spear
    correct contract content contato transfers transfere transfira services read deal meal rear really reale

@@ -25,6 +25,8 @@ export interface Turn {
   buttonId?: string;
   /** A file, a location or anything else that is not text came with it. */
   unreadable?: boolean;
+  /** It followed the last message too fast to be a reaction to the bot's answer. */
+  hurried?: boolean;
   /** The language of the customer's browser or profile. */
   language?: CustomerLanguage;
 }
@@ -50,6 +52,8 @@ export interface Decision {
   memory: Memory;
   replies: Reply[];
   outcome: Outcome;
+  /** The customer may still be typing the real question, so this can wait a moment. */
+  tentative?: boolean;
   /** A question for the admins to teach, with the answer that did not help, if one was given. */
   missed?: { question: string; answerId?: string };
 }

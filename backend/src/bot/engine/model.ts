@@ -1,4 +1,4 @@
-import { featuresOf } from './features';
+import { featuresOf, type TextFeatures } from './features';
 import { declinedTopic } from './negation';
 import { pack, type SparseMatrix, transpose } from './sparse';
 import { trainEntry } from './svm';
@@ -27,6 +27,14 @@ export interface Model {
   topicSpread: Map<string, number>;
   /** Per entry, the length of the sum of its examples, which is high when they are alike. */
   centroidNorms: Float32Array;
+  overlaps: Overlap[];
+}
+
+/** An example whose topic words are exactly those of another entry's example. */
+export interface Overlap {
+  id: string;
+  otherId: string;
+  example: string;
 }
 
 function countAll(lists: Iterable<string>[]): Map<string, number> {
@@ -37,7 +45,7 @@ function countAll(lists: Iterable<string>[]): Map<string, number> {
 
 export function trainModel(entries: readonly Entry[]): Model {
   const texts = entries.map(({ examples }) => examples.map(featuresOf));
-  const space = learnSpace(texts.flat(), entries[0]?.embeddings?.[0]?.length);
+  const space = learnSpace(texts.flat(), entries.flatMap(({ embeddings = [] }) => embeddings));
   const vectors = texts.map((own, entry) =>
     own.map((text, at) => vectorOf(space, text, entries[entry]?.embeddings?.[at])),
   );
@@ -65,5 +73,22 @@ export function trainModel(entries: readonly Entry[]): Model {
     declined: entries.map(({ examples }) => new Set(examples.flatMap(declinedTopic))),
     topicSpread: countAll(topics.map((topic) => topic.keys())),
     centroidNorms,
+    overlaps: findOverlaps(entries, texts),
   };
+}
+
+function findOverlaps(entries: readonly Entry[], texts: TextFeatures[][]): Overlap[] {
+  const firstUse = new Map<string, { id: string; example: string }>();
+  const overlaps = new Map<string, Overlap>();
+  entries.forEach(({ id, examples }, entry) => {
+    examples.forEach((example, at) => {
+      const key = texts[entry]?.[at]?.topic.toSorted().join(' ') || example;
+      const first = firstUse.get(key) ?? { id, example };
+      firstUse.set(key, first);
+      if (first.id === id) return;
+      overlaps.set(`${id} ${first.id}`, { id, otherId: first.id, example });
+      overlaps.set(`${first.id} ${id}`, { ...first, otherId: id });
+    });
+  });
+  return [...overlaps.values()];
 }

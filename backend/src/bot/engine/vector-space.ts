@@ -12,13 +12,13 @@ export interface VectorSpace {
   hashes: Int32Array;
   rarity: Float32Array;
   unseenRarity: number;
-  /** How many columns after the features hold a self-hosted model's embedding. */
-  embeddingSize: number;
+  /** The examples' mean embedding, or empty. What differs from it fills the last columns. */
+  centre: Float32Array;
 }
 
-export const widthOf = (space: VectorSpace) => space.hashes.length + space.embeddingSize;
+export const widthOf = (space: VectorSpace) => space.hashes.length + space.centre.length;
 
-export function learnSpace(texts: readonly TextFeatures[], embeddingSize = 0): VectorSpace {
+export function learnSpace(texts: readonly TextFeatures[], embeddings: Float32Array[] = []): VectorSpace {
   const counts = new Map<number, number>();
   for (const { blocks } of texts) {
     for (const [name] of BLOCKS) {
@@ -28,7 +28,10 @@ export function learnSpace(texts: readonly TextFeatures[], embeddingSize = 0): V
   const rarityOf = (count = 0) => (Math.log((1 + texts.length) / (1 + count)) + 1) ** RARITY_POWER;
   const hashes = Int32Array.from(counts.keys()).sort();
   const rarity = Float32Array.from(hashes, (hash) => rarityOf(counts.get(hash)));
-  return { hashes, rarity, unseenRarity: rarityOf(), embeddingSize };
+  const centre = (embeddings[0] ?? new Float32Array(0)).map(
+    (_, at) => embeddings.reduce((sum, embedding) => sum + (embedding[at] ?? 0), 0) / embeddings.length,
+  );
+  return { hashes, rarity, unseenRarity: rarityOf(), centre };
 }
 
 export function columnOf({ hashes }: VectorSpace, hash: number): number {
@@ -47,7 +50,7 @@ export function vectorOf(
   { blocks }: TextFeatures,
   embedding?: ArrayLike<number>,
 ): SparseVector {
-  const norm = space.embeddingSize ? Math.hypot(TEXT_NORM, EMBEDDING_SHARE) : TEXT_NORM;
+  const norm = space.centre.length ? Math.hypot(TEXT_NORM, EMBEDDING_SHARE) : TEXT_NORM;
   const columns: number[] = [];
   const values: number[] = [];
   const scaleFrom = (start: number, factor: number) => {
@@ -66,8 +69,8 @@ export function vectorOf(
     }
     scaleFrom(start, share / norm / Math.sqrt(squares));
   }
-  if (embedding?.length === space.embeddingSize) {
-    const dense = Array.from(embedding);
+  if (embedding?.length === space.centre.length) {
+    const dense = Array.from(embedding, (value, at) => value - (space.centre[at] ?? 0));
     const factor = EMBEDDING_SHARE / norm / (Math.hypot(...dense) || 1);
     dense.forEach((value, at) => {
       columns.push(space.hashes.length + at);

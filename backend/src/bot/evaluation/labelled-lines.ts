@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { OperatorError } from '../../platform/errors';
 import type { Entry } from '../engine/model';
 
 export interface LabelledLine {
@@ -22,9 +23,9 @@ export function readJsonLines<Line>(
     } catch {
       // Reported below, like a line of the wrong shape.
     }
-    throw new Error(`${path}, line ${at + 1}: expected ${shape}`);
+    throw new OperatorError(`${path}, line ${at + 1}: expected ${shape}`);
   });
-  if (values.length === 0) throw new Error(`${path} is empty: expected lines of ${shape}`);
+  if (values.length === 0) throw new OperatorError(`${path} is empty: expected lines of ${shape}`);
   return values;
 }
 

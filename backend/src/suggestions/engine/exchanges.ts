@@ -1,5 +1,5 @@
 import { featuresOf, hashOf } from '../../bot/engine/features';
-import { fill, type Template, templateOf } from './scrub';
+import { fill, type Template, templateOf } from '../../bot/engine/scrub';
 
 /** A message that the customer could see. Notes never become one. */
 export interface Line {

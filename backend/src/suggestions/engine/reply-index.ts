@@ -1,6 +1,6 @@
 import { highest } from '../../bot/engine/sparse';
 import type { Context, Exchange } from './exchanges';
-import type { Template } from './scrub';
+import type { Template } from '../../bot/engine/scrub';
 
 const PARTS = ['asked', 'lastReply', 'history', 'topic'] as const;
 const SHARES = { asked: 0.15, lastReply: 0.25, history: 0.57, topic: 0.03 };

@@ -1,7 +1,7 @@
 import { fold, jaccard, wordsOf } from '../../bot/engine/words';
 import type { Line } from './exchanges';
 import type { Neighbour } from './reply-index';
-import { BLANK, type Detail, fill } from './scrub';
+import { BLANK, type Detail, fill } from '../../bot/engine/scrub';
 
 export const NEIGHBOURS = 60;
 export const SAME_REPLY = 0.7;
@@ -38,13 +38,15 @@ function detailFilter(neighbours: readonly Neighbour[], shownTexts: readonly str
   const customers = new Map<string, Set<string>>();
   for (const { template, customerId } of neighbours) {
     for (const part of template) {
-      if (typeof part === 'string' || part.certain) continue;
+      if (typeof part === 'string' || part.kind !== 'possible') continue;
       customers.set(part.text, (customers.get(part.text) ?? new Set<string>()).add(customerId));
     }
   }
-  return ({ text, certain }: Detail) =>
-    mentions(shown, fold(text) || text) ||
-    (!certain && (customers.get(text)?.size ?? 0) >= CUSTOMERS_FOR_COMMON_WORD);
+  // A name never shows: "mark it as paid" here must not reveal a Mark there.
+  return ({ text, kind }: Detail) =>
+    kind !== 'name' &&
+    (mentions(shown, fold(text) || text) ||
+      (kind === 'possible' && (customers.get(text)?.size ?? 0) >= CUSTOMERS_FOR_COMMON_WORD));
 }
 
 /** The customer raised a known topic, or is answering a question that agents have put before. */

@@ -1,5 +1,5 @@
-import { functionWordsFor } from '../../bot/engine/function-words';
-import { fold, wordsOf } from '../../bot/engine/words';
+import { functionWordsFor } from './function-words';
+import { fold, wordsOf } from './words';
 
 /** Stands in a draft for a detail that the agent has to fill in. */
 export const BLANK = '[…]';
@@ -7,8 +7,8 @@ export const BLANK = '[…]';
 /** A stretch of a past reply that is, or may be, about its customer. */
 export interface Detail {
   text: string;
-  /** False for a capitalised word that could as well be a product's name. */
-  certain: boolean;
+  /** `possible`: a capitalised word or a digit, which could as well be a product's. */
+  kind: 'possible' | 'certain' | 'name';
 }
 
 export type Template = (string | Detail)[];
@@ -36,6 +36,8 @@ const DETAILS = [
   new RegExp(`\\b\\d{1,6}[a-z]?,? (?:[\\p{L}'.-]{1,30} ){1,3}(?:${STREETS})\\b`, 'giu'),
   /\b(?:calle|avenida|rua|rue|jalan|jl\.) [^,.\n]{1,50}|\p{L}{2,30}(?:straße|strasse|weg|platz) \d{1,4}/giu,
   /(?:\p{sc=Han}{1,8}?[省市区县镇村路街巷弄都府県町]){2,6}[\p{sc=Han}\d-]{0,12}|\p{sc=Han}{2,6}[路街巷弄]\d{1,5}号/gu,
+];
+const NAMES = [
   /\p{sc=Han}{1,3}(?=先生|女士|小姐)|[\p{sc=Han}\p{sc=Katakana}]{1,6}(?<!客|皆)(?=様|さん)|\p{sc=Hangul}{2,4}(?<!고객)(?= ?(?:고객)?님)/gu,
   new RegExp(
     `(?<=\\b(?:hi|hello|hey|dear|thanks|thank you|sorry|hola|olá|bonjour|hallo|halo),? )(?!(?:${OPENERS})\\b)\\p{L}{2,30}(?=[,.!]|$)|(?<=\\b(?:mrs?|ms|miss|herr|frau|sra?|mme|bapak|ibu)\\.? )\\p{L}{2,30}`,
@@ -49,7 +51,8 @@ const NOT_A_NAME = new RegExp(`^(?:${OPENERS}|\\w+ly)$`, 'i');
 const WORD = /[\p{L}\p{M}]+/gu;
 const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
 
-const [SAFE, POSSIBLE, CERTAIN] = [0, 1, 2];
+const [SAFE, POSSIBLE, CERTAIN, NAME] = [0, 1, 2, 3];
+const KINDS = [undefined, 'possible', 'certain', 'name'] as const;
 
 function personalWords({ known, wrote }: Source): Set<string> {
   const introduced = wrote.flatMap((text) =>
@@ -72,28 +75,29 @@ export function templateOf(reply: string, source: Source): Template {
     mark(found.index, found[0].length, found[0].length > 1 ? CERTAIN : POSSIBLE);
   }
   for (const { index, 0: term } of reply.matchAll(TERMS)) marks.fill(SAFE, index, index + term.length);
-  for (const detail of DETAILS) {
-    for (const found of reply.matchAll(detail)) mark(found.index, found[0].length, CERTAIN);
+  for (const detail of [...DETAILS, ...NAMES]) {
+    const level = NAMES.includes(detail) ? NAME : CERTAIN;
+    for (const found of reply.matchAll(detail)) mark(found.index, found[0].length, level);
   }
 
   const personal = personalWords(source);
   for (const word of personal) {
     if (!UNSPACED.test(word) || word.length < 2) continue;
     for (let at = reply.indexOf(word); at >= 0; at = reply.indexOf(word, at + 1)) {
-      mark(at, word.length, CERTAIN);
+      mark(at, word.length, NAME);
     }
   }
   const echoed = new Set(source.wrote.flatMap(wordsOf));
   const { language, words: functionWords } = functionWordsFor(wordsOf(reply));
   for (const { index, 0: word } of reply.matchAll(WORD)) {
     const folded = fold(word);
-    if (personal.has(folded) && folded.length > 1) mark(index, word.length, CERTAIN);
+    if (personal.has(folded) && folded.length > 1) mark(index, word.length, NAME);
     if (functionWords.has(folded) || NOT_A_NAME.test(word)) continue;
     const before = reply.slice(Math.max(0, index - 4), index);
     const opensSentence = index === 0 || /[.!?:\n]["'\s]*$/.test(before);
     const capitalised = /^\p{Lu}./u.test(word) && (!opensSentence || reply[index + word.length] === ',');
     // The rest of an address: "12 elm street, springfield".
-    const continuesDetail = before.endsWith(', ') && marks[index - 3] === CERTAIN;
+    const continuesDetail = before.endsWith(', ') && (marks[index - 3] ?? SAFE) >= CERTAIN;
     if (echoed.has(folded) && (continuesDetail || (capitalised && language !== 'de'))) {
       mark(index, word.length, CERTAIN);
     } else if (capitalised) mark(index, word.length, POSSIBLE);
@@ -106,7 +110,8 @@ function split(reply: string, marks: Uint8Array): Template {
   for (let start = 0, end = 1; start < reply.length; start = end++) {
     while (end < reply.length && marks[end] === marks[start]) end++;
     const text = reply.slice(start, end);
-    template.push(marks[start] === SAFE ? text : { text, certain: marks[start] === CERTAIN });
+    const kind = KINDS[marks[start] ?? SAFE];
+    template.push(kind ? { text, kind } : text);
   }
   return template;
 }
