@@ -60,6 +60,41 @@ CREATE TABLE "webhooks" (
 	"sealed_secret" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bot_answers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"questions" text[] NOT NULL,
+	"answer" text NOT NULL,
+	"translations" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"follow_up_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"action" jsonb,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bot_memories" (
+	"conversation_id" uuid PRIMARY KEY NOT NULL,
+	"handled_seq" integer NOT NULL,
+	"handled_at" timestamp (3) with time zone NOT NULL,
+	"memory" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bot_settings" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"name" text,
+	"greeting" text
+);
+--> statement-breakpoint
+CREATE TABLE "bot_missed_questions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"answer_id" uuid,
+	"asked_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "channel_aliases" (
 	"channel_id" uuid NOT NULL,
 	"alias" text NOT NULL,
@@ -474,6 +509,11 @@ CREATE TABLE "tickets" (
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_answers" ADD CONSTRAINT "bot_answers_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_memories" ADD CONSTRAINT "bot_memories_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_settings" ADD CONSTRAINT "bot_settings_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_missed_questions" ADD CONSTRAINT "bot_missed_questions_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_missed_questions" ADD CONSTRAINT "bot_missed_questions_answer_id_bot_answers_id_fk" FOREIGN KEY ("answer_id") REFERENCES "public"."bot_answers"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_aliases" ADD CONSTRAINT "channel_aliases_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_aliases" ADD CONSTRAINT "channel_aliases_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_contacts" ADD CONSTRAINT "channel_contacts_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -520,6 +560,10 @@ CREATE INDEX "sessions_employee" ON "sessions" USING btree ("employee_id");--> s
 CREATE INDEX "webhook_deliveries_recent" ON "webhook_deliveries" USING btree ("webhook_id","id");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_due" ON "webhook_deliveries" USING btree ("webhook_id","next_attempt_at") WHERE state = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "webhook_deliveries_subject" ON "webhook_deliveries" USING btree ("webhook_id","subject_id") WHERE subject_id is not null;--> statement-breakpoint
+CREATE INDEX "bot_answers_org" ON "bot_answers" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "bot_missed_status" ON "bot_missed_questions" USING btree ("org_id","status","id");--> statement-breakpoint
+CREATE INDEX "bot_missed_conversation" ON "bot_missed_questions" USING btree ("conversation_id");--> statement-breakpoint
+CREATE INDEX "bot_missed_answer" ON "bot_missed_questions" USING btree ("answer_id");--> statement-breakpoint
 CREATE INDEX "channel_aliases_identity" ON "channel_aliases" USING btree ("identity_id");--> statement-breakpoint
 CREATE INDEX "channels_org" ON "channels" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "message_parts_position" ON "message_parts" USING btree ("message_id","position");--> statement-breakpoint

@@ -1,5 +1,11 @@
 import { PageQuery, SearchQuery } from '@contact-center/contract/api';
-import { BotAnswerChanges, BotLesson, BotSettingsChanges, BotTrial, NewBotAnswer } from '@contact-center/contract/bot';
+import {
+  BotAnswerChanges,
+  BotLesson,
+  BotSettingsChanges,
+  BotTrial,
+  NewBotAnswer,
+} from '@contact-center/contract/bot';
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
 import { AtLeast, CurrentActor, Id } from '../platform/access/decorators';
 import type { Actor } from '../platform/access/policy';

@@ -3,6 +3,7 @@ import { ConversationsModule } from '../conversations/conversations.module';
 import { ImportsModule } from '../imports/imports.module';
 import { OrganizationModule } from '../organization/organization.module';
 import { provideSettings } from '../platform/config/settings';
+import { TicketsModule } from '../tickets/tickets.module';
 import { BotController } from './bot.controller';
 import { Brains } from './brains';
 import { Matcher } from './matcher';
@@ -22,9 +23,16 @@ const shared = [Brains, Matcher, OwnModel, Transcripts];
 const teaching = [Answers, AnswersCsv, BotConsole, Lessons, Missed];
 
 @Module({
-  imports: [ConversationsModule, ImportsModule, OrganizationModule],
+  imports: [ConversationsModule, ImportsModule, OrganizationModule, TicketsModule],
   controllers: [BotController],
-  providers: [...shared, ...teaching, Outcomes, Responder, Trainer, provideSettings(OwnModelSettings)],
+  providers: [
+    ...shared,
+    ...teaching,
+    Outcomes,
+    Responder,
+    Trainer,
+    provideSettings(OwnModelSettings),
+  ],
   exports: shared,
 })
 export class BotModule {}

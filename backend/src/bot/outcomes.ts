@@ -1,4 +1,4 @@
-import { MAX_QUESTION_LENGTH } from '@contact-center/contract/bot';
+import { DETAIL_KINDS, MAX_QUESTION_LENGTH } from '@contact-center/contract/bot';
 import type { Handoff } from '@contact-center/contract/conversations';
 import { excerpt } from '@contact-center/contract/text';
 import { Injectable } from '@nestjs/common';
@@ -9,10 +9,13 @@ import { departments } from '../organization/organization.tables';
 import { ownRecord } from '../platform/access/policy';
 import { Clock } from '../platform/clock';
 import type { Tx } from '../platform/database/database';
+import { TicketsService } from '../tickets/tickets.service';
 import { botAnswers, missedQuestions } from './bot.tables';
 import { questionOf } from './dialogue/decide';
 import { LINES } from './dialogue/lines';
-import type { Decision, Memory, Reply, Turn } from './dialogue/turn';
+import type { Decision, Memory, RecordRequest, Reply, Turn } from './dialogue/turn';
+
+const DETAIL_LABELS = { name: 'Name', email: 'E-mail', phone: 'Phone', orderNumber: 'Order' };
 
 const shortened = (question: string) => excerpt(question, MAX_QUESTION_LENGTH);
 
@@ -22,6 +25,7 @@ export class Outcomes {
   constructor(
     private readonly log: MessageLog,
     private readonly lifecycle: Lifecycle,
+    private readonly tickets: TicketsService,
     private readonly clock: Clock,
   ) {}
 
@@ -32,6 +36,7 @@ export class Outcomes {
     for (const reply of replies) await say(reply);
     if (missed) await this.recordMissed(tx, conversation, missed);
     if (outcome.kind === 'resolve') await this.lifecycle.close(tx, conversation, null);
+    if (outcome.kind === 'record') await this.openTicket(tx, conversation, outcome);
     if (outcome.kind === 'handoff') {
       await this.handOff(tx, conversation, outcome.handoff, outcome.departmentId);
     }
@@ -48,11 +53,37 @@ export class Outcomes {
     });
   }
 
+  /** Tickets itself tells the customer the number. */
+  private async openTicket(tx: Tx, conversation: ConversationRow, request: RecordRequest) {
+    const { action, title, question, details } = request;
+    const facts = DETAIL_KINDS.flatMap((kind) =>
+      details[kind] ? `${DETAIL_LABELS[kind]}: ${details[kind]}` : [],
+    );
+    await this.tickets.create(
+      tx,
+      conversation.orgId,
+      { kind: 'bot' },
+      {
+        title,
+        description: [shortened(question), ...facts].join('\n'),
+        conversationId: conversation.id,
+        departmentId:
+          (await this.existing(tx, conversation, action.departmentId)) ?? conversation.departmentId,
+        source: 'bot',
+      },
+    );
+  }
+
   private say(tx: Tx, { id }: ConversationRow, { body, buttons }: Reply, authorName: string) {
     return this.log.append(tx, id, { sender: 'bot', authorName, body, extras: { buttons } });
   }
 
-  private async handOff(tx: Tx, conversation: ConversationRow, handoff: Handoff, to?: string | null) {
+  private async handOff(
+    tx: Tx,
+    conversation: ConversationRow,
+    handoff: Handoff,
+    to?: string | null,
+  ) {
     const question = handoff.question ? shortened(handoff.question) : undefined;
     const departmentId = await this.existing(tx, conversation, to);
     await this.lifecycle.handOff(tx, conversation, { ...handoff, question }, departmentId);
@@ -68,7 +99,8 @@ export class Outcomes {
     { id, orgId }: ConversationRow,
     { question, answerId }: NonNullable<Decision['missed']>,
   ) {
-    const answered = answerId && (await tx.$count(botAnswers, ownRecord(botAnswers, orgId, answerId)));
+    const answered =
+      answerId && (await tx.$count(botAnswers, ownRecord(botAnswers, orgId, answerId)));
     await tx.insert(missedQuestions).values({
       orgId,
       conversationId: id,

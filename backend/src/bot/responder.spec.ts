@@ -97,6 +97,25 @@ it('collects details for a department, or for the default queue once that is gon
   expect(await report()).toMatchObject({ state: 'queued', departmentId: null });
 });
 
+it('opens one ticket with the details that it collected', async () => {
+  const action = { type: 'ticket', collect: ['email'] };
+  const repairs = {
+    title: 'Repairs',
+    questions: ['Can you repair my tent?'],
+    answer: 'Yes.',
+    action,
+  };
+  await shop.admin.post('/bot/answers', repairs);
+  const talk = await chat(server, shop, 'please repair my tent', 'ana@example.com');
+  const [{ id }, ...others] = await shop.admin.list('/tickets');
+  expect(others).toEqual([]);
+  expect(await shop.admin.get(`/tickets/${id}`)).toMatchObject({
+    title: 'Repairs',
+    description: 'please repair my tent\nE-mail: ana@example.com',
+    conversationId: talk.id,
+  });
+});
+
 it('uses its name and greeting, and stays out where it is off or knows nothing', async () => {
   const company = await server.company();
   expect((await (await chat(server, company, 'Hi')).conversation()).state).toBe('queued');
@@ -116,7 +135,10 @@ it('retrains, on a thread, in every server process', async () => {
   try {
     const ask = () => other.client(shop.admin.token).post('/bot/test', { text: 'gift wrapping?' });
     expect((await ask()).handoffReason).toBe('low_confidence');
-    const questions = Array.from({ length: 80 }, (_, at) => `gift wrapping for ${at} things`);
+    const questions = Array.from(
+      { length: 80 },
+      (_, at) => `gift wrapping${' please'.repeat(at % 3)} ${at}`,
+    );
     await shop.admin.post('/bot/answers', { title: 'Gifts', questions, answer: 'It is free.' });
     await eventually(async () => expect((await ask()).replies[0].body).toBe('It is free.'));
   } finally {

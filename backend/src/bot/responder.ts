@@ -5,7 +5,11 @@ import { and, desc, eq, gt, gte } from 'drizzle-orm';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ConversationStore } from '../conversations/conversation-store';
 import { ConversationOpening, CustomerWrote } from '../conversations/conversations.events';
-import { type ConversationRow, type MessageRow, messages } from '../conversations/conversations.tables';
+import {
+  type ConversationRow,
+  type MessageRow,
+  messages,
+} from '../conversations/conversations.tables';
 import { MessageLog } from '../conversations/message-log';
 import { Clock, SECOND } from '../platform/clock';
 import { Database, type Db, type Tx } from '../platform/database/database';
@@ -27,7 +31,7 @@ const BotTurn = new Job<{ conversationId: string; waitedFor?: number }>('bot.tur
 const BURST_MS = 50;
 /** How long a greeting or a fragment waits for the rest of the question. */
 const TYPING_PAUSE_MS = SECOND;
-const DEADLINE_MS = 10 * SECOND;
+const DEADLINE_MS = 8 * SECOND;
 const MESSAGES_PER_TURN = 10;
 
 /** Gives the bot its turn whenever a customer writes in a conversation that it holds. */
@@ -71,7 +75,12 @@ export class Responder {
       await this.whileBotHolds(conversationId, async (tx, conversation) => {
         const { unhandled, remembered } = await this.stateOf(tx, conversation);
         if (unhandled.length === 0) return;
-        await this.outcomes.giveUp(tx, conversation, turnOf(conversation, unhandled), remembered?.memory);
+        await this.outcomes.giveUp(
+          tx,
+          conversation,
+          turnOf(conversation, unhandled),
+          remembered?.memory,
+        );
       });
     }
   }
@@ -122,7 +131,10 @@ export class Responder {
   }
 
   private async stateOf(db: Db, { id, stateSince }: ConversationRow) {
-    const [remembered] = await db.select().from(botMemories).where(eq(botMemories.conversationId, id));
+    const [remembered] = await db
+      .select()
+      .from(botMemories)
+      .where(eq(botMemories.conversationId, id));
     const written = await this.log
       .select(
         db,
@@ -135,7 +147,9 @@ export class Responder {
       )
       .orderBy(desc(messages.seq))
       .limit(MESSAGES_PER_TURN);
-    const unhandled = written.filter(({ extras }) => !extras.automatic && !extras.deleted).reverse();
+    const unhandled = written
+      .filter(({ extras }) => !extras.automatic && !extras.deleted)
+      .reverse();
     return { remembered, unhandled };
   }
 }
@@ -143,7 +157,9 @@ export class Responder {
 function turnOf({ language }: ConversationRow, unhandled: MessageRow[]): Turn {
   return {
     texts: unhandled.map(({ body }) => body).filter(Boolean),
-    buttonId: (unhandled.find(({ extras }) => extras.buttonId === PERSON_BUTTON) ?? unhandled.at(-1))?.extras.buttonId,
+    buttonId: (
+      unhandled.find(({ extras }) => extras.buttonId === PERSON_BUTTON) ?? unhandled.at(-1)
+    )?.extras.buttonId,
     unreadable: unhandled.some(
       ({ attachments, extras }) =>
         attachments.length > 0 || Boolean(extras.media ?? extras.location ?? extras.unsupported),

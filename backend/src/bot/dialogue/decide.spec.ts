@@ -36,7 +36,8 @@ const knowledge = {
 /** The decision after the last turn. */
 const after = (...turns) =>
   turns.reduce(
-    ({ memory }, turn) => decide(memory, typeof turn === 'string' ? { texts: [turn] } : turn, knowledge),
+    ({ memory }, turn) =>
+      decide(memory, typeof turn === 'string' ? { texts: [turn] } : turn, knowledge),
     { memory: {} },
   );
 const reasonAfter = (...turns) => after(...turns).outcome.handoff?.reason;
@@ -45,7 +46,11 @@ const press = (buttonId) => ({ texts: ['label'], buttonId });
 it('answers with follow-ups and asks whether it helped', () => {
   const [reply] = after('I want a refund').replies;
   expect(reply.body).toBe(SHOP_ANSWERS[0].answer);
-  expect(reply.buttons.map(({ id }) => id)).toEqual(['Order tracking', BUTTON.helped, BUTTON.unhelpful]);
+  expect(reply.buttons.map(({ id }) => id)).toEqual([
+    'Order tracking',
+    BUTTON.helped,
+    BUTTON.unhelpful,
+  ]);
 });
 
 it('gives several quick messages one answer', () => {
@@ -54,8 +59,26 @@ it('gives several quick messages one answer', () => {
 });
 
 it.each([
-  ...['Hi!', 'hello there', 'Thank you so much', 'no thanks', 'ok', '👍', 'thanks for helping me', 'bye'],
-  ...['你好', '谢谢你', 'ありがとうございます', '감사합니다', 'Hola', 'obrigado', 'merci beaucoup', 'Danke'],
+  ...[
+    'Hi!',
+    'hello there',
+    'Thank you so much',
+    'no thanks',
+    'ok',
+    '👍',
+    'thanks for helping me',
+    'bye',
+  ],
+  ...[
+    '你好',
+    '谢谢你',
+    'ありがとうございます',
+    '감사합니다',
+    'Hola',
+    'obrigado',
+    'merci beaucoup',
+    'Danke',
+  ],
   ...['terima kasih', 'شكراً', "I don't need an agent"],
 ])('never hands off on "%s"', (text) => {
   expect(after(text).outcome.kind).toBe('wait');
@@ -100,13 +123,17 @@ it('offers a close call as a choice, once', () => {
 it("replies in the customer's language", () => {
   expect(after('忘记密码怎么办').replies[0].body).toBe('请点击“忘记密码”。');
   for (const language of CUSTOMER_LANGUAGES) {
-    expect(after({ ...press('person'), language }).replies[0].body).toContain(LINES[language].whatNext);
+    expect(after({ ...press('person'), language }).replies[0].body).toContain(
+      LINES[language].whatNext,
+    );
   }
 });
 
 it('collects details, asks again after a bad one, then hands off to the department', () => {
   const turns = ['My item arrived broken', "I'm Ana Silva", 'ana at example'];
-  expect(after(...turns).replies[0].body).toBe("That doesn't look right. What is your e-mail address?");
+  expect(after(...turns).replies[0].body).toBe(
+    "That doesn't look right. What is your e-mail address?",
+  );
   expect(after(...turns, "it's Ana@Example.com.").outcome).toEqual({
     kind: 'handoff',
     departmentId: 'returns',

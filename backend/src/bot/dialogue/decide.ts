@@ -35,13 +35,17 @@ export function decide(memory: Memory, turn: Turn, knowledge: Knowledge): Decisi
   const buttonId = turn.buttonId ?? typedButton(memory, text);
   const expected = memory.language ?? turn.language;
   // A name, a number or a button's label says nothing of the customer's language.
-  const language = expected && (buttonId || memory.collecting) ? expected : replyLanguage(text, expected);
+  const language =
+    expected && (buttonId || memory.collecting) ? expected : replyLanguage(text, expected);
   const moves = new Moves(memory, knowledge, language);
   const scene = { memory, knowledge, moves, hurried: turn.hurried };
 
   if (buttonId ? buttonId === PERSON_BUTTON : turn.texts.some(asksForPerson)) {
     const others = turn.texts.filter((other) => !asksForPerson(other) && !smallTalkOf(other));
-    return moves.handOff('asked_for_person', others.join('\n') || memory.answered?.at(-1)?.question);
+    return moves.handOff(
+      'asked_for_person',
+      others.join('\n') || memory.answered?.at(-1)?.question,
+    );
   }
   if (turn.unreadable) return moves.handOff('unreadable', text || undefined);
   const pressed = buttonId && onButton(scene, buttonId);
@@ -62,7 +66,10 @@ export function decide(memory: Memory, turn: Turn, knowledge: Knowledge): Decisi
   const matches = knowledge.match(question);
   const talk = smallTalkOf(question);
   if (talk) {
-    return { ...onSmallTalk(scene, talk.kind, matches[0], text), tentative: talk.kind === 'greeting' };
+    return {
+      ...onSmallTalk(scene, talk.kind, matches[0], text),
+      tentative: talk.kind === 'greeting',
+    };
   }
   return { ...onQuestion(scene, matches, text), tentative: !isConfident(matches[0]) };
 }
@@ -131,7 +138,9 @@ function onQuestion(scene: Scene, matches: Match[], question: string): Decision 
       : moves.answer(answer, question);
   }
   const close = matches
-    .filter(({ id, confidence }) => confidence >= LEAST_CHOICE_CONFIDENCE && knowledge.answers.has(id))
+    .filter(
+      ({ id, confidence }) => confidence >= LEAST_CHOICE_CONFIDENCE && knowledge.answers.has(id),
+    )
     .slice(0, MOST_CHOICES);
   const together = close.reduce((sum, { confidence }) => sum + confidence, 0);
   if (together < ANSWER_THRESHOLD || memory.choiceFor) return onUnanswered(scene, question);

@@ -10,7 +10,9 @@ const READERS: Record<DetailKind, (text: string) => string | undefined> = {
     return name.length <= 80 && NAME.test(name) ? name : undefined;
   },
   email: (text) =>
-    /[\w.+'-]{1,64}@[a-z\d-]{1,63}(\.[a-z\d-]{1,63}){0,5}\.[a-z]{2,24}/i.exec(text)?.[0].toLowerCase(),
+    /[\w.+'-]{1,64}@[a-z\d-]{1,63}(\.[a-z\d-]{1,63}){0,5}\.[a-z]{2,24}/i
+      .exec(text)?.[0]
+      .toLowerCase(),
   phone: (text) => {
     const number = /\+?\(?\d[\d ().-]{5,22}\d/.exec(text)?.[0].replace(/[ ().-]/g, '');
     return number && /^\+?\d{7,15}$/.test(number) ? number : undefined;

@@ -120,7 +120,9 @@ export class Moves {
     }
     if (!action || action.type === 'handoff') {
       const decision = this.handOff('details_collected');
-      return action?.collect.length ? decision : { ...decision, replies: [{ body: this.lines.whatNext }] };
+      return action?.collect.length
+        ? decision
+        : { ...decision, replies: [{ body: this.lines.whatNext }] };
     }
     return {
       ...this.say([], { collecting: undefined }),

@@ -44,7 +44,8 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
       <human (resources?|rights|error|body|hair|trafficking)>|<(are|r) (you|u) ~4(STAFF|person|bot|robot)>( or ~3(STAFF|person|bot|robot)>)?|
       <(am i|if i am|if im|whether im|i was|i have been|ive been) (talking|speaking|chatting)>.*|<(youre|you are|im|i am) not ~2(bot|robot)>|<in person>|(?<!what )<do i (have|need) to>.*|<(send|sent|pay|paid) (?!me|us)~6to (the|an) agent>|
       <(STAFF) (account|login|portal|discount|number|id|code|fees?|commission|job|position|role|hours)>|<how (do you|do i|to|would you|would i) say>.*|<remind(er)?>.*`,
-    padding: 'a|an|the|please|pls|plz|now|real|live|human|actual|just|yes|no|ok|hi|hello|hey|i|said|help|thanks|only|right|me',
+    padding:
+      'a|an|the|please|pls|plz|now|real|live|human|actual|just|yes|no|ok|hi|hello|hey|i|said|help|thanks|only|right|me',
   },
   es: {
     staff: `humano|ser humano|agentes?|operadora?|asesora?|representante|supervisora?|encargad[oa]|gerente|ejecutiv[oa]|persona (real|de verdad|fisica|humana)|(atencion|servicio) al cliente|atencion humana`,
@@ -89,7 +90,8 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
     padding: 'tolong|dong|ya|kak|saja|aja|halo|mana|sekarang',
   },
   zh: {
-    staff: '人工(客服|服务|服務|坐席)?|真人(客服)?|活人|客服(人员|人員|专员)?|工作人员|工作人員|专员|專員|坐席|经理|經理|主管|负责人',
+    staff:
+      '人工(客服|服务|服務|坐席)?|真人(客服)?|活人|客服(人员|人員|专员)?|工作人员|工作人員|专员|專員|坐席|经理|經理|主管|负责人',
     anyone: '人类|人類|个人|個人|你们的人|领导',
     asks: `(转|轉|装|专|找|接|换|換|叫|呼叫|要|联系|聯繫|聯絡|连线|切换)(接|到|给|給|成|一下|个|個|一个|一位|下|你们|你們|的){0,3}(STAFF)|人工(客服|服务|服務|坐席|在吗|呢|帮)|真人客服|
       (跟|和|与|與|同|让|讓|请|請).{0,4}(STAFF|人类).{0,4}(说|說|聊|谈|談|沟通|溝通|对话|對話|讲|通话|联系|处理|回复|来|接)|(跟|和)人(说|聊|谈|沟通|对话)|(有没有|有沒有|有)(STAFF)|(STAFF)在(吗|嗎|不在|哪)|有人(在)?(吗|嗎)|
@@ -98,7 +100,8 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
     padding: '请|請|啊|呀|吧|呢|谢谢|你好|快|快点',
   },
   ja: {
-    staff: 'オペレータ[ー-]?|担当者|担当の方|スタッフ|係の(人|方)|係員|人間|有人(チャット|対応|サポート)?|責任者|上司|カスタマー(サポート|サービス)',
+    staff:
+      'オペレータ[ー-]?|担当者|担当の方|スタッフ|係の(人|方)|係員|人間|有人(チャット|対応|サポート)?|責任者|上司|カスタマー(サポート|サービス)',
     anyone: '人|誰か|だれか|サポート|店員|担当',
     asks: `(STAFF|ANYONE)(の方|の人|さん)?(と|に|へ).{0,5}(話|はなし|繋|つな|代わ|かわ|替わ|変わ|相談|チャット|連絡|転送|切り替|対応して|聞きたい)|(STAFF)(の方|さん)?(を|で|の対応を?|対応を?)?(お願い|おねがい|呼んで|出して|希望)|(STAFF|誰か)(の方)?は?(いますか|いませんか)|(ボット|ロボット|自動応答|bot|ai)(では|じゃ)な`,
     ignores: `(STAFF|ANYONE).{0,8}(不要|いりません|いらない|結構です|必要(は)?(ありません|ない)|なくて(いい|大丈夫)|(?<!つ)ないで)|人間(ですか|ドック)`,
@@ -112,7 +115,8 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
     padding: '요|좀|제발|빨리',
   },
   ar: {
-    staff: '(ب|ل|ال|بال|لل)?(موظف[ةاه]?|موظفين|ممثل|وكيل|مندوب|إنسان|بشري|بشر|مشرف|مدير|مسؤول|شخص حقيقي|خدم[ةه] العملاء)',
+    staff:
+      '(ب|ل|ال|بال|لل)?(موظف[ةاه]?|موظفين|ممثل|وكيل|مندوب|إنسان|بشري|بشر|مشرف|مدير|مسؤول|شخص حقيقي|خدم[ةه] العملاء)',
     anyone: '(ب|ل|ال|بال)?(شخص|أحد|حد|دعم)',
     asks: `<(ال|لل)?[أنت]?(تحدث|تكلم|كلم|تواصل|حديث|كلام|حكي|دردش[ةه]?) ~3(STAFF|ANYONE)>|<(حولني|حولوني|تحويلي|وصلني|أوصلني|صلني|اربطني|توصيلي) ~3(STAFF|ANYONE)>|
       <(أريد|أحتاج|أبغى|أبي|بدي|عايز|عاوز|ممكن|يوجد|هناك) (إلى )?(STAFF)>|<لا أريد ~3(ال)?(روبوت|بوت|آلة)>`,

@@ -1,7 +1,15 @@
 import type { CustomerLanguage } from '@contact-center/contract/languages';
 
 /** When a message has several, the first of these decides. */
-export const SMALL_TALK_KINDS = ['unhelpful', 'thanks', 'bye', 'no', 'yes', 'greeting', 'okay'] as const;
+export const SMALL_TALK_KINDS = [
+  'unhelpful',
+  'thanks',
+  'bye',
+  'no',
+  'yes',
+  'greeting',
+  'okay',
+] as const;
 export type SmallTalk = (typeof SMALL_TALK_KINDS)[number];
 
 /** Model-written. `okay` also holds the words that may pad the others. */
@@ -47,7 +55,8 @@ export const SMALL_TALK_PHRASES: Record<CustomerLanguage, Record<SmallTalk, stri
   },
   de: {
     unhelpful: '(das )?(hilft|half|funktioniert) (mir )?nicht( weiter)?|das hat nicht geholfen',
-    thanks: '(nein )?danke( schon| sehr| dir| fur ~1hilfe)?|dankeschon|(vielen|besten|herzlichen) dank( fur ~1hilfe)?',
+    thanks:
+      '(nein )?danke( schon| sehr| dir| fur ~1hilfe)?|dankeschon|(vielen|besten|herzlichen) dank( fur ~1hilfe)?',
     bye: 'tschuss|auf wiedersehen|bis bald|das wars',
     no: 'nein',
     yes: 'ja',
@@ -64,16 +73,20 @@ export const SMALL_TALK_PHRASES: Record<CustomerLanguage, Record<SmallTalk, stri
     okay: 'oke|baik|siap|sip|kak|min',
   },
   zh: {
-    unhelpful: '(这|還|还)?(没有?|沒有?)(用|帮助|幫助|解决|解決)|答非所问|不是这个(意思|问题)?|不对',
-    thanks: '(非常|十分|太)?(谢谢|謝謝|感谢|感謝|多谢|多謝|谢了)(你们|你|您)?(的帮助)?|辛苦了|解决了',
+    unhelpful:
+      '(这|還|还)?(没有?|沒有?)(用|帮助|幫助|解决|解決)|答非所问|不是这个(意思|问题)?|不对',
+    thanks:
+      '(非常|十分|太)?(谢谢|謝謝|感谢|感謝|多谢|多謝|谢了)(你们|你|您)?(的帮助)?|辛苦了|解决了',
     bye: '再见|再会|再見|拜拜|没事了|没有了|没问题了',
     no: '不是|没有|不',
     yes: '是的|是|对|有',
-    greeting: '[你您]们?好吗?|嘿|午安|最近怎么?样|嗨|哈[喽啰囉]|在吗|在嗎|在不在|(早上|上午|中午|下午|晚上)好|早安?|请问',
+    greeting:
+      '[你您]们?好吗?|嘿|午安|最近怎么?样|嗨|哈[喽啰囉]|在吗|在嗎|在不在|(早上|上午|中午|下午|晚上)好|早安?|请问',
     okay: '好的|好|嗯|哦|行|明白|知道|收到|可以|了|啦|啊|呀|吧|亲',
   },
   ja: {
-    unhelpful: '解決(しません|しない|していません)(でした)?|違います|役に立(たない|ちません)(でした)?',
+    unhelpful:
+      '解決(しません|しない|していません)(でした)?|違います|役に立(たない|ちません)(でした)?',
     thanks: '(どうも)?(ありがとう|有難う)(ございます|ございました)?|助かりました|どうも',
     bye: 'さようなら|失礼します|またね',
     no: 'いいえ',
@@ -96,15 +109,18 @@ export const SMALL_TALK_PHRASES: Record<CustomerLanguage, Record<SmallTalk, stri
     bye: 'مع السلامة|وداعا|إلى اللقاء',
     no: 'لا',
     yes: 'نعم|أجل',
-    greeting: 'مرحبا|أهلا( وسهلا)?|السلام عليكم( ورحمة الله( وبركاته)?)?|سلام|(صباح|مساء) الخير|هلا',
+    greeting:
+      'مرحبا|أهلا( وسهلا)?|السلام عليكم( ورحمة الله( وبركاته)?)?|سلام|(صباح|مساء) الخير|هلا',
     okay: 'حسنا|تمام|طيب',
   },
 };
 
 /** English varies too much for phrases: a cue among only these words is small talk too. */
 export const COURTESY = {
-  thanks: '<(thanks?|thankful|grateful|gratitude|appreciated?|obliged|(big|great|huge) help|good job)>',
-  greeting: '^((well|why|oh|so) )?(hi|hello|hey|howdy|greetings|hows|how (are|is) (things|everything|your day|life)|how have you been)>',
+  thanks:
+    '<(thanks?|thankful|grateful|gratitude|appreciated?|obliged|(big|great|huge) help|good job)>',
+  greeting:
+    '^((well|why|oh|so) )?(hi|hello|hey|howdy|greetings|hows|how (are|is) (things|everything|your day|life)|how have you been)>',
   words: `a again ai all alright and answer answering answers are assistance assisting assistant be been best big bot buddy cooperation day
     did doing everything fast fine folks for friend going good great has have help helped helpful helping how huge i im info information is it its
     job just kind kindly know letting life like lot lovely man mate me much my need needed nice oh ok okay providing question quick really reply

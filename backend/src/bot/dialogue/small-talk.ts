@@ -1,7 +1,12 @@
 import type { CustomerLanguage } from '@contact-center/contract/languages';
 import { pattern } from '../engine/patterns';
 import { clausesOf } from '../engine/words';
-import { COURTESY, SMALL_TALK_KINDS, SMALL_TALK_PHRASES, type SmallTalk } from './small-talk-phrases';
+import {
+  COURTESY,
+  SMALL_TALK_KINDS,
+  SMALL_TALK_PHRASES,
+  type SmallTalk,
+} from './small-talk-phrases';
 
 const LONGEST_SMALL_TALK = 120;
 
@@ -47,7 +52,7 @@ export function smallTalkOf(
   const whole = clausesOf(text).join(' ');
   if (whole.length > LONGEST_SMALL_TALK) return undefined;
   const found = [];
-  for (let rest = whole; rest; ) {
+  for (let rest = whole; rest;) {
     const phrase = longestOpening(rest);
     if (!phrase) return courtesyOf(whole);
     found.push(phrase);

@@ -42,11 +42,19 @@ export interface Reply {
   buttons?: QuickReply[];
 }
 
+/** What a ticket or a lead is made from. */
+export interface RecordRequest {
+  action: BotAction;
+  title: string;
+  question: string;
+  details: Details;
+}
+
 export type Outcome =
   | { kind: 'wait' }
   | { kind: 'resolve' }
   | { kind: 'handoff'; handoff: Handoff; departmentId?: string | null }
-  | { kind: 'record'; action: BotAction; title: string; question: string; details: Details };
+  | ({ kind: 'record' } & RecordRequest);
 
 export interface Decision {
   memory: Memory;

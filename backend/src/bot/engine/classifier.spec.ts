@@ -21,10 +21,13 @@ it.each([
   ['I do not want your newsletter any more', 'Newsletter'],
 ])('answers "%s"', (text, id) => expect(answerTo(text)).toBe(id));
 
-it.each(['How do I get a job?', 'Where is my cat?', 'What are your thoughts?', '今天天气怎么样', ''])(
-  'is unsure of "%s"',
-  (text) => expect(answerTo(text)).toBeNull(),
-);
+it.each([
+  'How do I get a job?',
+  'Where is my cat?',
+  'What are your thoughts?',
+  '今天天气怎么样',
+  '',
+])('is unsure of "%s"', (text) => expect(answerTo(text)).toBeNull());
 
 it.each(['I do not want a refund', "I don't need a refund, thanks", '我不要退款'])(
   'sees that "%s" turns the topic down',
@@ -35,7 +38,9 @@ it.each(['I do not want a refund', "I don't need a refund, thanks", '我不要�
 );
 
 it('answers from a single entry with a single example', () => {
-  const tiny = trainModel(entriesOf([{ ...answers[0], questions: ['How do I get a refund?'] }], []));
+  const tiny = trainModel(
+    entriesOf([{ ...answers[0], questions: ['How do I get a refund?'] }], []),
+  );
   expect(answerTo('how can I get a refund', tiny)).toBe('Refunds');
   expect(answerTo('How do I get a job?', tiny)).toBeNull();
 });
@@ -57,7 +62,9 @@ it('gives falling chances for any text', () => {
 });
 
 it('scores predictions at the threshold', () => {
-  const train = answers.flatMap(({ id, questions }) => questions.map((text) => ({ text, intent: id })));
+  const train = answers.flatMap(({ id, questions }) =>
+    questions.map((text) => ({ text, intent: id })),
+  );
   const test = [
     { text: 'I want a refund', intent: 'Refunds' },
     { text: 'Track my package', intent: 'Refunds' },

@@ -13,5 +13,7 @@ export function entriesOf(answers: readonly TaughtAnswer[], unanswerable: string
     id,
     examples: [...new Set([...questions, title])],
   }));
-  return unanswerable.length > 0 ? [...entries, { id: NO_ANSWER, examples: unanswerable }] : entries;
+  return unanswerable.length > 0
+    ? [...entries, { id: NO_ANSWER, examples: unanswerable }]
+    : entries;
 }

@@ -22,7 +22,10 @@ function resembles(a: string, b: string): boolean {
   if (a === b) return true;
   if (isSyllabic(a)) return [...a].some((character) => b.includes(character));
   if (Math.min(a.length, b.length) < 4) return false;
-  return a.slice(0, 4) === b.slice(0, 4) || [...a].filter((letter) => b.includes(letter)).length >= 4 && a[0] === b[0];
+  return (
+    a.slice(0, 4) === b.slice(0, 4) ||
+    ([...a].filter((letter) => b.includes(letter)).length >= 4 && a[0] === b[0])
+  );
 }
 
 function topicSignals(model: Model, entry: number, topic: string[], exampleCount: number) {

@@ -4,7 +4,8 @@ import { fold } from './words';
 /** Words that open a request in any topic, which the library's lists leave out. */
 const ENGLISH_FILLERS =
   'please pls want need know tell help im ive id ill dont doesnt didnt cant not no does will why when its whats wheres hows us so just able possible let hi hello hey thanks thank u';
-const CHINESE_FILLERS = '吗 呢 吧 啊 请 请问 怎么 如何 什么 可以 一下 想 帮 我的 我想 我要 你们 一个';
+const CHINESE_FILLERS =
+  '吗 呢 吧 啊 请 请问 怎么 如何 什么 可以 一下 想 帮 我的 我想 我要 你们 一个';
 
 /** In order of preference when a text fits several equally. */
 const LISTS = {

@@ -16,7 +16,8 @@ export function groupAlike(texts: readonly string[]): string[][] {
     const likeness = combineRows(byFeature, vector, texts.length);
     const topic = new Set(features[leader]?.topic);
     const members = [...ungrouped].filter(
-      (other) => (likeness[other] ?? 0) >= ALIKE && features[other]?.topic.some((word) => topic.has(word)),
+      (other) =>
+        (likeness[other] ?? 0) >= ALIKE && features[other]?.topic.some((word) => topic.has(word)),
     );
     for (const member of members) ungrouped.delete(member);
     return [[leader, ...members].flatMap((member) => texts[member] ?? [])];

@@ -45,7 +45,10 @@ function countAll(lists: Iterable<string>[]): Map<string, number> {
 
 export function trainModel(entries: readonly Entry[]): Model {
   const texts = entries.map(({ examples }) => examples.map(featuresOf));
-  const space = learnSpace(texts.flat(), entries.flatMap(({ embeddings = [] }) => embeddings));
+  const space = learnSpace(
+    texts.flat(),
+    entries.flatMap(({ embeddings = [] }) => embeddings),
+  );
   const vectors = texts.map((own, entry) =>
     own.map((text, at) => vectorOf(space, text, entries[entry]?.embeddings?.[at])),
   );

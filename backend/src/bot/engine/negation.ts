@@ -18,7 +18,9 @@ const AFTER = pattern(`
   (필요 ?없|원하지 않|원치 않|싶지 않|하지 마|안 ?할)|(不要了|不用了|不需要了)`);
 
 const GERMAN = pattern('<(?:will|mochte|wollte) (.*)<nicht>(.*)');
-const NEXT_THOUGHT = pattern('<(but|just|only|because|i|pero|solo|mas|mais|sondern|tapi)>|只是|只想|而是|我要|我想');
+const NEXT_THOUGHT = pattern(
+  '<(but|just|only|because|i|pero|solo|mas|mais|sondern|tapi)>|只是|只想|而是|我要|我想',
+);
 const REACH = 40;
 
 /** The topic words that a text turns down: "refund" in "I do not want a refund". */

@@ -28,7 +28,10 @@ const OPENERS =
   'sorry|sure|yes|no|ok|okay|great|thanks|hi|hello|hey|alright|right|well|perfect|excellent|good|awesome|however|also|first|next|then|please|again|now|otherwise|understood|done|oh|apologies|goodbye|welcome|there|all|everyone|team|sir|madam|and|so|for|how|what|i|we|you|your|the|this|that|thank|very';
 
 /** Quantities of time, which are the company's terms rather than a customer's details. */
-const TERMS = new RegExp(`(?<![\\d#])\\d{1,3}(?::\\d\\d)?(?: ?(?:-|–|to|至|到) ?\\d{1,3})? ?(?:${UNITS})|24/7`, 'giu');
+const TERMS = new RegExp(
+  `(?<![\\d#])\\d{1,3}(?::\\d\\d)?(?: ?(?:-|–|to|至|到) ?\\d{1,3})? ?(?:${UNITS})|24/7`,
+  'giu',
+);
 
 const DETAILS = [
   /[^\s@]{1,64}@[\w.-]{1,200}\w|(?<!\w)@\w{2,40}/gu,
@@ -44,7 +47,8 @@ const NAMES = [
     'giu',
   ),
 ];
-const NUMBERS = /[+#$€£¥]?[a-z_-]{0,20}\p{Nd}(?:[\p{Nd}a-z_]|[-/.,:](?=[\p{Nd}a-z])|[ ()]{1,2}(?=\p{Nd}))*/giu;
+const NUMBERS =
+  /[+#$€£¥]?[a-z_-]{0,20}\p{Nd}(?:[\p{Nd}a-z_]|[-/.,:](?=[\p{Nd}a-z])|[ ()]{1,2}(?=\p{Nd}))*/giu;
 const INTRODUCED =
   /(?:name is|name's|i am|i'm|this is|me llamo|meu nome é|m'appelle|ich heiße|nama saya) (\p{L}{2,30}(?: \p{L}{2,30})?)(?=[,.!]| and |$)|(?:address is|live (?:at|in|on)|(?:ship|send|deliver)(?: it)? to) ([^.!?\n]{3,80})|(?:我叫|我是|收件人是?|地址是?|住在|寄到)[:： ]?([^，。,.!！\s]{2,40})/giu;
 const NOT_A_NAME = new RegExp(`^(?:${OPENERS}|\\w+ly)$`, 'i');
@@ -61,7 +65,9 @@ function personalWords({ known, wrote }: Source): Set<string> {
   const english = functionWordsFor(['the']).words;
   return new Set([
     ...known.flatMap((text) => (text.includes('@') ? [] : (fold(text).match(WORD) ?? []))),
-    ...introduced.flatMap((text) => fold(text).match(WORD) ?? []).filter((word) => !english.has(word)),
+    ...introduced
+      .flatMap((text) => fold(text).match(WORD) ?? [])
+      .filter((word) => !english.has(word)),
   ]);
 }
 
@@ -74,7 +80,8 @@ export function templateOf(reply: string, source: Source): Template {
   for (const found of reply.matchAll(NUMBERS)) {
     mark(found.index, found[0].length, found[0].length > 1 ? CERTAIN : POSSIBLE);
   }
-  for (const { index, 0: term } of reply.matchAll(TERMS)) marks.fill(SAFE, index, index + term.length);
+  for (const { index, 0: term } of reply.matchAll(TERMS))
+    marks.fill(SAFE, index, index + term.length);
   for (const detail of [...DETAILS, ...NAMES]) {
     const level = NAMES.includes(detail) ? NAME : CERTAIN;
     for (const found of reply.matchAll(detail)) mark(found.index, found[0].length, level);
@@ -95,9 +102,10 @@ export function templateOf(reply: string, source: Source): Template {
     if (functionWords.has(folded) || NOT_A_NAME.test(word)) continue;
     const before = reply.slice(Math.max(0, index - 4), index);
     const opensSentence = index === 0 || /[.!?:\n]["'\s]*$/.test(before);
-    const capitalised = /^\p{Lu}./u.test(word) && (!opensSentence || reply[index + word.length] === ',');
+    const capitalised =
+      /^\p{Lu}./u.test(word) && (!opensSentence || reply[index + word.length] === ',');
     // The rest of an address: "12 elm street, springfield".
-    const continuesDetail = before.endsWith(', ') && (marks[index - 3] ?? SAFE) >= CERTAIN;
+    const continuesDetail = before.endsWith(', ') && marks[index - 3] === CERTAIN;
     if (echoed.has(folded) && (continuesDetail || (capitalised && language !== 'de'))) {
       mark(index, word.length, CERTAIN);
     } else if (capitalised) mark(index, word.length, POSSIBLE);

@@ -18,7 +18,10 @@ export interface VectorSpace {
 
 export const widthOf = (space: VectorSpace) => space.hashes.length + space.centre.length;
 
-export function learnSpace(texts: readonly TextFeatures[], embeddings: Float32Array[] = []): VectorSpace {
+export function learnSpace(
+  texts: readonly TextFeatures[],
+  embeddings: Float32Array[] = [],
+): VectorSpace {
   const counts = new Map<number, number>();
   for (const { blocks } of texts) {
     for (const [name] of BLOCKS) {
@@ -29,7 +32,8 @@ export function learnSpace(texts: readonly TextFeatures[], embeddings: Float32Ar
   const hashes = Int32Array.from(counts.keys()).sort();
   const rarity = Float32Array.from(hashes, (hash) => rarityOf(counts.get(hash)));
   const centre = (embeddings[0] ?? new Float32Array(0)).map(
-    (_, at) => embeddings.reduce((sum, embedding) => sum + (embedding[at] ?? 0), 0) / embeddings.length,
+    (_, at) =>
+      embeddings.reduce((sum, embedding) => sum + (embedding[at] ?? 0), 0) / embeddings.length,
   );
   return { hashes, rarity, unseenRarity: rarityOf(), centre };
 }

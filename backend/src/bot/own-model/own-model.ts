@@ -67,8 +67,12 @@ export class OwnModel {
         .toSorted((a, b) => (a.index ?? 0) - (b.index ?? 0))
         .map(({ embedding }) => Float32Array.from(embedding as number[]));
       const isSound = (embedding: Float32Array) =>
-        embedding.length <= LONGEST_EMBEDDING && embedding.every(Number.isFinite) && embedding.some(Boolean);
-      return embeddings.length === input.length && embeddings.every(isSound) ? embeddings : undefined;
+        embedding.length <= LONGEST_EMBEDDING &&
+        embedding.every(Number.isFinite) &&
+        embedding.some(Boolean);
+      return embeddings.length === input.length && embeddings.every(isSound)
+        ? embeddings
+        : undefined;
     });
   }
 

@@ -11,7 +11,12 @@ import { botAnswers } from '../bot.tables';
 import { Answers } from './answers.service';
 
 const COLUMNS: (Column & ExportColumn<BotAnswer>)[] = [
-  { key: 'title', label: 'Title', aliases: ['name', 'topic', 'intent', '标题'], value: ({ title }) => title },
+  {
+    key: 'title',
+    label: 'Title',
+    aliases: ['name', 'topic', 'intent', '标题'],
+    value: ({ title }) => title,
+  },
   {
     key: 'questions',
     label: 'Questions',
@@ -30,7 +35,8 @@ const COLUMNS: (Column & ExportColumn<BotAnswer>)[] = [
   ...CUSTOMER_LANGUAGES.map((language) => ({
     key: `answer_${language}`,
     label: `Answer (${language})`,
-    value: ({ translations }: BotAnswer) => translations.find((other) => other.language === language)?.answer,
+    value: ({ translations }: BotAnswer) =>
+      translations.find((other) => other.language === language)?.answer,
   })),
 ];
 
@@ -55,7 +61,8 @@ export class AnswersCsv implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    const keyOf = ({ title, answer }: Pick<BotAnswer, 'title' | 'answer'>) => `${comparable(title)} ${comparable(answer)}`;
+    const keyOf = ({ title, answer }: Pick<BotAnswer, 'title' | 'answer'>) =>
+      `${comparable(title)} ${comparable(answer)}`;
     this.registry.register<NewBotAnswer>({
       kind: 'bot-answers',
       role: 'admin',

@@ -43,7 +43,10 @@ export class Answers {
   }
 
   async get(db: Db, orgId: string, id: string): Promise<BotAnswer> {
-    const [row] = await db.select().from(botAnswers).where(ownRecord(botAnswers, orgId, id));
+    const [row] = await db
+      .select()
+      .from(botAnswers)
+      .where(ownRecord(botAnswers, orgId, id));
     return toAnswer(found(row, 'Answer'));
   }
 
@@ -64,7 +67,10 @@ export class Answers {
 
   remove(orgId: string, id: string): Promise<void> {
     return this.teach(orgId, async (tx) => {
-      const removed = await tx.delete(botAnswers).where(ownRecord(botAnswers, orgId, id)).returning();
+      const removed = await tx
+        .delete(botAnswers)
+        .where(ownRecord(botAnswers, orgId, id))
+        .returning();
       found(removed[0], 'Answer');
       await tx
         .update(botAnswers)
@@ -90,7 +96,14 @@ export class Answers {
     const updatedAt = this.clock.now();
     const rows = await tx
       .insert(botAnswers)
-      .values(inputs.map((input) => ({ ...input, questions: distinct(input.questions), orgId, updatedAt })))
+      .values(
+        inputs.map((input) => ({
+          ...input,
+          questions: distinct(input.questions),
+          orgId,
+          updatedAt,
+        })),
+      )
       .returning();
     await this.checkSize(tx, orgId);
     return rows.map(toAnswer);
@@ -102,7 +115,8 @@ export class Answers {
       .set({
         ...changes,
         questions: changes.questions && distinct(changes.questions),
-        followUpIds: changes.followUpIds && distinct(changes.followUpIds).filter((other) => other !== id),
+        followUpIds:
+          changes.followUpIds && distinct(changes.followUpIds).filter((other) => other !== id),
         updatedAt: this.clock.now(),
       })
       .where(ownRecord(botAnswers, orgId, id))
@@ -135,12 +149,23 @@ export class Answers {
     if (distinct(translations.map(({ language }) => language)).length < translations.length) {
       throw invalidField('translations', 'language_twice', 'Give each language one version');
     }
-    if (action?.type === 'lead' && !action.collect.some((kind) => kind === 'email' || kind === 'phone')) {
-      throw invalidField('action.collect', 'lead_needs_contact', 'A lead needs an e-mail address or a phone number');
+    if (
+      action?.type === 'lead' &&
+      !action.collect.some((kind) => kind === 'email' || kind === 'phone')
+    ) {
+      throw invalidField(
+        'action.collect',
+        'lead_needs_contact',
+        'A lead needs an e-mail address or a phone number',
+      );
     }
     const ids = distinct(input.followUpIds ?? []);
     if (ids.length === 0) return;
-    const known = await tx.$count(botAnswers, and(eq(botAnswers.orgId, orgId), inArray(botAnswers.id, ids)));
-    if (known < ids.length) throw invalidField('followUpIds', 'unknown_answer', 'There is no such answer');
+    const known = await tx.$count(
+      botAnswers,
+      and(eq(botAnswers.orgId, orgId), inArray(botAnswers.id, ids)),
+    );
+    if (known < ids.length)
+      throw invalidField('followUpIds', 'unknown_answer', 'There is no such answer');
   }
 }

@@ -1,4 +1,9 @@
-import type { AnswerOverlap, BotSettings, BotSettingsChanges, BotTrialResult } from '@contact-center/contract/bot';
+import type {
+  AnswerOverlap,
+  BotSettings,
+  BotSettingsChanges,
+  BotTrialResult,
+} from '@contact-center/contract/bot';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { Database } from '../../platform/database/database';
@@ -19,14 +24,20 @@ export class BotConsole {
   ) {}
 
   async settings(orgId: string): Promise<BotSettings> {
-    const [row] = await this.database.db.select().from(botSettings).where(eq(botSettings.orgId, orgId));
+    const [row] = await this.database.db
+      .select()
+      .from(botSettings)
+      .where(eq(botSettings.orgId, orgId));
     return { name: row?.name ?? null, greeting: row?.greeting ?? null };
   }
 
   async changeSettings(orgId: string, changes: BotSettingsChanges): Promise<BotSettings> {
     const values = { ...changes, orgId };
     await this.answers.teach(orgId, (tx) =>
-      tx.insert(botSettings).values(values).onConflictDoUpdate({ target: botSettings.orgId, set: values }),
+      tx
+        .insert(botSettings)
+        .values(values)
+        .onConflictDoUpdate({ target: botSettings.orgId, set: values }),
     );
     return this.settings(orgId);
   }

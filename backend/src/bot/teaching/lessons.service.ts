@@ -31,23 +31,33 @@ export class Lessons {
         inArray(missedQuestions.id, lesson.ids),
       );
       const rows = await tx.select().from(missedQuestions).where(chosen);
-      if (rows.length === 0) throw conflict('already_taught', 'These questions have been dealt with');
+      if (rows.length === 0)
+        throw conflict('already_taught', 'These questions have been dealt with');
       if (lesson.kind === 'dismiss') return void (await tx.delete(missedQuestions).where(chosen));
       const questions = [...new Set(rows.map(({ text }) => text))];
       const learned =
         lesson.kind === 'no_answer'
           ? ({ status: 'no_answer', answerId: null } as const)
-          : ({ status: 'taught', answerId: await this.teachAnswer(tx, orgId, lesson, questions) } as const);
+          : ({
+              status: 'taught',
+              answerId: await this.teachAnswer(tx, orgId, lesson, questions),
+            } as const);
       await tx.update(missedQuestions).set(learned).where(chosen);
     });
   }
 
   async unanswerable(orgId: string, query: PageQuery): Promise<Page<UnanswerableQuestion>> {
-    const pages = paging<MissedRow>(query, { by: [missedQuestions.id], direction: 'desc', of: ({ id }) => [id] });
+    const pages = paging<MissedRow>(query, {
+      by: [missedQuestions.id],
+      direction: 'desc',
+      of: ({ id }) => [id],
+    });
     const rows = await this.database.db
       .select()
       .from(missedQuestions)
-      .where(and(eq(missedQuestions.orgId, orgId), eq(missedQuestions.status, 'no_answer'), pages.after))
+      .where(
+        and(eq(missedQuestions.orgId, orgId), eq(missedQuestions.status, 'no_answer'), pages.after),
+      )
       .orderBy(...pages.orderBy)
       .limit(pages.limit);
     return pages.page(rows, ({ id, text }) => ({ id, text }));
@@ -72,12 +82,18 @@ export class Lessons {
     await this.answers.beginTeaching(tx, orgId);
     for (const { status, answerId, text } of rows) {
       if (status !== 'taught' || !answerId) continue;
-      const askedByOthers = and(eq(missedQuestions.answerId, answerId), eq(missedQuestions.text, text));
+      const askedByOthers = and(
+        eq(missedQuestions.answerId, answerId),
+        eq(missedQuestions.text, text),
+      );
       if (await tx.$count(missedQuestions, askedByOthers)) continue;
       const answer = await this.answers.get(tx, orgId, answerId);
       const title = answer.title === text ? BLANK : answer.title;
       const others = answer.questions.filter((question) => question !== text);
-      await this.answers.update(tx, orgId, answerId, { title, questions: others.length ? others : [title] });
+      await this.answers.update(tx, orgId, answerId, {
+        title,
+        questions: others.length ? others : [title],
+      });
     }
   }
 
@@ -90,10 +106,19 @@ export class Lessons {
       .where(askedBy(tx, customerId));
   }
 
-  private async teachAnswer(tx: Tx, orgId: string, lesson: BotLesson, asked: string[]): Promise<string> {
+  private async teachAnswer(
+    tx: Tx,
+    orgId: string,
+    lesson: BotLesson,
+    asked: string[],
+  ): Promise<string> {
     if (lesson.kind === 'create') {
       const questions = asked.slice(0, MAX_QUESTIONS_PER_ANSWER);
-      const input = checkInput(NewBotAnswer, { title: lesson.title, answer: lesson.answer, questions });
+      const input = checkInput(NewBotAnswer, {
+        title: lesson.title,
+        answer: lesson.answer,
+        questions,
+      });
       return only(await this.answers.insert(tx, orgId, [input])).id;
     }
     if (!lesson.answerId) throw invalidField('answerId', 'required', 'This is required');
@@ -107,5 +132,8 @@ export class Lessons {
 const askedBy = (tx: Tx, customerId: string): SQL =>
   inArray(
     missedQuestions.conversationId,
-    tx.select({ id: conversations.id }).from(conversations).where(eq(conversations.customerId, customerId)),
+    tx
+      .select({ id: conversations.id })
+      .from(conversations)
+      .where(eq(conversations.customerId, customerId)),
   );

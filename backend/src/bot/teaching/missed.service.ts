@@ -32,14 +32,18 @@ export class Missed {
     const byText = new Map<string, MissedRow[]>();
     for (const row of rows) byText.set(row.text, [...(byText.get(row.text) ?? []), row]);
     const askedAs = (text: string) => byText.get(text) ?? [];
-    const groups = groupAlike([...byText.keys()].sort((a, b) => askedAs(b).length - askedAs(a).length))
+    const groups = groupAlike(
+      [...byText.keys()].sort((a, b) => askedAs(b).length - askedAs(a).length),
+    )
       .map((questions) => ({ questions, asked: questions.flatMap(askedAs) }))
       .sort((a, b) => b.asked.length - a.asked.length)
       .slice(0, GROUPS_SHOWN);
 
     const { answers, learned } = await this.brains.of(orgId);
     const transcripts = await this.transcripts.of(
-      groups.flatMap(({ asked }) => asked.slice(0, CONVERSATIONS_READ_PER_GROUP).map((row) => row.conversationId)),
+      groups.flatMap(({ asked }) =>
+        asked.slice(0, CONVERSATIONS_READ_PER_GROUP).map((row) => row.conversationId),
+      ),
     );
     return groups.map(({ questions, asked }) => {
       const failed = new Set(asked.map(({ answerId }) => answerId));
@@ -51,7 +55,9 @@ export class Missed {
         questions,
         count: asked.length,
         unhelpful: asked.filter(({ answerId }) => answerId).length,
-        lastAskedAt: new Date(Math.max(...asked.map(({ askedAt }) => askedAt.getTime()))).toISOString(),
+        lastAskedAt: new Date(
+          Math.max(...asked.map(({ askedAt }) => askedAt.getTime())),
+        ).toISOString(),
         closestAnswer: closest ? { id: closest.id, title: closest.title } : null,
         agentReply: asked.flatMap((row) => replyIn(transcripts.get(row.conversationId)))[0] ?? null,
       };
@@ -62,7 +68,8 @@ export class Missed {
 /** The first reply is often only a greeting, so the longest of the first few is taken. */
 function replyIn(transcript: Transcript | undefined): string[] {
   const { lines = [], known = [] } = transcript ?? {};
-  const textsOf = (sender: string) => lines.filter(({ from }) => from === sender).map(({ text }) => text);
+  const textsOf = (sender: string) =>
+    lines.filter(({ from }) => from === sender).map(({ text }) => text);
   return textsOf('agent')
     .slice(0, 3)
     .sort((a, b) => b.length - a.length)

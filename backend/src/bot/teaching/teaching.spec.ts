@@ -39,7 +39,11 @@ it('changes, finds and deletes answers, and warns of overlaps', async () => {
 it("refuses another organisation's follow-up, and a lead that nobody could reach", async () => {
   const { admin } = await server.company();
   const refusal = async (more) =>
-    (await admin.request('post', '/bot/answers', { title: 'A', questions: ['B'], answer: 'C', ...more }).expect(422)).body.code;
+    (
+      await admin
+        .request('post', '/bot/answers', { title: 'A', questions: ['B'], answer: 'C', ...more })
+        .expect(422)
+    ).body.code;
   expect(await refusal({ followUpIds: [shop.answers.Refunds.id] })).toBe('unknown_answer');
   expect(await refusal({ action: { type: 'lead', collect: ['name'] } })).toBe('lead_needs_contact');
 });
@@ -49,7 +53,9 @@ it("groups missed questions, and makes an answer of the agent's reply", async ()
   await chat(server, shop, 'Do you offer gift wrapping?');
   const talk = await chat(server, shop, 'is gift wrapping possible');
   await shop.admin.post(`/conversations/${talk.id}/accept`);
-  await shop.admin.reply(talk.id, 'A long private note about wrapping, for the team only', { private: true });
+  await shop.admin.reply(talk.id, 'A long private note about wrapping, for the team only', {
+    private: true,
+  });
   await shop.admin.reply(talk.id, 'Hi Maria, wrapping is free.');
 
   const [gifts, founder] = await missed();
@@ -90,7 +96,9 @@ it('adds a group to an answer, and forgets it when its customer is erased', asyn
   await server.database.transaction((tx) =>
     server.app.get(Events).emit(tx, new CustomerErased(shop.id, customerId)),
   );
-  expect((await shop.admin.get(`/bot/answers/${Passwords.id}`)).questions).toEqual(Passwords.questions);
+  expect((await shop.admin.get(`/bot/answers/${Passwords.id}`)).questions).toEqual(
+    Passwords.questions,
+  );
   expect((await tryOut(question)).handoffReason).toBe('low_confidence');
 });
 
@@ -103,7 +111,12 @@ it('imports its own export, and a sheet with no titles', async () => {
   await importCsv(admin, 'bot-answers', text);
   const contentOf = async (client) =>
     (await client.list('/bot/answers'))
-      .map(({ title, questions, answer, translations }) => ({ title, questions, answer, translations }))
+      .map(({ title, questions, answer, translations }) => ({
+        title,
+        questions,
+        answer,
+        translations,
+      }))
       .sort((a, b) => a.title.localeCompare(b.title));
   expect(await contentOf(admin)).toEqual(await contentOf(shop.admin));
 

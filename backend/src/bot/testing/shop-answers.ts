@@ -2,7 +2,11 @@
 export const SHOP_ANSWERS = [
   {
     title: 'Refunds',
-    questions: ['How do I get a refund?', 'I want my money back', 'Can I return this for a refund?'],
+    questions: [
+      'How do I get a refund?',
+      'I want my money back',
+      'Can I return this for a refund?',
+    ],
     answer: 'Send it back within 30 days and we refund you in full.',
   },
   {

@@ -30,9 +30,8 @@ export function addEvaluateCommands(program: Command): void {
     program.command('suggestions').description('Measure the suggested replies'),
     'lines of {turns: [{from, text}]}',
   ).action(async ({ train, test }: Files) => {
-    const { evaluateSuggestions, readDialogues } = await import(
-      '../../suggestions/engine/evaluate-suggestions.js'
-    );
+    const { evaluateSuggestions, readDialogues } =
+      await import('../../suggestions/engine/evaluate-suggestions.js');
     print([evaluateSuggestions(readDialogues(train), readDialogues(test))]);
   });
 }

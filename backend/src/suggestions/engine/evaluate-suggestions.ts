@@ -44,7 +44,10 @@ export function evaluateSuggestions(train: readonly Dialogue[], test: readonly D
     return lines.flatMap(({ from, text }, at) => {
       if (from !== 'agent' || lines[at - 1]?.from !== 'customer') return [];
       const before = lines.slice(0, at);
-      const drafts = vote(index.nearest(contextOf(before), NEIGHBOURS), before).slice(0, MAX_SUGGESTIONS);
+      const drafts = vote(index.nearest(contextOf(before), NEIGHBOURS), before).slice(
+        0,
+        MAX_SUGGESTIONS,
+      );
       const real = wordSet(text);
       const rank = drafts.findIndex((draft) => jaccard(wordSet(draft.text), real) >= HIT);
       return { rank, offered: drafts.length > 0 };

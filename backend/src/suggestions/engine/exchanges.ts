@@ -82,7 +82,8 @@ export function exchangesOf(lines: readonly Line[], known: string[]): Map<number
     const template = templateOf(text, { known, wrote });
     const wording = fill(template).replace(/[^\p{L}]/gu, '');
     const mostlyDetails = wording.length * 2 < text.replace(/[^\p{L}]/gu, '').length;
-    if (context.asked.length > 0 && wording && !mostlyDetails) exchanges.set(at, { context, template });
+    if (context.asked.length > 0 && wording && !mostlyDetails)
+      exchanges.set(at, { context, template });
   });
   return exchanges;
 }

@@ -56,7 +56,11 @@ export class ReplyIndex {
     });
     return highest(total, count, 0).flatMap((row) => {
       const reply = this.replies[row];
-      const scores = { asked: asked?.[row] ?? 0, lastReply: lastReply?.[row] ?? 0, topic: topic?.[row] ?? 0 };
+      const scores = {
+        asked: asked?.[row] ?? 0,
+        lastReply: lastReply?.[row] ?? 0,
+        topic: topic?.[row] ?? 0,
+      };
       return reply ? { ...reply, ...scores, similarity: total[row] ?? 0 } : [];
     });
   }

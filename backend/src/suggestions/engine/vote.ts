@@ -28,7 +28,8 @@ const wordSet = (text: string) => new Set(wordsOf(text));
 function mentions(folded: string, detail: string): boolean {
   const joins = (a = '', b = '') => /^[a-z\d]{2}$/.test(a + b);
   for (let at = folded.indexOf(detail); at >= 0; at = folded.indexOf(detail, at + 1)) {
-    if (!joins(folded[at - 1], detail[0]) && !joins(detail.at(-1), folded[at + detail.length])) return true;
+    if (!joins(folded[at - 1], detail[0]) && !joins(detail.at(-1), folded[at + detail.length]))
+      return true;
   }
   return false;
 }
@@ -63,11 +64,17 @@ function anyFits(neighbours: readonly Neighbour[], lines: readonly Line[]): bool
  * Similar contexts vote on groups of nearly equal replies. A detail survives only if this
  * conversation, or one of the company's `published` texts, already has it.
  */
-export function vote(neighbours: Neighbour[], lines: readonly Line[], published: string[] = []): Draft[] {
+export function vote(
+  neighbours: Neighbour[],
+  lines: readonly Line[],
+  published: string[] = [],
+): Draft[] {
   if (!anyFits(neighbours, lines)) return [];
   const mayShow = detailFilter(neighbours, [...lines.map(({ text }) => text), ...published]);
   const said = lines.filter(({ from }) => from !== 'customer').map(({ text }) => wordSet(text));
-  const heard = new Set(lines.flatMap(({ from, text }) => (from === 'customer' ? wordsOf(text) : [])));
+  const heard = new Set(
+    lines.flatMap(({ from, text }) => (from === 'customer' ? wordsOf(text) : [])),
+  );
   const ballots = neighbours.map(({ template, similarity }) => {
     const [text, wording] = [fill(template, mayShow), fill(template)];
     return { text, wording, words: wordSet(text), gist: wordSet(wording), similarity };
@@ -87,11 +94,16 @@ export function vote(neighbours: Neighbour[], lines: readonly Line[], published:
       0,
     );
     const closest = voters[0]?.similarity ?? 0;
-    return { ...reply, closest, votes: factors.reduce((product, factor) => product * factor, votes) };
+    return {
+      ...reply,
+      closest,
+      votes: factors.reduce((product, factor) => product * factor, votes),
+    };
   });
   const kept: typeof replies = [];
   for (const reply of replies.sort((a, b) => b.votes - a.votes)) {
-    if (reply.votes > 0 && kept.every(({ gist }) => jaccard(gist, reply.gist) < SAME_REPLY)) kept.push(reply);
+    if (reply.votes > 0 && kept.every(({ gist }) => jaccard(gist, reply.gist) < SAME_REPLY))
+      kept.push(reply);
   }
   const [winner] = kept;
   if (!winner) return [];
