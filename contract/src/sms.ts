@@ -23,7 +23,6 @@ export const SMS_REASONS = {
   empty: 'The text is empty once its variables are filled in',
   optedOut: 'This number has replied STOP',
   dailyCap: "Today's limit of after-hangup SMS is used up",
-  notApproved: 'The template is not approved',
 } as const;
 
 export interface SmsTemplate {

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { ChannelsModule } from '../channels.module';
+import { SmsAdapter } from './sms.adapter';
 
-@Module({})
+@Module({ imports: [ChannelsModule], providers: [SmsAdapter], exports: [SmsAdapter] })
 export class SmsChannelModule {}
