@@ -382,6 +382,63 @@ CREATE TABLE "routing_settings" (
 	CONSTRAINT "routing_settings_level" UNIQUE NULLS NOT DISTINCT("org_id","department_id")
 );
 --> statement-breakpoint
+CREATE TABLE "hangup_sms_configs" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"enabled" boolean NOT NULL,
+	"template_id" uuid,
+	"trigger" text NOT NULL,
+	"daily_cap" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sms_batches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"request_id" uuid,
+	"request_hash" text NOT NULL,
+	"template_name" text,
+	"body" text NOT NULL,
+	"sender_name" text,
+	"simulated" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sms_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"template_id" uuid,
+	"customer_id" uuid,
+	"channel_id" uuid,
+	"to_number" text NOT NULL,
+	"to_name" text,
+	"rendered_body" text NOT NULL,
+	"status" text NOT NULL,
+	"error" text,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"not_before" timestamp (3) with time zone,
+	"submitted_at" timestamp (3) with time zone,
+	"awaited_ids" text[],
+	"sent_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sms_opt_outs" (
+	"org_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	CONSTRAINT "sms_opt_outs_org_id_number_pk" PRIMARY KEY("org_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "sms_templates" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"body" text NOT NULL,
+	"approved" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sla_policies" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -540,6 +597,11 @@ ALTER TABLE "ratings" ADD CONSTRAINT "ratings_conversation_id_conversations_id_f
 ALTER TABLE "routing_marks" ADD CONSTRAINT "routing_marks_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routing_settings" ADD CONSTRAINT "routing_settings_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routing_settings" ADD CONSTRAINT "routing_settings_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hangup_sms_configs" ADD CONSTRAINT "hangup_sms_configs_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hangup_sms_configs" ADD CONSTRAINT "hangup_sms_configs_template_id_sms_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."sms_templates"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_messages" ADD CONSTRAINT "sms_messages_batch_id_sms_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."sms_batches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_opt_outs" ADD CONSTRAINT "sms_opt_outs_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_templates" ADD CONSTRAINT "sms_templates_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sla_policies" ADD CONSTRAINT "sla_policies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sla_policies" ADD CONSTRAINT "sla_policies_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_fields" ADD CONSTRAINT "ticket_fields_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -595,6 +657,16 @@ CREATE UNIQUE INDEX "employees_email" ON "employees" USING btree ("org_id","emai
 CREATE UNIQUE INDEX "organizations_code" ON "organizations" USING btree ("code");--> statement-breakpoint
 CREATE INDEX "files_unattached" ON "files" USING btree ("created_at") WHERE not attached;--> statement-breakpoint
 CREATE INDEX "ratings_org" ON "ratings" USING btree ("org_id","rated_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "sms_batches_request" ON "sms_batches" USING btree ("org_id","kind","request_id");--> statement-breakpoint
+CREATE INDEX "sms_batches_newest" ON "sms_batches" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "sms_batches_hangup" ON "sms_batches" USING btree ("org_id","created_at") WHERE kind = 'hangup';--> statement-breakpoint
+CREATE INDEX "sms_messages_newest" ON "sms_messages" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "sms_messages_batch" ON "sms_messages" USING btree ("batch_id","id");--> statement-breakpoint
+CREATE INDEX "sms_messages_number" ON "sms_messages" USING btree ("org_id","to_number");--> statement-breakpoint
+CREATE INDEX "sms_messages_customer" ON "sms_messages" USING btree ("customer_id") WHERE customer_id is not null;--> statement-breakpoint
+CREATE INDEX "sms_messages_queued" ON "sms_messages" USING btree ("channel_id","id") WHERE status = 'queued';--> statement-breakpoint
+CREATE INDEX "sms_messages_awaited" ON "sms_messages" USING gin ("awaited_ids") WITH (fastupdate=false) WHERE status = 'sent';--> statement-breakpoint
+CREATE INDEX "sms_templates_org" ON "sms_templates" USING btree ("org_id","id");--> statement-breakpoint
 CREATE INDEX "ticket_filters_org" ON "ticket_filters" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "ticket_events_timeline" ON "ticket_events" USING btree ("ticket_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "ticket_events_client_id" ON "ticket_events" USING btree ("org_id","client_id") WHERE client_id is not null;--> statement-breakpoint

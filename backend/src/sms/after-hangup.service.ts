@@ -44,7 +44,10 @@ export class AfterHangup {
       const config = { ...(await this.config(orgId, tx)), ...Object.fromEntries(given) };
       if (config.templateId) await this.templates.approved(tx, orgId, config.templateId);
       else if (config.enabled) throw invalidField('templateId', 'required', 'This is required');
-      await tx.insert(configs).values(config).onConflictDoUpdate({ target: configs.orgId, set: config });
+      await tx
+        .insert(configs)
+        .values(config)
+        .onConflictDoUpdate({ target: configs.orgId, set: config });
       return config;
     });
   }

@@ -9,6 +9,15 @@ export async function localeOf(db: Db, orgId: string) {
   return only(await db.select({ country, timeZone }).from(organizations).where(eq(id, orgId)));
 }
 
-export async function customerOf(db: Db, orgId: string, id: string): Promise<CustomerRow | undefined> {
-  return (await db.select().from(customers).where(ownRecord(customers, orgId, id)))[0];
+export async function customerOf(
+  db: Db,
+  orgId: string,
+  id: string,
+): Promise<CustomerRow | undefined> {
+  return (
+    await db
+      .select()
+      .from(customers)
+      .where(ownRecord(customers, orgId, id))
+  )[0];
 }

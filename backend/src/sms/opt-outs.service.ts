@@ -20,6 +20,8 @@ export class OptOuts {
     );
     await (keyword === 'stop'
       ? tx.insert(smsOptOuts).values({ orgId, number }).onConflictDoNothing()
-      : tx.delete(smsOptOuts).where(and(eq(smsOptOuts.orgId, orgId), eq(smsOptOuts.number, number))));
+      : tx
+          .delete(smsOptOuts)
+          .where(and(eq(smsOptOuts.orgId, orgId), eq(smsOptOuts.number, number))));
   }
 }

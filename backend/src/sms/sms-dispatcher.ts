@@ -68,7 +68,9 @@ export class SmsDispatcher implements OnModuleInit {
   }
 
   private async serve(link: CarrierLink): Promise<void> {
-    const wakes = this.bus.on(SmsQueued).pipe(filter(({ channelId }) => channelId === link.channelId));
+    const wakes = this.bus
+      .on(SmsQueued)
+      .pipe(filter(({ channelId }) => channelId === link.channelId));
     while (link.isOpen) {
       const woken = firstValueFrom(wakes.pipe(timeout({ first: POLL_MS, with: () => of(null) })));
       const count = await this.sendSome(link).catch((error: unknown) => {

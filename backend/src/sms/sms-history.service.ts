@@ -45,7 +45,10 @@ export class SmsHistory {
   }
 
   async batch(orgId: string, id: string): Promise<SmsBatch> {
-    const rows = await this.database.db.select().from(smsBatches).where(ownRecord(smsBatches, orgId, id));
+    const rows = await this.database.db
+      .select()
+      .from(smsBatches)
+      .where(ownRecord(smsBatches, orgId, id));
     return found((await this.withCounts(rows))[0], 'Batch');
   }
 
@@ -61,13 +64,21 @@ export class SmsHistory {
       status && eq(sms.status, status),
       after,
     );
-    const rows = await db.select().from(sms).where(matches).orderBy(...orderBy).limit(limit);
+    const rows = await db
+      .select()
+      .from(sms)
+      .where(matches)
+      .orderBy(...orderBy)
+      .limit(limit);
     return page(rows, toMessage);
   }
 
   @OnEvent(CustomersMerged)
   async merge(tx: Tx, { orgId, fromId, intoId }: CustomersMerged): Promise<void> {
-    await tx.update(sms).set({ customerId: intoId }).where(await this.sentTo(tx, orgId, fromId));
+    await tx
+      .update(sms)
+      .set({ customerId: intoId })
+      .where(await this.sentTo(tx, orgId, fromId));
   }
 
   @OnEvent(CustomerExported)
@@ -80,7 +91,12 @@ export class SmsHistory {
   async erase(tx: Tx, { orgId, customerId }: CustomerErased): Promise<void> {
     const theirs = await this.sentTo(tx, orgId, customerId);
     const erased = await tx.delete(sms).where(theirs).returning({ batchId: sms.batchId });
-    const isEmpty = notExists(tx.select({ one: sql`1` }).from(sms).where(eq(sms.batchId, smsBatches.id)));
+    const isEmpty = notExists(
+      tx
+        .select({ one: sql`1` })
+        .from(sms)
+        .where(eq(sms.batchId, smsBatches.id)),
+    );
     const batchIds = erased.map(({ batchId }) => batchId);
     await tx.delete(smsBatches).where(and(inArray(smsBatches.id, batchIds), isEmpty));
   }

@@ -20,7 +20,12 @@ export function planBatch(template: string, recipients: SmsRecipient[], country:
     if (planned.has(number)) return { number, status: 'duplicate', error: SMS_REASONS.duplicate };
     const { text } = renderSms(template, recipient);
     const error = text.trim() ? undefined : SMS_REASONS.empty;
-    planned.set(number, { toNumber: number, toName: recipient.name ?? null, renderedBody: text, error });
+    planned.set(number, {
+      toNumber: number,
+      toName: recipient.name ?? null,
+      renderedBody: text,
+      error,
+    });
     return error ? { number, status: 'failed', error } : { number, status: 'queued' };
   });
   return { results, messages: [...planned.values()] };

@@ -48,7 +48,9 @@ export class SmsSending {
       const earlier = await this.outbox.earlier(tx, request);
       if (earlier) return earlier.id;
 
-      const customer = customerId ? found(await customerOf(tx, orgId, customerId), 'Customer') : null;
+      const customer = customerId
+        ? found(await customerOf(tx, orgId, customerId), 'Customer')
+        : null;
       const typed = content.number ?? customer?.phone;
       if (!typed) throw invalidField('number', 'required', 'This is required');
       const toNumber = typedNumber(typed, (await localeOf(tx, orgId)).country);

@@ -26,7 +26,11 @@ export class SmsStatuses {
   /** Gives how many it changed. */
   async set(db: Db | Tx, where: SQL | undefined, values: PgUpdateSetSource<typeof smsMessages>) {
     const { orgId, batchId } = smsMessages;
-    const rows = await db.update(smsMessages).set(values).where(where).returning({ orgId, batchId });
+    const rows = await db
+      .update(smsMessages)
+      .set(values)
+      .where(where)
+      .returning({ orgId, batchId });
     if ('afterCommit' in db) db.afterCommit(() => this.announce(rows));
     else this.announce(rows);
     return rows.length;
