@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { OrganizationModule } from '../organization/organization.module';
+import { ReportsController } from './reports.controller';
 
-@Module({})
+@Module({ imports: [OrganizationModule], controllers: [ReportsController] })
 export class ReportsModule {}
