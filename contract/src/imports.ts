@@ -1,5 +1,6 @@
 import type { ErrorBody } from './api';
 import { AnyObject, OneOf, Optional, Rule, Text } from './fields';
+import type { AppLanguage } from './notifications';
 import type { FieldProblem } from './validate';
 
 export const IMPORT_KINDS = ['customers', 'leads', 'tickets', 'bot-answers'] as const;
@@ -49,7 +50,7 @@ export class ImportUpload {
 
 export interface ImportField {
   key: string;
-  label: string;
+  labels: Record<AppLanguage, string>;
   required: boolean;
 }
 

@@ -10,6 +10,7 @@ export interface Column {
   key: string;
   /** The heading on export. Import also accepts the key and the aliases, in any case or spacing. */
   label: string;
+  /** The first Chinese one is also the field's name in the Chinese app. */
   aliases?: readonly string[];
   required?: boolean;
   /** Text unless given. A `list` splits at commas, semicolons or lines, `lines` at lines alone. */

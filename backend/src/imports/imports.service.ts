@@ -1,4 +1,5 @@
 import type {
+  ImportField,
   ImportOptions,
   ImportPreview,
   ImportProgress,
@@ -16,6 +17,7 @@ import { found, invalid } from '../platform/errors';
 import { Files } from '../platform/files/files.service';
 import { Jobs } from '../platform/jobs/jobs';
 import { Every } from '../platform/jobs/timers';
+import type { Column } from './columns';
 import { csvDownload } from './csv-export';
 import { ImportFiles } from './import-files.service';
 import { BATCH_ROWS, RunImport } from './import-runner.service';
@@ -28,6 +30,12 @@ import type { TableRow } from './table';
 const SHOWN_ROWS = 5;
 const SHOWN_PROBLEMS = 50;
 const KEPT_FOR = DAY;
+
+const toField = ({ key, label, aliases, required = false }: Column): ImportField => ({
+  key,
+  labels: { en: label, zh: aliases?.find((alias) => /\p{Script=Han}/u.test(alias)) ?? label },
+  required,
+});
 
 @Injectable()
 export class ImportsService {
@@ -150,11 +158,7 @@ export class ImportsService {
       id: upload.id,
       fileName: upload.fileName,
       headings: table.headings.map((heading) => excerpt(heading, 80)),
-      fields: importer.columns.map(({ key, label, required = false }) => ({
-        key,
-        label,
-        required,
-      })),
+      fields: importer.columns.map(toField),
       totalRows: table.rows.length,
       trial: countOutcomes(tried),
       rows: tried.slice(0, SHOWN_ROWS).map(({ number, outcome, cells }) => ({

@@ -81,7 +81,7 @@ describe('a file as people save it', () => {
     expect(rows.flatMap((row) => row.problems).map((p) => [p.row, p.column, p.code])).toEqual([
       [5, 'Name', 'required'],
       [6, 'Phone', 'shortenedNumber'],
-      [7, 'Stage', 'oneOf'],
+      [7, 'Stage', 'unknownChoice'],
       [8, null, 'extraCells'],
     ]);
   });

@@ -5,27 +5,27 @@ import { CurrentActor } from '../platform/access/decorators';
 import type { Actor } from '../platform/access/policy';
 import { OwnNotifications } from './own-notifications.service';
 
-@Controller('notifications')
+@Controller()
 export class NotificationsController {
   constructor(private readonly own: OwnNotifications) {}
 
-  @Get()
+  @Get('notifications')
   list(@CurrentActor() actor: Actor, @Query() query: PageQuery) {
     return this.own.list(actor, query);
   }
 
-  @Post('seen')
+  @Post('notifications/seen')
   @HttpCode(204)
   markSeen(@CurrentActor() actor: Actor, @Body() mark: SeenMark) {
     return this.own.markSeen(actor, mark);
   }
 
-  @Get('settings')
+  @Get('notification-settings')
   settings(@CurrentActor() actor: Actor) {
     return this.own.settings(actor);
   }
 
-  @Patch('settings')
+  @Patch('notification-settings')
   change(@CurrentActor() actor: Actor, @Body() changes: NotificationSettingsChanges) {
     return this.own.change(actor, changes);
   }

@@ -38,6 +38,11 @@ export const deviceAlerts: DeviceAlerts = {
 
   isWatched: () => AppState.currentState === 'active',
 
+  onWatched(handler) {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && handler());
+    return () => subscription.remove();
+  },
+
   async show({ id, title, body, path }) {
     await openChannel();
     await Notifications.scheduleNotificationAsync({

@@ -19,6 +19,11 @@ export const deviceAlerts: DeviceAlerts = {
 
   isWatched: () => document.hasFocus(),
 
+  onWatched(handler) {
+    window.addEventListener('focus', handler);
+    return () => window.removeEventListener('focus', handler);
+  },
+
   show: ({ id, title, body, path }) =>
     new Promise((resolve) => {
       shown.get(id)?.close();

@@ -44,6 +44,8 @@ export interface DeviceAlerts {
   ask(): Promise<AlertPermission>;
   /** Whether the person is looking at the app. */
   isWatched(): boolean;
+  /** Calls the handler whenever they return to it. */
+  onWatched(handler: () => void): () => void;
   show(message: PushMessage): Promise<void>;
   /** With no ids, all. */
   dismiss(ids?: string[]): Promise<void>;
