@@ -48,7 +48,11 @@ const READERS: Record<CellType, (text: string, spelling: Spelling) => CellReadin
     return known ? { value: YES.includes(word) } : refuse('yesOrNo', 'Write yes or no');
   },
   instant: (text, { timeZone, dateOrder }) =>
-    valueOr(readDate(text, timeZone, dateOrder)?.toJSDate().toISOString(), 'dateSpelling', DATE_HINT),
+    valueOr(
+      readDate(text, timeZone, dateOrder)?.toJSDate().toISOString(),
+      'dateSpelling',
+      DATE_HINT,
+    ),
   day: (text, { timeZone, dateOrder }) =>
     valueOr(readDate(text, timeZone, dateOrder)?.toISODate(), 'dateSpelling', DATE_HINT),
 };
@@ -63,7 +67,9 @@ function choiceReader(choices: NonNullable<Column['choices']>) {
   const listed = Object.keys(choices).join(', ');
   return (text: string): CellReading => {
     const value = Object.hasOwn(choices, text) ? text : bySpelling.get(comparable(text));
-    return value ? { value } : refuse('unknownChoice', `Choose one of: ${listed}`, { choices: listed });
+    return value
+      ? { value }
+      : refuse('unknownChoice', `Choose one of: ${listed}`, { choices: listed });
   };
 }
 

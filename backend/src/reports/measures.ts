@@ -35,7 +35,9 @@ export async function tally<Name extends string>(
   by: Record<Name, SQLWrapper>,
 ): Promise<(name: Name, value: string | number) => number> {
   const names = Object.keys(by).map((name) => sql.identifier(name));
-  const keys = Object.keys(by).map((name) => sql`${name} || ' ' || to_json(${sql.identifier(name)})`);
+  const keys = Object.keys(by).map(
+    (name) => sql`${name} || ' ' || to_json(${sql.identifier(name)})`,
+  );
   const { rows } = await db.execute<{ key: string | null; count: number }>(sql`
     select coalesce(${sql.join(keys, sql`, `)}) as key, count(*)::int
     from (select ${named(by)} ${source}) as counted

@@ -39,7 +39,10 @@ export const deviceAlerts: DeviceAlerts = {
   isWatched: () => AppState.currentState === 'active',
 
   onWatched(handler) {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && handler());
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && handler(),
+    );
     return () => subscription.remove();
   },
 

@@ -103,7 +103,9 @@ export function PreviewStep(props: Props) {
             {rows.map(({ row, outcome, values }) => {
               const [first = t('row', { row }), ...rest] = Object.values(values);
               const chip = <Chip tone={OUTCOME_TONES[outcome]} label={t(outcome)} />;
-              return <RowCard key={row} title={first} subtitle={rest.join(' · ')} trailing={chip} />;
+              return (
+                <RowCard key={row} title={first} subtitle={rest.join(' · ')} trailing={chip} />
+              );
             })}
           </Section>
           <Problems problems={problems.slice(0, PREVIEWED_PROBLEMS)} />

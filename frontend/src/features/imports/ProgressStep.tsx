@@ -41,12 +41,14 @@ export function ProgressStep({ id, onDone }: { id: string; onDone: () => void })
           {t(isRunning ? 'running' : stoppedBy ? 'stopped' : 'done')}
         </Text>
         {stoppedBy && <Notice tone="danger" text={refusalText(stoppedBy)} />}
-        <View style={styles.bar}><ProgressBar
-          aria-label={t('running')}
-          progress={done / total}
-          color={colors.accent}
-          style={styles.bar}
-/></View>
+        <View style={styles.bar}>
+          <ProgressBar
+            aria-label={t('running')}
+            progress={done / total}
+            color={colors.accent}
+            style={styles.bar}
+          />
+        </View>
         <Text variant="small">{t('progress', { done, total })}</Text>
         <Counts counts={progress} />
         {isRunning ? (
