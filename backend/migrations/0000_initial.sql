@@ -439,6 +439,25 @@ CREATE TABLE "sms_templates" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "suggestion_offers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"items" jsonb NOT NULL,
+	"outcome" text,
+	"taken_source" text,
+	"offered_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "suggestion_tallies" (
+	"org_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"offered" integer NOT NULL,
+	"taken" integer NOT NULL,
+	CONSTRAINT "suggestion_tallies_org_id_key_pk" PRIMARY KEY("org_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "sla_policies" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -667,6 +686,8 @@ CREATE INDEX "sms_messages_customer" ON "sms_messages" USING btree ("customer_id
 CREATE INDEX "sms_messages_queued" ON "sms_messages" USING btree ("channel_id","id") WHERE status = 'queued';--> statement-breakpoint
 CREATE INDEX "sms_messages_awaited" ON "sms_messages" USING gin ("awaited_ids") WITH (fastupdate=false) WHERE status = 'sent';--> statement-breakpoint
 CREATE INDEX "sms_templates_org" ON "sms_templates" USING btree ("org_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "suggestion_offers_open" ON "suggestion_offers" USING btree ("subject_id","employee_id") WHERE outcome is null;--> statement-breakpoint
+CREATE INDEX "suggestion_offers_time" ON "suggestion_offers" USING btree ("org_id","offered_at");--> statement-breakpoint
 CREATE INDEX "ticket_filters_org" ON "ticket_filters" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "ticket_events_timeline" ON "ticket_events" USING btree ("ticket_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "ticket_events_client_id" ON "ticket_events" USING btree ("org_id","client_id") WHERE client_id is not null;--> statement-breakpoint

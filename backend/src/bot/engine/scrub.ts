@@ -1,8 +1,6 @@
+import { BLANK } from '@contact-center/contract/suggestions';
 import { functionWordsFor } from './function-words';
 import { fold, wordsOf } from './words';
-
-/** Stands in a draft for a detail that the agent has to fill in. */
-export const BLANK = '[…]';
 
 /** A stretch of a past reply that is, or may be, about its customer. */
 export interface Detail {
@@ -36,7 +34,10 @@ const TERMS = new RegExp(
 const DETAILS = [
   /[^\s@]{1,64}@[\w.-]{1,200}\w|(?<!\w)@\w{2,40}/gu,
   /https?:\/\/\S{0,500}?[\d?=#]\S{0,500}/gu,
-  new RegExp(`\\b\\d{1,6}[a-z]?,? (?:[\\p{L}'.-]{1,30} ){1,3}(?:${STREETS})\\b`, 'giu'),
+  new RegExp(
+    `\\b\\d{1,6}[a-z]?,? (?:(?!(?:is|are|was|on|its|in|to|will) )[\\p{L}'.-]{1,30} ){1,3}(?:${STREETS})\\b`,
+    'giu',
+  ),
   /\b(?:calle|avenida|rua|rue|jalan|jl\.) [^,.\n]{1,50}|\p{L}{2,30}(?:straße|strasse|weg|platz) \d{1,4}/giu,
   /(?:\p{sc=Han}{1,8}?[省市区县镇村路街巷弄都府県町]){2,6}[\p{sc=Han}\d-]{0,12}|\p{sc=Han}{2,6}[路街巷弄]\d{1,5}号/gu,
 ];

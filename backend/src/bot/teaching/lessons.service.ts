@@ -1,6 +1,7 @@
 import { MAX_QUESTIONS_PER_ANSWER, NewBotAnswer } from '@contact-center/contract/bot';
 import type { BotLesson, UnanswerableQuestion } from '@contact-center/contract/bot';
 import type { Page, PageQuery } from '@contact-center/contract/api';
+import { BLANK } from '@contact-center/contract/suggestions';
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { conversations } from '../../conversations/conversations.tables';
@@ -12,7 +13,6 @@ import { conflict, found, invalidField } from '../../platform/errors';
 import { OnEvent } from '../../platform/events/events';
 import { checkInput } from '../../platform/http/input.pipe';
 import { type MissedRow, missedQuestions } from '../bot.tables';
-import { BLANK } from '../engine/scrub';
 import { Answers } from './answers.service';
 
 /** Teaches the bot from missed questions, and makes it forget those of an erased customer. */

@@ -35,8 +35,8 @@ export function evaluateSuggestions(train: readonly Dialogue[], test: readonly D
   const index = new ReplyIndex();
   train.forEach(({ turns }, dialogue) => {
     const id = String(dialogue);
-    for (const [at, exchange] of exchangesOf(turns, [])) {
-      index.add(exchange, { conversationId: id, customerId: id, messageId: `${id}:${at}` });
+    for (const exchange of exchangesOf(turns, []).values()) {
+      index.add(exchange, { conversationId: id, customerId: id });
     }
   });
   const results = test.flatMap(({ turns }) => {

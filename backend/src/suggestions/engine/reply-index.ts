@@ -7,7 +7,6 @@ const SHARES = { asked: 0.15, lastReply: 0.25, history: 0.57, topic: 0.03 };
 
 export interface PastReply {
   conversationId: string;
-  messageId: string;
   customerId: string;
   template: Template;
 }
@@ -87,7 +86,7 @@ export class ReplyIndex {
   }
 
   /** IDF drifts as replies arrive, so all norms are redone after a quarter's growth. */
-  updateNorms(): void {
+  private updateNorms(): void {
     const known = this.norms[0]?.length ?? 0;
     if (known === this.size) return;
     const from = this.size > this.normedAt * 1.25 ? 0 : known;

@@ -16,7 +16,7 @@ function suggest(lines) {
   const index = new ReplyIndex();
   PAST.forEach((past, id) => {
     for (const exchange of exchangesOf(past, []).values()) {
-      index.add(exchange, { conversationId: `${id}`, customerId: `${id}`, messageId: '' });
+      index.add(exchange, { conversationId: `${id}`, customerId: `${id}` });
     }
   });
   const neighbours = index.nearest(contextOf(lines.map(read)), NEIGHBOURS);

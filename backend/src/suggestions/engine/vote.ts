@@ -1,7 +1,8 @@
+import { BLANK } from '@contact-center/contract/suggestions';
 import { fold, jaccard, wordsOf } from '../../bot/engine/words';
 import type { Line } from './exchanges';
 import type { Neighbour } from './reply-index';
-import { BLANK, type Detail, fill } from '../../bot/engine/scrub';
+import { type Detail, fill } from '../../bot/engine/scrub';
 
 export const NEIGHBOURS = 60;
 export const SAME_REPLY = 0.7;
