@@ -32,6 +32,8 @@ export interface OutboundPart {
   files: OutboundFile[];
   buttons: QuickReply[];
   extras: Pick<MessageExtras, 'template' | 'email' | 'ticketId'>;
+  /** The provider id of the customer's message that this one quotes. */
+  quotedId?: string;
   /** The next unsent parts, on a channel with `partsPerAnswer`. */
   following?: OutboundPart[];
 }

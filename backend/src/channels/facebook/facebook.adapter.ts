@@ -34,6 +34,7 @@ export const facebookAdapter: ChannelAdapter<FacebookSettings> = {
     return sendByMessenger(part, {
       graph,
       now: context.now(),
+      takesMetadata: true,
       async attach(file) {
         const message = JSON.stringify({ attachment: { type: attachmentType(file), payload: {} } });
         const form = await formWithFile({ message }, 'filedata', file);

@@ -18,6 +18,8 @@ export function attachmentType(file: OutboundFile): string {
 interface MessengerRoute {
   graph: Graph;
   now: Date;
+  /** Facebook hands a message's `metadata` back in its echo; Instagram documents none. */
+  takesMetadata?: boolean;
   /** Gives the `payload` by which a message names the file. */
   attach(file: OutboundFile): Promise<object>;
 }
@@ -46,7 +48,7 @@ export async function sendByMessenger(
     json: {
       recipient: { id: part.to.id },
       ...purpose,
-      message: { ...content, metadata: OUR_METADATA + part.id },
+      message: { ...content, ...(route.takesMetadata && { metadata: OUR_METADATA + part.id }) },
     },
   });
   return { providerIds: [textAt(answer, 'message_id') ?? []].flat() };

@@ -1,6 +1,3 @@
-import { eq } from 'drizzle-orm';
-import { messages } from '../../conversations/conversations.tables';
-import { MessageLog } from '../../conversations/message-log';
 import { HOUR, MINUTE } from '../../platform/clock';
 import { eventually } from '../../testing/eventually';
 import { TestServer } from '../../testing/test-server';
@@ -11,10 +8,6 @@ const { server, providers, connect } = useProviders('whatsapp', 'telegram', 'wec
 const { whatsapp, telegram, wechat, x, line } = providers;
 const SENT = { deliveryState: 'sent' };
 
-const retry = ({ id }: { id: string }) =>
-  server.database.transaction((tx) =>
-    server.app.get(MessageLog).setDelivery(tx, eq(messages.id, id), 'sending'),
-  );
 function stall(provider: any): () => void {
   let release: () => void;
   provider.stall = new Promise<void>((resolve) => (release = resolve));
@@ -27,6 +20,17 @@ it('sends a web reply as it is stored', async () => {
   const { conversationId } = await (await visitor()).say('Hello');
   await admin.post(`/conversations/${conversationId}/accept`);
   expect(await admin.reply(conversationId, 'Hi')).toMatchObject(SENT);
+});
+
+it("quotes the customer's message in the provider's own way", async () => {
+  for (const type of ['whatsapp', 'telegram']) {
+    const { says, accept } = await connect(type);
+    await says('Which size?', { id: '41' });
+    const { reply, becomes, thread } = await accept();
+    await becomes(await reply('Large', { quoteId: (await thread())[0].id }), SENT);
+  }
+  expect(whatsapp.delivered[0].call.body.context).toEqual({ message_id: '41' });
+  expect(telegram.delivered[0].call.body.reply_parameters.message_id).toBe(41);
 });
 
 it('keeps the order through an outage, on two servers', async () => {
@@ -57,7 +61,7 @@ it('gives up after a long outage, with the reason, and goes on to the next', asy
 
 it('repeats only the parts that did not arrive', async () => {
   const { customer, chat } = await connect('telegram');
-  const { reply, becomes } = await chat();
+  const { reply, becomes, retry } = await chat();
   telegram.faults = [undefined, 'unreachable'];
   const long = await reply('a'.repeat(4096) + 'b'.repeat(4096) + 'c');
   await becomes(long, { deliveryState: 'failed', deliveryError: expect.stringMatching(/blocked/) });
@@ -99,7 +103,7 @@ it('marks as unknown what a dead server was sending', async () => {
 
 it('takes receipts in any order, ahead of the send too, and a late failure', async () => {
   const { hook, chat } = await connect('whatsapp');
-  const { reply, becomes } = await chat();
+  const { reply, becomes, retry } = await chat();
   const report = (id: string, status: string, errors?: object[]) =>
     hook(whatsapp.envelope({ statuses: [{ id, status, errors }] }));
 

@@ -131,12 +131,18 @@ export class PartQueue {
       .from(messageParts)
       .where(and(eq(messageParts.messageId, messageId), isNull(messageParts.sentAt)))
       .orderBy(messageParts.position);
+    const quotedMessageId = extras.quote?.messageId;
+    const [quoted] = quotedMessageId
+      ? await this.log.select(tx, eq(messages.id, quotedMessageId))
+      : [];
     const sender = message.sender as OutboundPart['sender'];
     const shared = { messageId, conversationId, to, sender, authorName, extras };
     return rows.flatMap(({ id, position, attempts, ...timing }) => {
       const content = contents[position];
       const wasHeld = extras.held !== undefined;
-      return content ? [{ ...timing, part: { id, attempts, wasHeld, ...shared, ...content } }] : [];
+      const quotedId = (position === 0 && quoted?.providerId) || undefined;
+      if (!content) return [];
+      return [{ ...timing, part: { id, attempts, wasHeld, quotedId, ...shared, ...content } }];
     });
   }
 }

@@ -50,7 +50,11 @@ async function sendPart(part: OutboundPart, context: Context): Promise<unknown> 
     return [{ text: label, callback_data: data }];
   });
   const markup = rows.length > 0 ? { reply_markup: { inline_keyboard: rows } } : {};
-  const json = { ...chat, text: part.text, ...markup };
+  const quoted = Number(part.quotedId?.split(':').at(-1));
+  const quote = quoted && {
+    reply_parameters: { message_id: quoted, allow_sending_without_reply: true },
+  };
+  const json = { ...chat, text: part.text, ...markup, ...quote };
   return callBot(context, 'sendMessage', { json, delivers: true });
 }
 

@@ -61,7 +61,9 @@ async function connect(server: TestServer, type: string, provider: StandIn) {
       });
     const reply = (body: string, more?: object) => admin.reply(id, body, more);
     const window = () => admin.get(`/conversations/${id}/reply-window`);
-    return { id, thread, becomes, reply, window };
+    const retry = (sent: { id: string }) =>
+      admin.post(`/conversations/${id}/messages/${sent.id}/retry`);
+    return { id, thread, becomes, reply, retry, window };
   }
 
   const health = async () => (await admin.get(`/channels/${channel.id}`)).health;

@@ -75,6 +75,7 @@ export const whatsAppAdapter: ChannelAdapter<WhatsAppSettings> = {
         // A user id in `to` is accepted and never delivered.
         [isPhoneId(address) ? 'to' : 'recipient']: address,
         biz_opaque_callback_data: part.id,
+        ...(part.quotedId && { context: { message_id: part.quotedId } }),
         ...(await contentOf(part, context)),
       },
     });
