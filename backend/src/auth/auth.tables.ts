@@ -15,6 +15,8 @@ export const sessions = pgTable(
     employeeId: employeeReference(),
     tokenHash: text().notNull(),
     userAgent: text().notNull(),
+    /** Set on an API key, which never idles out and is no device. */
+    keyName: text(),
     createdAt: instant().notNull(),
     lastUsedAt: instant().notNull(),
   },

@@ -1,7 +1,7 @@
 import { ACCOUNT_DISABLED_MESSAGE } from '@contact-center/contract/auth';
 import type { Me, SignedIn, SignedInDevice } from '@contact-center/contract/auth';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import { Actors, type Account } from '../organization/actors.service';
 import { AgentStatuses } from '../organization/agent-statuses.service';
 import { EmployeeDisabled } from '../organization/organization.events';
@@ -18,6 +18,7 @@ import { hashToken, newToken } from '../platform/secrets';
 import { sessions } from './auth.tables';
 
 const IDLE_LIFE = 30 * DAY;
+const isDevice = isNull(sessions.keyName);
 
 export interface Authenticated {
   actor: Actor;
@@ -32,7 +33,7 @@ const toMe = ({ employee, organization }: Account): Me => ({
 const prepareLookup = (db: Db) =>
   db
     .select({
-      session: { id: sessions.id, lastUsedAt: sessions.lastUsedAt },
+      session: { id: sessions.id, lastUsedAt: sessions.lastUsedAt, keyName: sessions.keyName },
       employee: employees,
       organization: organizations,
     })
@@ -75,7 +76,7 @@ export class Sessions {
   /** Asks the database every time, so that a revocation holds at once on every server. */
   async authenticate(token: string | undefined): Promise<Authenticated> {
     const [row] = token ? await this.lookup.execute({ hash: hashToken(token) }) : [];
-    if (!row || row.session.lastUsedAt < this.clock.ago(IDLE_LIFE)) {
+    if (!row || (!row.session.keyName && row.session.lastUsedAt < this.clock.ago(IDLE_LIFE))) {
       throw unauthorized('signed_out', 'Sign in to continue');
     }
     const { db } = this.database;
@@ -86,7 +87,7 @@ export class Sessions {
         .set({ lastUsedAt: this.clock.now() })
         .where(eq(sessions.id, session.id));
     }
-    if (!employee.lastSeenAt || employee.lastSeenAt < this.clock.ago(MINUTE)) {
+    if (!session.keyName && (employee.lastSeenAt ?? 0) < this.clock.ago(MINUTE)) {
       await this.statuses.markSeen([employee.id]);
     }
     return { actor: only(await this.actors.of(db, [row])), sessionId: session.id };
@@ -101,7 +102,7 @@ export class Sessions {
       .select()
       .from(sessions)
       .where(
-        and(eq(sessions.employeeId, actor.id), gt(sessions.lastUsedAt, this.clock.ago(IDLE_LIFE))),
+        and(isDevice, eq(sessions.employeeId, actor.id), gt(sessions.lastUsedAt, this.clock.ago(IDLE_LIFE))),
       )
       .orderBy(desc(sessions.lastUsedAt));
     return rows.map(({ id, userAgent, createdAt, lastUsedAt }) => ({
@@ -115,7 +116,7 @@ export class Sessions {
 
   end(actor: Actor, sessionId: string): Promise<void> {
     return this.database.transaction(async (tx) => {
-      const own = eq(sessions.employeeId, actor.id);
+      const own = and(isDevice, eq(sessions.employeeId, actor.id));
       const [ended] = await tx
         .delete(sessions)
         .where(and(own, eq(sessions.id, sessionId)))
@@ -135,6 +136,6 @@ export class Sessions {
   async sweep(): Promise<void> {
     await this.database.db
       .delete(sessions)
-      .where(lt(sessions.lastUsedAt, this.clock.ago(IDLE_LIFE)));
+      .where(and(isDevice, lt(sessions.lastUsedAt, this.clock.ago(IDLE_LIFE))));
   }
 }

@@ -14,6 +14,8 @@ import { EmailCodes } from './email-codes.service';
 import { Passkeys } from './passkeys.service';
 import { SignIn } from './sign-in.service';
 
+const deviceOf = (request: Request) => ({ userAgent: request.get('user-agent'), address: request.ip });
+
 @Controller()
 @Public()
 @RateLimit(120)
@@ -31,7 +33,7 @@ export class SignInController {
 
   @Post('setup')
   setUp(@Body() input: SetupInput, @Req() request: Request) {
-    return this.signIn.bySetup(input, request.get('user-agent'));
+    return this.signIn.bySetup(input, deviceOf(request));
   }
 
   @Post('auth/code')
@@ -42,12 +44,12 @@ export class SignInController {
 
   @Post('auth/code/verify')
   byCode(@Body() proof: CodeProof, @Req() request: Request) {
-    return this.signIn.byCode(proof, request.get('user-agent'));
+    return this.signIn.byCode(proof, deviceOf(request));
   }
 
   @Post('auth/link')
   byLink(@Body() { linkToken }: LinkProof, @Req() request: Request) {
-    return this.signIn.byLink(linkToken, request.get('user-agent'));
+    return this.signIn.byLink(linkToken, deviceOf(request));
   }
 
   @Post('auth/passkey/options')
@@ -57,6 +59,6 @@ export class SignInController {
 
   @Post('auth/passkey/verify')
   byPasskey(@Body() proof: PasskeyProof, @Req() request: Request) {
-    return this.signIn.byPasskey(proof, request.get('user-agent'));
+    return this.signIn.byPasskey(proof, deviceOf(request));
   }
 }

@@ -1,5 +1,6 @@
 import type { CodeProof, PasskeyProof, SetupInput, SignedIn } from '@contact-center/contract/auth';
 import { Injectable } from '@nestjs/common';
+import { AuditLog } from '../organization/audit/audit-log.service';
 import { OrganizationsService } from '../organization/organizations.service';
 import { DAY } from '../platform/clock';
 import { Settings } from '../platform/config/settings';
@@ -12,6 +13,11 @@ import { Sessions } from './sessions.service';
 
 const LINK_LIFE = 7 * DAY;
 
+export interface Device {
+  userAgent?: string;
+  address?: string;
+}
+
 /** The ways to a session: first set-up, an e-mail code, a passkey, or a printed link. */
 @Injectable()
 export class SignIn {
@@ -23,6 +29,7 @@ export class SignIn {
     private readonly passkeys: Passkeys,
     private readonly tokens: OneTimeTokens,
     private readonly settings: Settings,
+    private readonly audit: AuditLog,
   ) {}
 
   async needsSetup(): Promise<boolean> {
@@ -34,8 +41,8 @@ export class SignIn {
     return `${this.settings.publicUrl}/setup?token=${token}`;
   }
 
-  bySetup(input: SetupInput, userAgent?: string): Promise<SignedIn> {
-    return this.database.transaction(async (tx) => {
+  async bySetup(input: SetupInput, device: Device): Promise<SignedIn> {
+    const { employee } = await this.database.transaction(async (tx) => {
       await lockName(tx, 'setup');
       if (await this.organizations.anyExists(tx)) {
         throw forbidden('already_set_up', 'This server is already set up; sign in instead');
@@ -43,17 +50,17 @@ export class SignIn {
       if (!(await this.tokens.redeem(tx, 'setup', input.setupToken))) {
         throw forbidden('bad_setup_link', 'Open the set-up link that the server printed');
       }
-      const { employee } = await this.organizations.create(tx, input);
-      return this.sessions.open(tx, employee.id, userAgent);
+      return this.organizations.create(tx, input);
     });
+    return this.open(employee.id, 'setup', device);
   }
 
-  async byCode(proof: CodeProof, userAgent?: string): Promise<SignedIn> {
-    return this.sessions.open(this.database.db, await this.codes.prove(proof), userAgent);
+  async byCode(proof: CodeProof, device: Device): Promise<SignedIn> {
+    return this.open(await this.codes.prove(proof), 'code', device);
   }
 
-  async byPasskey(proof: PasskeyProof, userAgent?: string): Promise<SignedIn> {
-    return this.sessions.open(this.database.db, await this.passkeys.prove(proof), userAgent);
+  async byPasskey(proof: PasskeyProof, device: Device): Promise<SignedIn> {
+    return this.open(await this.passkeys.prove(proof), 'passkey', device);
   }
 
   async linkFor(employeeId: string): Promise<string> {
@@ -61,9 +68,15 @@ export class SignIn {
     return `${this.settings.publicUrl}/sign-in?link=${token}`;
   }
 
-  async byLink(linkToken: string, userAgent?: string): Promise<SignedIn> {
+  async byLink(linkToken: string, device: Device): Promise<SignedIn> {
     const employeeId = await this.tokens.redeem(this.database.db, 'link', linkToken);
     if (!employeeId) throw invalid('link_used', 'This link was used already or has expired');
-    return this.sessions.open(this.database.db, employeeId, userAgent);
+    return this.open(employeeId, 'link', device);
+  }
+
+  async open(employeeId: string, method: string, { userAgent, address }: Device): Promise<SignedIn> {
+    const signedIn = await this.sessions.open(this.database.db, employeeId, userAgent);
+    await this.audit.record(signedIn.me, { action: 'signed_in', subject: method, address });
+    return signedIn;
   }
 }

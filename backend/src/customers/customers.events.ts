@@ -24,3 +24,10 @@ export class CustomerExported {
     readonly customerId: string,
   ) {}
 }
+
+export class CustomerRenamed {
+  constructor(
+    readonly orgId: string,
+    readonly customerId: string,
+  ) {}
+}

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, type Placeholder } from 'drizzle-orm';
 import { Clock } from '../platform/clock';
 import { lockName, only, type Tx } from '../platform/database/database';
-import { numberEndings, searchVector } from '../platform/search/tokens';
+import { contactSearch } from './contact-search';
 import { customers, identities, type IdentityRow } from './customers.tables';
 
 /** Someone who writes on a channel. The profile is used only when they are new. */
@@ -34,7 +34,7 @@ export class Identities {
     if (known) return { ...known, isNew: false };
 
     const name = excerpt(storableText(contact.name), 120);
-    const search = searchVector(name, email, numberEndings(phone));
+    const search = contactSearch({ name, email, phone });
     const { customerId } = only(
       await tx
         .insert(customers)

@@ -9,6 +9,13 @@ export interface OrganizationFlags {
   timeZone: string;
 }
 
+export interface AccountFlags {
+  org: string;
+  email: string;
+}
+
+const forAccount = (command: Command) => command.requiredOption('--org <code>').requiredOption('--email <email>');
+
 const accounts = () => import('../accounts.js');
 
 export function addAccountCommands(program: Command): void {
@@ -25,13 +32,17 @@ export function addAccountCommands(program: Command): void {
     .option('--time-zone <zone>', 'such as Europe/Berlin', 'UTC')
     .action(async (flags: OrganizationFlags) => (await accounts()).createOrganization(flags));
 
-  program
-    .command('token')
+  forAccount(program.command('token'))
     .description("Print a bearer token for an employee's account")
-    .requiredOption('--org <code>')
-    .requiredOption('--email <email>')
     .option('--link', 'print a one-time sign-in link instead')
-    .action(async ({ org, email, link }: { org: string; email: string; link?: boolean }) =>
-      (await accounts()).printToken(org, email, link),
-    );
+    .action(async (flags: AccountFlags) => (await accounts()).printToken(flags));
+
+  const verification = program.command('verification').description("Review admins' verifications");
+  verification.command('list').action(async () => (await accounts()).listVerifications());
+  forAccount(verification.command('approve')).action(async (flags: AccountFlags) =>
+    (await accounts()).reviewVerification(flags, true),
+  );
+  forAccount(verification.command('reject'))
+    .requiredOption('--reason <text>')
+    .action(async (flags: AccountFlags) => (await accounts()).reviewVerification(flags, false));
 }
