@@ -31,6 +31,7 @@ CREATE TABLE "sessions" (
 	"employee_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
 	"user_agent" text NOT NULL,
+	"key_name" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL
 );
@@ -242,9 +243,9 @@ CREATE TABLE "customers" (
 	"company" text,
 	"tags" text[] DEFAULT '{}' NOT NULL,
 	"owner_id" uuid,
-	"from_lead_id" uuid,
 	"search" "tsvector" NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"from_lead_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "identities" (
@@ -280,6 +281,30 @@ CREATE TABLE "imports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "lead_settings" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"sources" text[] NOT NULL,
+	"auto_assign" boolean NOT NULL,
+	"last_owner_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "leads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"company" text,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"owner_id" uuid,
+	"search" "tsvector" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"source" text DEFAULT '' NOT NULL,
+	"stage" text DEFAULT 'new' NOT NULL,
+	"converted_customer_id" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notification_settings" (
 	"employee_id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -297,6 +322,18 @@ CREATE TABLE "notifications" (
 	"at" timestamp (3) with time zone NOT NULL,
 	"seen_at" timestamp (3) with time zone,
 	"unmailed_since" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"actor_name" text NOT NULL,
+	"action" text NOT NULL,
+	"subject" text NOT NULL,
+	"detail" text DEFAULT '' NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "departments" (
@@ -332,6 +369,16 @@ CREATE TABLE "organizations" (
 	"voice_enabled" boolean DEFAULT true NOT NULL,
 	"verification_status" text DEFAULT 'unverified' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "verifications" (
+	"employee_id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"real_name" text NOT NULL,
+	"sealed_id_number" text NOT NULL,
+	"reason" text,
+	"submitted_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -607,11 +654,16 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id
 ALTER TABLE "identities" ADD CONSTRAINT "identities_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_failures" ADD CONSTRAINT "import_failures_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lead_settings" ADD CONSTRAINT "lead_settings_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leads" ADD CONSTRAINT "leads_converted_customer_id_customers_id_fk" FOREIGN KEY ("converted_customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verifications" ADD CONSTRAINT "verifications_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verifications" ADD CONSTRAINT "verifications_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routing_marks" ADD CONSTRAINT "routing_marks_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routing_settings" ADD CONSTRAINT "routing_settings_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -665,12 +717,21 @@ CREATE INDEX "messages_search" ON "messages" USING gin ("search");--> statement-
 CREATE UNIQUE INDEX "saved_replies_shared" ON "saved_replies" USING btree ("org_id","shortcut") WHERE shared;--> statement-breakpoint
 CREATE UNIQUE INDEX "saved_replies_own" ON "saved_replies" USING btree ("author_id","shortcut") WHERE not shared;--> statement-breakpoint
 CREATE INDEX "customers_newest" ON "customers" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "customers_phone" ON "customers" USING btree ("phone") WHERE phone is not null;--> statement-breakpoint
+CREATE INDEX "customers_email" ON "customers" USING btree ("email") WHERE email is not null;--> statement-breakpoint
 CREATE INDEX "customers_search" ON "customers" USING gin ("search");--> statement-breakpoint
 CREATE UNIQUE INDEX "identities_external" ON "identities" USING btree ("channel_id","external_id");--> statement-breakpoint
 CREATE INDEX "identities_customer" ON "identities" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "leads_newest" ON "leads" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "leads_stats" ON "leads" USING btree ("org_id","created_at","stage","source");--> statement-breakpoint
+CREATE INDEX "leads_phone" ON "leads" USING btree ("phone");--> statement-breakpoint
+CREATE INDEX "leads_email" ON "leads" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "leads_customer" ON "leads" USING btree ("converted_customer_id");--> statement-breakpoint
+CREATE INDEX "leads_search" ON "leads" USING gin ("search");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_subject" ON "notifications" USING btree ("path","kind","employee_id");--> statement-breakpoint
 CREATE INDEX "notifications_recent" ON "notifications" USING btree ("employee_id","at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unmailed" ON "notifications" USING btree ("unmailed_since") WHERE unmailed_since is not null;--> statement-breakpoint
+CREATE INDEX "audit_entries_newest" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
 CREATE INDEX "departments_org" ON "departments" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_email" ON "employees" USING btree ("org_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "organizations_code" ON "organizations" USING btree ("code");--> statement-breakpoint

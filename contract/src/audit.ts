@@ -1,6 +1,13 @@
 import type { Timestamp } from './api';
 
-export const AUDIT_ACTIONS = ['signed_in', 'added', 'changed', 'deleted', 'exported', 'erased'] as const;
+export const AUDIT_ACTIONS = [
+  'signed_in',
+  'added',
+  'changed',
+  'deleted',
+  'exported',
+  'erased',
+] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
 export interface AuditEntry {

@@ -24,7 +24,11 @@ export class VerificationRequest {
   @Text({ max: 120 }) realName!: string;
   @Text({
     max: 40,
-    format: { pattern: /^[\p{L}\p{N}][\p{L}\p{N} ./()-]{4,}$/u, code: 'idNumber', message: 'Enter the whole ID number' },
+    format: {
+      pattern: /^[\p{L}\p{N}][\p{L}\p{N} ./()-]{4,}$/u,
+      code: 'idNumber',
+      message: 'Enter the whole ID number',
+    },
   })
   idNumber!: string;
 }

@@ -102,7 +102,11 @@ export class Sessions {
       .select()
       .from(sessions)
       .where(
-        and(isDevice, eq(sessions.employeeId, actor.id), gt(sessions.lastUsedAt, this.clock.ago(IDLE_LIFE))),
+        and(
+          isDevice,
+          eq(sessions.employeeId, actor.id),
+          gt(sessions.lastUsedAt, this.clock.ago(IDLE_LIFE)),
+        ),
       )
       .orderBy(desc(sessions.lastUsedAt));
     return rows.map(({ id, userAgent, createdAt, lastUsedAt }) => ({

@@ -14,7 +14,10 @@ import { EmailCodes } from './email-codes.service';
 import { Passkeys } from './passkeys.service';
 import { SignIn } from './sign-in.service';
 
-const deviceOf = (request: Request) => ({ userAgent: request.get('user-agent'), address: request.ip });
+const deviceOf = (request: Request) => ({
+  userAgent: request.get('user-agent'),
+  address: request.ip,
+});
 
 @Controller()
 @Public()

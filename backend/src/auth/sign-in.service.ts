@@ -74,7 +74,11 @@ export class SignIn {
     return this.open(employeeId, 'link', device);
   }
 
-  async open(employeeId: string, method: string, { userAgent, address }: Device): Promise<SignedIn> {
+  async open(
+    employeeId: string,
+    method: string,
+    { userAgent, address }: Device,
+  ): Promise<SignedIn> {
     const signedIn = await this.sessions.open(this.database.db, employeeId, userAgent);
     await this.audit.record(signedIn.me, { action: 'signed_in', subject: method, address });
     return signedIn;

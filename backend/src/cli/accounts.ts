@@ -23,8 +23,13 @@ export function createOrganization(flags: OrganizationFlags): Promise<void> {
   });
 }
 
-async function employeeId(app: INestApplicationContext, { org, email }: AccountFlags): Promise<string> {
-  const account = await app.get(EmailCodes).findAccount(checkInput(AccountName, { companyCode: org, email }));
+async function employeeId(
+  app: INestApplicationContext,
+  { org, email }: AccountFlags,
+): Promise<string> {
+  const account = await app
+    .get(EmailCodes)
+    .findAccount(checkInput(AccountName, { companyCode: org, email }));
   if (!account) throw new OperatorError(`${org} has no employee ${email}`);
   return account.employee.id;
 }
@@ -46,8 +51,13 @@ export function listVerifications(): Promise<void> {
   });
 }
 
-export function reviewVerification(flags: AccountFlags & { reason?: string }, approved: boolean): Promise<void> {
+export function reviewVerification(
+  flags: AccountFlags & { reason?: string },
+  approved: boolean,
+): Promise<void> {
   return withApp(async (app) =>
-    app.get(Verifications).review('operator', await employeeId(app, flags), { approved, reason: flags.reason }),
+    app
+      .get(Verifications)
+      .review('operator', await employeeId(app, flags), { approved, reason: flags.reason }),
   );
 }

@@ -9,8 +9,18 @@ import { sharesDetails, type ContactTable, type Reachable } from './contact-sear
 import { readPhone, spellingsOf } from './phone-numbers';
 
 export const CONTACT_COLUMNS = [
-  { key: 'name', label: 'Name', required: true, aliases: ['full name', 'contact', 'customer', '姓名', '名称', '客户'] },
-  { key: 'phone', label: 'Phone', type: 'phone', aliases: ['phone number', 'mobile', 'tel', 'telephone', '电话', '手机', '手机号'] },
+  {
+    key: 'name',
+    label: 'Name',
+    required: true,
+    aliases: ['full name', 'contact', 'customer', '姓名', '名称', '客户'],
+  },
+  {
+    key: 'phone',
+    label: 'Phone',
+    type: 'phone',
+    aliases: ['phone number', 'mobile', 'tel', 'telephone', '电话', '手机', '手机号'],
+  },
   { key: 'email', label: 'E-mail', aliases: ['email address', 'mail', '邮箱', '电子邮件'] },
   { key: 'company', label: 'Company', aliases: ['organization', 'organisation', '公司'] },
   { key: 'tags', label: 'Tags', type: 'list', aliases: ['tag', 'labels', '标签'] },
@@ -21,22 +31,40 @@ export function exportColumns<Item extends Contact>(
   columns: readonly (Column & { key: keyof Item })[],
 ): ExportColumn<Item>[] {
   return [
-    ...columns.map((column) => ({ ...column, value: (item: Item) => item[column.key] as string | string[] | null })),
+    ...columns.map((column) => ({
+      ...column,
+      value: (item: Item) => item[column.key] as string | string[] | null,
+    })),
     { label: 'Created', type: 'instant', value: ({ createdAt }) => new Date(createdAt) },
   ];
 }
 
-export function checkContactRow<Row extends NewCustomer>(input: InputClass<Row>, cells: Cells, country: string): Validated<Row> {
+export function checkContactRow<Row extends NewCustomer>(
+  input: InputClass<Row>,
+  cells: Cells,
+  country: string,
+): Validated<Row> {
   const checked = validateInput(input, cells);
   if (!checked.value?.phone) return checked;
   const phone = readPhone(checked.value.phone, country);
   return phone ? { value: { ...checked.value, phone } } : { problems: { phone: BAD_PHONE } };
 }
 
-export const contactKeys = ({ phone, email }: Reachable) => [...(phone ? spellingsOf(phone) : []), ...(email ? [email] : [])];
+export const contactKeys = ({ phone, email }: Reachable) => [
+  ...(phone ? spellingsOf(phone) : []),
+  ...(email ? [email] : []),
+];
 
-export async function storedContactKeys(db: Db, table: ContactTable, orgId: string, rows: Reachable[]) {
-  const stored = await db.select({ phone: table.phone, email: table.email }).from(table).where(sharesDetails(table, orgId, rows));
+export async function storedContactKeys(
+  db: Db,
+  table: ContactTable,
+  orgId: string,
+  rows: Reachable[],
+) {
+  const stored = await db
+    .select({ phone: table.phone, email: table.email })
+    .from(table)
+    .where(sharesDetails(table, orgId, rows));
   return (stored as Reachable[]).flatMap(contactKeys);
 }
 

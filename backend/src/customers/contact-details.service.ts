@@ -9,7 +9,8 @@ import { readPhone } from './phone-numbers';
 
 export const BAD_PHONE = { code: 'bad_phone', message: 'Enter a phone number like +14155550123' };
 
-export const needsPhoneOrEmail = () => invalidField('phone', 'needs_contact', 'Add a phone or an e-mail first');
+export const needsPhoneOrEmail = () =>
+  invalidField('phone', 'needs_contact', 'Add a phone or an e-mail first');
 
 /** The checks on a customer's or lead's details that need the database. */
 @Injectable()
@@ -17,7 +18,11 @@ export class ContactChecks {
   constructor(private readonly organizations: OrganizationsService) {}
 
   /** The details as they are stored. Fields that were left out stay out. */
-  async tidy<Details extends ContactDetails>(db: Db, orgId: string, details: Details): Promise<Details> {
+  async tidy<Details extends ContactDetails>(
+    db: Db,
+    orgId: string,
+    details: Details,
+  ): Promise<Details> {
     const { phone, tags, ownerId } = details;
     const tidied = { ...details };
     if (tags) tidied.tags = [...new Set(tags)];

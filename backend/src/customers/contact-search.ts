@@ -6,7 +6,8 @@ import { paging } from '../platform/database/paging';
 import { matchesSearch, numberEndings, searchVector } from '../platform/search/tokens';
 import { spellingsOf } from './phone-numbers';
 
-export type ContactTable = PgTable & Record<'id' | 'orgId' | 'phone' | 'email' | 'search', PgColumn>;
+export type ContactTable = PgTable &
+  Record<'id' | 'orgId' | 'phone' | 'email' | 'search', PgColumn>;
 
 export interface Reachable {
   phone?: string | null;
@@ -15,7 +16,9 @@ export interface Reachable {
 
 const RECENT_ROWS = 4000;
 
-export function contactSearch(contact: Reachable & { name: string; company?: string | null; tags?: string[] }): string {
+export function contactSearch(
+  contact: Reachable & { name: string; company?: string | null; tags?: string[] },
+): string {
   const { name, email, company, tags = [], phone } = contact;
   return searchVector(name, email, company, ...tags, numberEndings(phone));
 }
@@ -24,14 +27,24 @@ export function contactSearch(contact: Reachable & { name: string; company?: str
 function matchesContact(table: ContactTable, text: string): SQL | undefined {
   const typed = text.normalize('NFKC');
   const digits = /^[\d\s()+./-]+$/.test(typed) && typed.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
-  return or(matchesSearch(table.search, text), digits ? matchesSearch(table.search, digits) : undefined);
+  return or(
+    matchesSearch(table.search, text),
+    digits ? matchesSearch(table.search, digits) : undefined,
+  );
 }
 
 /** Those who share a phone or an e-mail with any of these. */
-export function sharesDetails(table: ContactTable, orgId: string, contacts: Reachable[]): SQL | undefined {
+export function sharesDetails(
+  table: ContactTable,
+  orgId: string,
+  contacts: Reachable[],
+): SQL | undefined {
   const phones = contacts.flatMap(({ phone }) => (phone ? spellingsOf(phone) : []));
   const emails = contacts.flatMap(({ email }) => email ?? []);
-  return and(eq(table.orgId, orgId), or(inArray(table.phone, phones), inArray(table.email, emails)));
+  return and(
+    eq(table.orgId, orgId),
+    or(inArray(table.phone, phones), inArray(table.email, emails)),
+  );
 }
 
 /**
@@ -45,15 +58,33 @@ export async function pageOfContacts<Row extends { id: string }, Item>(
   query: SearchQuery,
   toItem: (row: Row) => Item,
 ): Promise<Page<Item>> {
-  const { after, orderBy, limit, page } = paging<Row>(query, { by: [table.id], direction: 'desc', of: ({ id }) => [id] });
+  const { after, orderBy, limit, page } = paging<Row>(query, {
+    by: [table.id],
+    direction: 'desc',
+    of: ({ id }) => [id],
+  });
   const candidates = and(scope, after);
   const read = async (where: SQL | undefined, order = orderBy) =>
-    (await db.select().from(table).where(and(candidates, where)).orderBy(...order).limit(limit)) as Row[];
+    (await db
+      .select()
+      .from(table)
+      .where(and(candidates, where))
+      .orderBy(...order)
+      .limit(limit)) as Row[];
   if (!query.q) return page(await read(undefined), toItem);
 
   const matches = matchesContact(table, query.q);
-  const oldestRecent = db.select({ id: table.id }).from(table).where(candidates).orderBy(desc(table.id)).offset(RECENT_ROWS).limit(1);
+  const oldestRecent = db
+    .select({ id: table.id })
+    .from(table)
+    .where(candidates)
+    .orderBy(desc(table.id))
+    .offset(RECENT_ROWS)
+    .limit(1);
   // Wrapping a condition, or an order, in an expression keeps the planner off its index.
   const recent = await read(and(gte(table.id, oldestRecent), sql`(${matches}) is true`));
-  return page(recent.length === limit ? recent : await read(matches, [desc(sql`uuid_send(${table.id})`)]), toItem);
+  return page(
+    recent.length === limit ? recent : await read(matches, [desc(sql`uuid_send(${table.id})`)]),
+    toItem,
+  );
 }

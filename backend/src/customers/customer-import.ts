@@ -5,7 +5,13 @@ import { OrganizationsService } from '../organization/organizations.service';
 import { Clock } from '../platform/clock';
 import { newId } from '../platform/database/columns';
 import { Database } from '../platform/database/database';
-import { checkContactRow, CONTACT_COLUMNS, contactKeys, insertAll, storedContactKeys } from './contact-csv';
+import {
+  checkContactRow,
+  CONTACT_COLUMNS,
+  contactKeys,
+  insertAll,
+  storedContactKeys,
+} from './contact-csv';
 import { needsPhoneOrEmail } from './contact-details.service';
 import { contactSearch } from './contact-search';
 import { customers } from './customers.tables';
@@ -33,7 +39,8 @@ export class CustomerImport implements OnModuleInit {
         });
         return {
           columns: CONTACT_COLUMNS,
-          check: (cells) => (cells.phone || cells.email ? checkContactRow(NewCustomer, cells, country) : unreachable),
+          check: (cells) =>
+            cells.phone || cells.email ? checkContactRow(NewCustomer, cells, country) : unreachable,
           keysOf: contactKeys,
           storedKeys: (db, rows) => storedContactKeys(db, customers, orgId, rows),
           write: (tx, rows) => tx.execute(insertAll(customers, rows.map(toRow))),

@@ -1,5 +1,21 @@
-import { CustomerChanges, CustomerMerge, CustomerQuery, NewCustomer, type Customer } from '@contact-center/contract/customers';
-import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query, StreamableFile } from '@nestjs/common';
+import {
+  CustomerChanges,
+  CustomerMerge,
+  CustomerQuery,
+  NewCustomer,
+  type Customer,
+} from '@contact-center/contract/customers';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+  Query,
+  StreamableFile,
+} from '@nestjs/common';
 import { csvDownload, everyPage } from '../imports/csv-export';
 import { AtLeast, CurrentActor, Id } from '../platform/access/decorators';
 import type { Actor } from '../platform/access/policy';
@@ -59,7 +75,10 @@ export class CustomersController {
   @AtLeast('admin')
   async exportOne(@CurrentActor() actor: Actor, @Id() id: string) {
     const json = JSON.stringify(await this.customers.everythingOn(actor, id), null, 2);
-    return new StreamableFile(Buffer.from(json), { type: 'application/json', disposition: 'attachment; filename="customer.json"' });
+    return new StreamableFile(Buffer.from(json), {
+      type: 'application/json',
+      disposition: 'attachment; filename="customer.json"',
+    });
   }
 
   @Delete(':id')

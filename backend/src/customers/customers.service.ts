@@ -1,5 +1,10 @@
 import type { Page } from '@contact-center/contract/api';
-import type { Customer, CustomerChanges, CustomerQuery, NewCustomer } from '@contact-center/contract/customers';
+import type {
+  Customer,
+  CustomerChanges,
+  CustomerQuery,
+  NewCustomer,
+} from '@contact-center/contract/customers';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { ownRecord, type Actor } from '../platform/access/policy';
@@ -9,7 +14,12 @@ import { found, invalidField } from '../platform/errors';
 import { Events } from '../platform/events/events';
 import { ContactChecks, needsPhoneOrEmail } from './contact-details.service';
 import { contactSearch, pageOfContacts, sharesDetails, type Reachable } from './contact-search';
-import { CustomerErased, CustomerExported, CustomerRenamed, CustomersMerged } from './customers.events';
+import {
+  CustomerErased,
+  CustomerExported,
+  CustomerRenamed,
+  CustomersMerged,
+} from './customers.events';
 import { customers, identities, type CustomerRow } from './customers.tables';
 
 export function toCustomer({ search, createdAt, ...row }: CustomerRow): Customer {
@@ -27,22 +37,59 @@ export class CustomersService {
   ) {}
 
   list({ orgId }: Actor, query: CustomerQuery): Promise<Page<Customer>> {
-    return pageOfContacts(this.database.db, customers, eq(customers.orgId, orgId), query, toCustomer);
+    return pageOfContacts(
+      this.database.db,
+      customers,
+      eq(customers.orgId, orgId),
+      query,
+      toCustomer,
+    );
   }
 
   async get(db: Db, orgId: string, id: string): Promise<CustomerRow> {
-    return found((await db.select().from(customers).where(ownRecord(customers, orgId, id)))[0], 'Customer');
+    return found(
+      (
+        await db
+          .select()
+          .from(customers)
+          .where(ownRecord(customers, orgId, id))
+      )[0],
+      'Customer',
+    );
   }
 
   /** Customers with the same phone or e-mail, oldest first: a match to offer, never to act on. */
   alike(db: Db, orgId: string, contact: Reachable): Promise<CustomerRow[]> {
-    return db.select().from(customers).where(sharesDetails(customers, orgId, [contact])).orderBy(customers.id).limit(10);
+    return db
+      .select()
+      .from(customers)
+      .where(sharesDetails(customers, orgId, [contact]))
+      .orderBy(customers.id)
+      .limit(10);
   }
 
-  async create(db: Db, actor: Actor, input: NewCustomer, fromLeadId?: string): Promise<CustomerRow> {
+  async create(
+    db: Db,
+    actor: Actor,
+    input: NewCustomer,
+    fromLeadId?: string,
+  ): Promise<CustomerRow> {
     if (!input.phone && !input.email) throw needsPhoneOrEmail();
-    const { name, phone, email, company, tags, ownerId } = await this.checks.tidy(db, actor.orgId, input);
-    const values = { name, phone, email, company, tags, fromLeadId, orgId: actor.orgId, ownerId: ownerId ?? actor.id };
+    const { name, phone, email, company, tags, ownerId } = await this.checks.tidy(
+      db,
+      actor.orgId,
+      input,
+    );
+    const values = {
+      name,
+      phone,
+      email,
+      company,
+      tags,
+      fromLeadId,
+      orgId: actor.orgId,
+      ownerId: ownerId ?? actor.id,
+    };
     const row = { ...values, search: contactSearch(values), createdAt: this.clock.now() };
     return only(await db.insert(customers).values(row).returning());
   }
@@ -57,9 +104,13 @@ export class CustomersService {
   merge({ orgId }: Actor, fromId: string, intoId: string): Promise<CustomerRow> {
     return this.database.transaction(async (tx) => {
       const from = await this.lock(tx, orgId, fromId);
-      if (fromId === intoId) throw invalidField('intoId', 'same_customer', 'Choose another customer');
+      if (fromId === intoId)
+        throw invalidField('intoId', 'same_customer', 'Choose another customer');
       const into = await this.lock(tx, orgId, intoId);
-      await tx.update(identities).set({ customerId: intoId }).where(eq(identities.customerId, fromId));
+      await tx
+        .update(identities)
+        .set({ customerId: intoId })
+        .where(eq(identities.customerId, fromId));
       await this.events.emit(tx, new CustomersMerged(orgId, fromId, intoId));
       await tx.delete(customers).where(eq(customers.id, fromId));
       return this.save(tx, into, {
@@ -90,14 +141,29 @@ export class CustomersService {
   }
 
   private async lock(tx: Tx, orgId: string, id: string): Promise<CustomerRow> {
-    const [row] = await tx.select().from(customers).where(ownRecord(customers, orgId, id)).for('update');
+    const [row] = await tx
+      .select()
+      .from(customers)
+      .where(ownRecord(customers, orgId, id))
+      .for('update');
     return found(row, 'Customer');
   }
 
-  private async save(tx: Tx, before: CustomerRow, changes: Partial<CustomerRow>): Promise<CustomerRow> {
+  private async save(
+    tx: Tx,
+    before: CustomerRow,
+    changes: Partial<CustomerRow>,
+  ): Promise<CustomerRow> {
     const search = contactSearch({ ...before, ...changes });
-    const after = only(await tx.update(customers).set({ ...changes, search }).where(eq(customers.id, before.id)).returning());
-    if (after.name !== before.name) await this.events.emit(tx, new CustomerRenamed(after.orgId, after.id));
+    const after = only(
+      await tx
+        .update(customers)
+        .set({ ...changes, search })
+        .where(eq(customers.id, before.id))
+        .returning(),
+    );
+    if (after.name !== before.name)
+      await this.events.emit(tx, new CustomerRenamed(after.orgId, after.id));
     return after;
   }
 }

@@ -21,9 +21,14 @@ describe('phone numbers', () => {
 
   it('are the same whatever separators are typed', () => {
     fc.assert(
-      fc.property(fc.array(fc.constantFrom('', ' ', '-', '.'), { minLength: 10, maxLength: 10 }), (gaps) => {
-        expect(readPhone([...'4155550123'].map((digit, at) => digit + gaps[at]).join(''), 'US')).toBe('+14155550123');
-      }),
+      fc.property(
+        fc.array(fc.constantFrom('', ' ', '-', '.'), { minLength: 10, maxLength: 10 }),
+        (gaps) => {
+          expect(
+            readPhone([...'4155550123'].map((digit, at) => digit + gaps[at]).join(''), 'US'),
+          ).toBe('+14155550123');
+        },
+      ),
     );
   });
 
@@ -36,36 +41,65 @@ describe('phone numbers', () => {
 describe('customers', () => {
   it('need a phone or an e-mail, and name a bad one', async () => {
     const { admin } = await server.company();
-    const refusal = async (body) => (await admin.request('post', '/customers', body).expect(422)).body.fields;
+    const refusal = async (body) =>
+      (await admin.request('post', '/customers', body).expect(422)).body.fields;
     expect(await refusal({ name: 'Ana' })).toEqual({ phone: 'Add a phone or an e-mail first' });
-    expect(await refusal({ name: 'Ana', phone: '12' })).toEqual({ phone: expect.stringContaining('phone number') });
+    expect(await refusal({ name: 'Ana', phone: '12' })).toEqual({
+      phone: expect.stringContaining('phone number'),
+    });
   });
 
   it('are found by name, phone in any form, e-mail, company and tag', async () => {
     const { admin } = await server.company({ country: 'GB' });
     await admin.post('/customers', { name: 'Other', email: 'other@example.org' });
-    const { id, phone } = await admin.post('/customers', { name: '王小明', phone: '020 7946 0958', email: 'ming@acme.example', company: 'Café Nord' });
+    const { id, phone } = await admin.post('/customers', {
+      name: '王小明',
+      phone: '020 7946 0958',
+      email: 'ming@acme.example',
+      company: 'Café Nord',
+    });
     await admin.patch(`/customers/${id}`, { tags: ['vip'] });
     expect(phone).toBe('+442079460958');
-    for (const q of ['小明', '020 7946', '+44 (0)20 7946-0958', '460', '0958', 'ming@acme', 'cafe', 'VIP']) {
-      expect([q, names(await admin.list(`/customers?q=${encodeURIComponent(q)}`))]).toEqual([q, ['王小明']]);
+    for (const q of [
+      '小明',
+      '020 7946',
+      '+44 (0)20 7946-0958',
+      '460',
+      '0958',
+      'ming@acme',
+      'cafe',
+      'VIP',
+    ]) {
+      expect([q, names(await admin.list(`/customers?q=${encodeURIComponent(q)}`))]).toEqual([
+        q,
+        ['王小明'],
+      ]);
     }
   });
 
   it('are offered as a match, and merge with their history', async () => {
     const company = await server.company();
     const agent = await company.hire();
-    const known = await agent.post('/customers', { name: 'Ana', email: 'ana@example.com', tags: ['vip'] });
+    const known = await agent.post('/customers', {
+      name: 'Ana',
+      email: 'ana@example.com',
+      tags: ['vip'],
+    });
     const visitor = await company.visitor();
     const { conversationId } = await visitor.say('Hello');
     const { customerId } = await agent.get(`/conversations/${conversationId}`);
-    await agent.patch(`/customers/${customerId}`, { email: 'ANA@example.com', phone: '4155550123' });
+    await agent.patch(`/customers/${customerId}`, {
+      email: 'ANA@example.com',
+      phone: '4155550123',
+    });
     expect(names(await agent.list(`/customers/${customerId}/matches`))).toEqual(['Ana']);
 
     const merged = await agent.post(`/customers/${customerId}/merge`, { intoId: known.id });
 
     expect(merged).toMatchObject({ name: 'Ana', phone: '+14155550123', tags: ['vip'] });
-    expect(await agent.list(`/conversations?customerId=${known.id}`)).toMatchObject([{ id: conversationId }]);
+    expect(await agent.list(`/conversations?customerId=${known.id}`)).toMatchObject([
+      { id: conversationId },
+    ]);
     expect((await visitor.say('Still me')).conversationId).toBe(conversationId);
     await agent.request('get', `/customers/${customerId}`).expect(404);
   });
@@ -81,24 +115,38 @@ describe('customers', () => {
     await admin.post('/tickets', { title: 'Zanzibar order', customerId, conversationId });
     await admin.post(`/conversations/${conversationId}/close`);
     await server.settle();
-    expect(JSON.stringify(await admin.get(`/customers/${customerId}/export`))).toContain('My word is zanzibar');
+    expect(JSON.stringify(await admin.get(`/customers/${customerId}/export`))).toContain(
+      'My word is zanzibar',
+    );
 
     await admin.delete(`/customers/${customerId}`);
 
     await server.settle();
     const { pool } = server.database;
-    for (const { tablename } of (await pool.query(`select tablename from pg_tables where schemaname = 'public'`)).rows) {
-      const { rowCount } = await pool.query(`select from ${tablename} t where t::text ilike '%zanzibar%'`);
+    for (const { tablename } of (
+      await pool.query(`select tablename from pg_tables where schemaname = 'public'`)
+    ).rows) {
+      const { rowCount } = await pool.query(
+        `select from ${tablename} t where t::text ilike '%zanzibar%'`,
+      );
       expect([tablename, rowCount]).toEqual([tablename, 0]);
     }
-    expect((await admin.list('/audit-log')).map(({ action }) => action)).toEqual(['erased', 'exported']);
+    expect((await admin.list('/audit-log')).map(({ action }) => action)).toEqual([
+      'erased',
+      'exported',
+    ]);
   });
 
   it('are imported without duplicates, and an export imports again', async () => {
     const { admin } = await server.company();
     await admin.post('/customers', { name: 'Old', phone: '+14155550100' });
-    const file = 'My contacts\nFull Name;Mobile;Email;Tags\nOld again;(415) 555-0100;;\n\n=Ana;415 555 0123;ANA@example.com;a, b\nNobody;;;\nBad;12;;';
-    expect(await importCsv(admin, 'customers', file)).toMatchObject({ added: 1, duplicates: 1, failed: 2 });
+    const file =
+      'My contacts\nFull Name;Mobile;Email;Tags\nOld again;(415) 555-0100;;\n\n=Ana;415 555 0123;ANA@example.com;a, b\nNobody;;;\nBad;12;;';
+    expect(await importCsv(admin, 'customers', file)).toMatchObject({
+      added: 1,
+      duplicates: 1,
+      failed: 2,
+    });
 
     const { text } = await admin.request('get', '/customers/export').expect(200);
     const other = (await server.company()).admin;
@@ -110,10 +158,13 @@ describe('customers', () => {
 
   it('are searched page by page, through recent rows and old ones alike', async () => {
     const { admin } = await server.company();
-    const rows = Array.from({ length: 4500 }, (_, n) => `${n % 100 ? 'Common' : 'Rare'} ${n},p${n}@example.com`);
+    const rows = Array.from(
+      { length: 4500 },
+      (_, n) => `${n % 100 ? 'Common' : 'Rare'} ${n},p${n}@example.com`,
+    );
     await importCsv(admin, 'customers', ['Name,E-mail', ...rows].join('\n'));
     const found = [];
-    for (let cursor = ''; cursor !== null; ) {
+    for (let cursor = ''; cursor !== null;) {
       const page = await admin.get(`/customers?q=rare&limit=20${cursor && `&cursor=${cursor}`}`);
       found.push(...names(page.items));
       cursor = page.nextCursor;

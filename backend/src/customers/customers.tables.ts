@@ -16,12 +16,20 @@ export const contactColumns = () => ({
   createdAt: instant().notNull(),
 });
 
-export const customers = pgTable('customers', { ...contactColumns(), fromLeadId: uuid() }, (table) => [
-  index('customers_newest').on(table.orgId, table.id),
-  index('customers_phone').on(table.phone).where(sql`phone is not null`),
-  index('customers_email').on(table.email).where(sql`email is not null`),
-  index('customers_search').using('gin', table.search),
-]);
+export const customers = pgTable(
+  'customers',
+  { ...contactColumns(), fromLeadId: uuid() },
+  (table) => [
+    index('customers_newest').on(table.orgId, table.id),
+    index('customers_phone')
+      .on(table.phone)
+      .where(sql`phone is not null`),
+    index('customers_email')
+      .on(table.email)
+      .where(sql`email is not null`),
+    index('customers_search').using('gin', table.search),
+  ],
+);
 
 /** Who a customer is on one channel. Only the channel vouches for it, never something typed. */
 export const identities = pgTable(

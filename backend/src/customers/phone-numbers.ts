@@ -18,5 +18,7 @@ export function spellingsOf(phone: string): string[] {
   const mexican = /^\+521?(\d{10})$/.exec(phone);
   if (mexican) return [`+52${mexican[1]}`, `+521${mexican[1]}`];
   const brazilian = /^(\+55\d\d)9?([6-9]\d{7})$/.exec(phone);
-  return brazilian ? [`${brazilian[1]}9${brazilian[2]}`, `${brazilian[1]}${brazilian[2]}`] : [phone];
+  return brazilian
+    ? [`${brazilian[1]}9${brazilian[2]}`, `${brazilian[1]}${brazilian[2]}`]
+    : [phone];
 }

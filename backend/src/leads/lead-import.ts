@@ -1,6 +1,12 @@
 import { NewLead } from '@contact-center/contract/leads';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { checkContactRow, CONTACT_COLUMNS, contactKeys, insertAll, storedContactKeys } from '../customers/contact-csv';
+import {
+  checkContactRow,
+  CONTACT_COLUMNS,
+  contactKeys,
+  insertAll,
+  storedContactKeys,
+} from '../customers/contact-csv';
 import { contactSearch } from '../customers/contact-search';
 import type { Column } from '../imports/columns';
 import { ImportRegistry } from '../imports/importer';

@@ -5,20 +5,29 @@ import { employees } from '../organization/organization.tables';
 import { Database, type Tx } from '../platform/database/database';
 import { leadSettings } from './leads.tables';
 
-const DEFAULTS: LeadSettings = { sources: ['Website', 'Chat', 'Phone', 'Referral', 'Event'], autoAssign: false };
+const DEFAULTS: LeadSettings = {
+  sources: ['Website', 'Chat', 'Phone', 'Referral', 'Event'],
+  autoAssign: false,
+};
 
 @Injectable()
 export class LeadSettingsService {
   constructor(private readonly database: Database) {}
 
   async get(orgId: string): Promise<LeadSettings> {
-    const [row] = await this.database.db.select().from(leadSettings).where(eq(leadSettings.orgId, orgId));
+    const [row] = await this.database.db
+      .select()
+      .from(leadSettings)
+      .where(eq(leadSettings.orgId, orgId));
     return row ? { sources: row.sources, autoAssign: row.autoAssign } : DEFAULTS;
   }
 
   async save(orgId: string, { sources, autoAssign }: LeadSettings): Promise<LeadSettings> {
     const set = { sources: [...new Set(sources)], autoAssign };
-    await this.database.db.insert(leadSettings).values({ orgId, ...set }).onConflictDoUpdate({ target: leadSettings.orgId, set });
+    await this.database.db
+      .insert(leadSettings)
+      .values({ orgId, ...set })
+      .onConflictDoUpdate({ target: leadSettings.orgId, set });
     return set;
   }
 
@@ -30,11 +39,19 @@ export class LeadSettingsService {
     const agents = await tx
       .select({ id: employees.id })
       .from(employees)
-      .where(and(eq(employees.orgId, orgId), eq(employees.role, 'agent'), eq(employees.active, true)))
+      .where(
+        and(eq(employees.orgId, orgId), eq(employees.role, 'agent'), eq(employees.active, true)),
+      )
       .orderBy(employees.id);
     const first = agents.filter(({ id }) => id <= (settings.lastOwnerId ?? '')).length;
-    const owners = Array.from({ length: count }, (_, turn) => agents[(first + turn) % agents.length]?.id);
-    await tx.update(leadSettings).set({ lastOwnerId: owners.at(-1) ?? null }).where(isOn);
+    const owners = Array.from(
+      { length: count },
+      (_, turn) => agents[(first + turn) % agents.length]?.id,
+    );
+    await tx
+      .update(leadSettings)
+      .set({ lastOwnerId: owners.at(-1) ?? null })
+      .where(isOn);
     return owners;
   }
 }

@@ -1,4 +1,12 @@
-import { Conversion, LeadChanges, LeadQuery, LeadSettings, LeadStatsQuery, NewLead, type Lead } from '@contact-center/contract/leads';
+import {
+  Conversion,
+  LeadChanges,
+  LeadQuery,
+  LeadSettings,
+  LeadStatsQuery,
+  NewLead,
+  type Lead,
+} from '@contact-center/contract/leads';
 import { Body, Controller, Get, Patch, Post, Put, Query } from '@nestjs/common';
 import { exportColumns } from '../customers/contact-csv';
 import { CustomersService, toCustomer } from '../customers/customers.service';
@@ -62,7 +70,9 @@ export class LeadsController {
   @Get(':id/matches')
   async matches(@CurrentActor() { orgId }: Actor, @Id() id: string) {
     const { db } = this.database;
-    return wholeList((await this.customers.alike(db, orgId, await this.leads.get(db, orgId, id))).map(toCustomer));
+    return wholeList(
+      (await this.customers.alike(db, orgId, await this.leads.get(db, orgId, id))).map(toCustomer),
+    );
   }
 
   @Patch(':id')
@@ -71,7 +81,11 @@ export class LeadsController {
   }
 
   @Post(':id/convert')
-  async convert(@CurrentActor() actor: Actor, @Id() id: string, @Body() { customerId }: Conversion) {
+  async convert(
+    @CurrentActor() actor: Actor,
+    @Id() id: string,
+    @Body() { customerId }: Conversion,
+  ) {
     return toCustomer(await this.leads.convert(actor, id, customerId));
   }
 }

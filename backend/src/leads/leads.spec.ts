@@ -7,21 +7,35 @@ const server = useServer();
 describe('leads', () => {
   it('convert once, even on a double tap', async () => {
     const { admin } = await server.company();
-    const { id } = await admin.post('/leads', { name: 'Ana', phone: '415 555 0123', stage: 'qualified', tags: ['expo'] });
+    const { id } = await admin.post('/leads', {
+      name: 'Ana',
+      phone: '415 555 0123',
+      stage: 'qualified',
+      tags: ['expo'],
+    });
 
-    const taps = await Promise.all([1, 2, 3].map(() => admin.request('post', `/leads/${id}/convert`)));
+    const taps = await Promise.all(
+      [1, 2, 3].map(() => admin.request('post', `/leads/${id}/convert`)),
+    );
 
     expect(taps.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
     const customers = await admin.list('/customers');
-    expect(customers).toMatchObject([{ name: 'Ana', phone: '+14155550123', tags: ['expo'], fromLeadId: id }]);
-    expect(await admin.get(`/leads/${id}`)).toMatchObject({ stage: 'converted', convertedCustomerId: customers[0].id });
+    expect(customers).toMatchObject([
+      { name: 'Ana', phone: '+14155550123', tags: ['expo'], fromLeadId: id },
+    ]);
+    expect(await admin.get(`/leads/${id}`)).toMatchObject({
+      stage: 'converted',
+      convertedCustomerId: customers[0].id,
+    });
     await admin.request('patch', `/leads/${id}`, { stage: 'new' }).expect(422);
   });
 
   it('do not convert without a phone or an e-mail, nor by setting the stage', async () => {
     const { admin } = await server.company();
     const { id } = await admin.post('/leads', { name: 'Ana' });
-    expect((await admin.request('post', `/leads/${id}/convert`).expect(422)).body.message).toMatch(/phone or an e-mail/);
+    expect((await admin.request('post', `/leads/${id}/convert`).expect(422)).body.message).toMatch(
+      /phone or an e-mail/,
+    );
     await admin.request('patch', `/leads/${id}`, { stage: 'converted' }).expect(422);
     expect(await admin.list('/customers')).toEqual([]);
   });
@@ -50,7 +64,11 @@ describe('leads', () => {
   it('are counted by the period in which they were created', async () => {
     const { admin } = await server.company();
     expect((await admin.get('/leads/stats?days=7')).conversionRate).toBeNull();
-    const old = await admin.post('/leads', { name: 'Old', email: 'old@example.com', source: 'Fair' });
+    const old = await admin.post('/leads', {
+      name: 'Old',
+      email: 'old@example.com',
+      source: 'Fair',
+    });
     await server.advance(8 * DAY);
     for (const name of ['A', 'B', 'C']) await admin.post('/leads', { name, source: 'Web' });
     await admin.post(`/leads/${old.id}/convert`);
@@ -59,7 +77,10 @@ describe('leads', () => {
     expect(await admin.get('/leads/stats?days=30')).toMatchObject({
       conversionRate: 0.25,
       byStage: { new: 3, converted: 1, lost: 0 },
-      bySource: [{ source: 'Web', count: 3 }, { source: 'Fair', count: 1 }],
+      bySource: [
+        { source: 'Web', count: 3 },
+        { source: 'Fair', count: 1 },
+      ],
     });
     await admin.request('get', '/leads/stats?days=14').expect(422);
   });

@@ -19,11 +19,19 @@ const services = [
   DepartmentsService,
   EmployeesService,
   AgentStatuses,
-  Actors, AuditLog, Verifications,
+  Actors,
+  AuditLog,
+  Verifications,
 ];
 
 @Module({
-  controllers: [OrganizationController, DepartmentsController, EmployeesController, AuditController, VerificationController],
+  controllers: [
+    OrganizationController,
+    DepartmentsController,
+    EmployeesController,
+    AuditController,
+    VerificationController,
+  ],
   providers: [...services, { provide: APP_INTERCEPTOR, useClass: AuditInterceptor }],
   exports: services,
 })

@@ -14,7 +14,8 @@ export interface AccountFlags {
   email: string;
 }
 
-const forAccount = (command: Command) => command.requiredOption('--org <code>').requiredOption('--email <email>');
+const forAccount = (command: Command) =>
+  command.requiredOption('--org <code>').requiredOption('--email <email>');
 
 const accounts = () => import('../accounts.js');
 

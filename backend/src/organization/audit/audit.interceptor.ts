@@ -19,10 +19,18 @@ function actionOf({ method, path }: SignedInRequest): AuditAction {
 function detailOf(body: unknown, result: unknown): string {
   const { name, label, title } = Object(result) as Record<string, unknown>;
   const fields = Object.entries(Object(body) as object).map(([field, value]: [string, unknown]) =>
-    typeof value === 'boolean' || SHOWN_VALUES.includes(field) ? `${field}=${JSON.stringify(value)}` : field,
+    typeof value === 'boolean' || SHOWN_VALUES.includes(field)
+      ? `${field}=${JSON.stringify(value)}`
+      : field,
   );
   const parts = [name ?? label ?? title, fields.join(', ')];
-  return excerpt(parts.filter((part) => typeof part === 'string' && part).join(': ').replaceAll('\0', ''), 300);
+  return excerpt(
+    parts
+      .filter((part) => typeof part === 'string' && part)
+      .join(': ')
+      .replaceAll('\0', ''),
+    300,
+  );
 }
 
 /** Records every change that needs an admin, and every download, so that no new route is missed. */
@@ -34,7 +42,8 @@ export class AuditInterceptor implements NestInterceptor {
     const access = accessOf(context);
     const request = context.switchToHttp().getRequest<SignedInRequest>();
     const isRead = request.method === 'GET';
-    if (access === 'public' || (!isRead && (access !== 'admin' || TRIALS.test(request.path)))) return next.handle();
+    if (access === 'public' || (!isRead && (access !== 'admin' || TRIALS.test(request.path))))
+      return next.handle();
     return next.handle().pipe(
       concatMap(async (result: unknown) => {
         if (isRead && !(result instanceof StreamableFile)) return result;

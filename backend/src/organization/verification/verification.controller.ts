@@ -32,7 +32,11 @@ export class VerificationController {
   @Post('verifications/:id')
   @AtLeast('admin')
   @HttpCode(204)
-  review(@CurrentActor() actor: Actor, @Id() employeeId: string, @Body() verdict: VerificationVerdict) {
+  review(
+    @CurrentActor() actor: Actor,
+    @Id() employeeId: string,
+    @Body() verdict: VerificationVerdict,
+  ) {
     return this.verifications.review(actor, employeeId, verdict);
   }
 }

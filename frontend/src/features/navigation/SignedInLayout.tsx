@@ -8,8 +8,10 @@ import { useOnline } from '@/api/online';
 import { refresh, useRecord } from '@/api/queries';
 import { useSession } from '@/api/session';
 import { Text } from '@/components/Text';
+import { NotificationListener } from '@/features/notifications/NotificationListener';
 import { useCommonT } from '@/i18n/common';
 import { useResync, useServerEvent } from '@/realtime/hooks';
+import { useLiveSync } from '@/sync/useLiveSync';
 import { makeStyles, space, useIsWide } from '@/theme';
 import { BottomTabs, TopBar } from './Bars';
 import { useT } from './i18n';
@@ -32,6 +34,7 @@ export function SignedInLayout() {
   const isWide = useIsWide();
   const isOnline = useOnline();
   const isDemo = useRecord<Health>('/health').data?.demo;
+  useLiveSync();
   useFreshData();
   return (
     <SafeAreaView style={styles.page}>
@@ -52,6 +55,7 @@ export function SignedInLayout() {
         </Stack>
       </View>
       {!isWide && <BottomTabs />}
+      <NotificationListener />
     </SafeAreaView>
   );
 }
