@@ -85,7 +85,6 @@ export type ActionType = (typeof ACTION_TYPES)[number];
 /** As a macro's assignee: the person who runs it. */
 export const ME = 'me';
 export const NOTIFY_GROUPS = ['assignee', 'followers', 'supervisors'] as const;
-export const TEXT_VARIABLES = ['name', 'number', 'title', 'agent'] as const;
 
 export class Action {
   @OneOf(ACTION_TYPES) type!: ActionType;

@@ -18,6 +18,8 @@ export type TicketFacts = Record<Exclude<ConditionField, 'comment'>, Fact> & {
 export interface Occasion {
   changed: (field: string) => boolean;
   comment?: string;
+  /** The message came from a machine, such as an out-of-office reply. */
+  byMachine?: boolean;
 }
 
 const fold = (text: string) => text.normalize('NFKC').toLowerCase();

@@ -1,0 +1,35 @@
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { Actors } from '../organization/actors.service';
+import { departments } from '../organization/organization.tables';
+import type { Db } from '../platform/database/database';
+import { Refusal } from '../platform/errors';
+import { TicketSetups } from '../tickets/setup/ticket-setup.cache';
+import type { References } from './rules/checks';
+import { webhooks } from './webhooks/webhooks.tables';
+
+@Injectable()
+export class ReferenceCheck {
+  constructor(
+    private readonly actors: Actors,
+    private readonly setups: TicketSetups,
+  ) {}
+
+  /** Refuses with whatever `problemsOf` finds, given what the organisation has. */
+  async pass(db: Db, orgId: string, problemsOf: (known: References) => Record<string, string>) {
+    const idsIn = async (table: typeof departments | typeof webhooks) =>
+      (await db.select({ id: table.id }).from(table).where(eq(table.orgId, orgId))).map(
+        ({ id }) => id,
+      );
+    const known: References = {
+      employeeIds: (await this.actors.active(db, orgId)).map(({ id }) => id),
+      departmentIds: await idsIn(departments),
+      webhookIds: await idsIn(webhooks),
+      fields: (await this.setups.of(db, orgId)).fields,
+    };
+    const fields = problemsOf(known);
+    const [first] = Object.entries(fields);
+    if (!first) return known;
+    throw new Refusal(422, { code: 'invalid_input', message: first.join(': '), fields });
+  }
+}
