@@ -166,6 +166,23 @@ CREATE TABLE "channels" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "mails" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"channel_id" uuid,
+	"message_id" text,
+	"thread_kind" text NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"correspondent" text NOT NULL,
+	"cc" text[] NOT NULL,
+	"automatic" boolean NOT NULL,
+	"fingerprint" text,
+	"ref" uuid,
+	"state" text,
+	"content" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "message_parts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"message_id" uuid NOT NULL,
@@ -729,6 +746,11 @@ CREATE INDEX "bot_missed_conversation" ON "bot_missed_questions" USING btree ("c
 CREATE INDEX "bot_missed_answer" ON "bot_missed_questions" USING btree ("answer_id");--> statement-breakpoint
 CREATE INDEX "channel_aliases_identity" ON "channel_aliases" USING btree ("identity_id");--> statement-breakpoint
 CREATE INDEX "channels_org" ON "channels" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "mails_message_id" ON "mails" USING btree ("org_id","message_id");--> statement-breakpoint
+CREATE INDEX "mails_thread" ON "mails" USING btree ("thread_id","id");--> statement-breakpoint
+CREATE INDEX "mails_correspondent" ON "mails" USING btree ("org_id","correspondent","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "mails_fingerprint" ON "mails" USING btree ("channel_id","fingerprint") WHERE fingerprint is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "mails_ref" ON "mails" USING btree ("ref");--> statement-breakpoint
 CREATE UNIQUE INDEX "message_parts_position" ON "message_parts" USING btree ("message_id","position");--> statement-breakpoint
 CREATE INDEX "message_receipts_part" ON "message_receipts" USING btree ("part_id");--> statement-breakpoint
 CREATE INDEX "message_receipts_unmatched" ON "message_receipts" USING btree ("created_at") WHERE part_id is null;--> statement-breakpoint

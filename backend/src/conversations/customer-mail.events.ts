@@ -8,7 +8,7 @@ export interface MailThread {
 export interface CustomerMail {
   orgId: string;
   thread: MailThread;
-  /** A UUID. Asking again with the same one sends nothing more, unless the mail has failed. */
+  /** A UUID. Asking again with the same one sends nothing more, unless it failed or is in doubt. */
   ref: string;
   to: string;
   cc?: string[];

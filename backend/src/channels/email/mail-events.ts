@@ -6,7 +6,7 @@ export function bounceError(reason: string | undefined): string {
   return describeDelivery('bounced', reason?.slice(0, 300));
 }
 
-export function eventOfMail(mail: ReadMail): ChannelEvent {
+function eventOfMail(mail: ReadMail): ChannelEvent {
   const { verdict, from, subject, quotedText, html } = mail;
   const senderId = from?.address ?? '';
   switch (verdict.kind) {
@@ -35,6 +35,7 @@ export function eventOfMail(mail: ReadMail): ChannelEvent {
   }
 }
 
+/** What a saved mail holds, before it is matched with any thread. */
 export async function parseMail(source: Buffer): Promise<ChannelEvent[]> {
   return [eventOfMail(await readMail(source))];
 }

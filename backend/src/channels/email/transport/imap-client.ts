@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import { ImapFlow, type ImapFlowError, type MailboxObject } from 'imapflow';
+import { rootCause } from '../../../platform/errors';
 import { ChannelError } from '../../adapter/channel-error';
 import type { ResolveHost } from '../../adapter/host-name';
 import { withLogin, type MailContext } from './mail-login';
@@ -13,7 +14,8 @@ export interface OpenFolder {
 
 export function explainImapError(error: unknown): ChannelError {
   if (error instanceof ChannelError) return error;
-  const failure = error as ImapFlowError;
+  // A failed query's own message holds the mail that was being stored.
+  const failure = rootCause(error) as ImapFlowError;
   const detail = `IMAP: ${failure.responseText ?? failure.message}`;
   if (failure.mailboxMissing) return new ChannelError('account', 'unavailable', detail);
   return failure.authenticationFailed && failure.serverResponseCode !== 'UNAVAILABLE'

@@ -12,7 +12,7 @@ import { withLogin, type MailContext, type MailLogin } from './mail-login';
 const CONNECT_MS = 20_000;
 const SILENCE_MS = 60_000;
 
-function explain(error: NodemailerError, mayHaveGone: boolean): ChannelError {
+export function explainSmtpError(error: NodemailerError, mayHaveGone: boolean): ChannelError {
   const { code, responseCode, command } = error;
   const detail = `SMTP: ${(error.response ?? error.message).slice(0, 300)}`;
   if (responseCode === undefined && mayHaveGone) return new ChannelError('unknown', 'timedOut');
@@ -71,7 +71,7 @@ export class SmtpSender {
         return result;
       } catch (error) {
         connection.close();
-        throw explain(error as NodemailerError, this.handedOver);
+        throw explainSmtpError(error as NodemailerError, this.handedOver);
       }
     });
   }

@@ -7,7 +7,8 @@ export type Verdict =
   | { kind: 'delay' }
   /** A read receipt, a delivery confirmation or an abuse report. */
   | { kind: 'report' }
-  | { kind: 'auto_reply' }
+  /** An `unprompted` one answers nothing: a contact form's mail, say, or an alert. */
+  | { kind: 'auto_reply'; unprompted?: true }
   /** `automatic` mail may be a person's, but no machine of ours answers it. */
   | { kind: 'message'; automatic: boolean };
 

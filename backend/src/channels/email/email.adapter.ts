@@ -1,0 +1,68 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { found } from '../../platform/errors';
+import { AddressGuard } from '../../platform/outbound/address-guard';
+import type { ChannelAdapter, ChannelContext } from '../adapter/adapter';
+import type { Connection, ConnectionListener } from '../adapter/adapter';
+import type { Capabilities } from '../adapter/capabilities';
+import type { OutboundPart, SendResult } from '../adapter/outbound';
+import { MB } from '../adapter/setting-fields';
+import { ChannelDirectory } from '../channel-directory';
+import { ChannelRegistry } from '../channel-registry';
+import { guardedHosts } from '../guarded-host';
+import type { EmailSettings } from './email-settings';
+import { emailSetup } from './email-setup';
+import { fitMail } from './inbound/fit-mail';
+import { MailIntake } from './inbound/mail-intake';
+import { ConversationMail } from './outbound/conversation-mail';
+import { openFolder } from './transport/imap-client';
+import { MailboxReader } from './transport/mailbox-reader';
+import { SmtpSender } from './transport/smtp-sender';
+
+type Context = ChannelContext<EmailSettings>;
+
+@Injectable()
+export class EmailAdapter implements ChannelAdapter<EmailSettings>, OnModuleInit {
+  readonly type = 'email';
+  readonly setup = emailSetup;
+  readonly capabilities: Capabilities = {
+    text: { limit: 100_000, unit: 'utf16' },
+    // Encoding adds a third, and most servers stop at 25 MB.
+    files: [{ types: /./, maxBytes: 18 * MB }],
+    filesWithText: true,
+    receipts: [],
+    botOffByDefault: true,
+    writeFirstTo: 'email',
+  };
+
+  constructor(
+    private readonly registry: ChannelRegistry,
+    private readonly directory: ChannelDirectory,
+    private readonly intake: MailIntake,
+    private readonly replies: ConversationMail,
+    private readonly guard: AddressGuard,
+  ) {}
+
+  onModuleInit(): void {
+    this.registry.register(this);
+  }
+
+  send(part: OutboundPart, context: Context): Promise<SendResult> {
+    return this.replies.send(part, context);
+  }
+
+  async test(context: Context): Promise<string> {
+    (await openFolder(context, guardedHosts(this.guard))).client.close();
+    await new SmtpSender(context, guardedHosts(this.guard)).verify();
+    return context.settings.address;
+  }
+
+  async connect(context: Context, listener: ConnectionListener): Promise<Connection> {
+    return MailboxReader.start(await openFolder(context, guardedHosts(this.guard)), context, {
+      mail: async (source, isCutShort) => {
+        const channel = found(await this.directory.find(context.channelId), 'Channel');
+        await this.intake.receive(channel, await fitMail(source, isCutShort));
+      },
+      lost: (error) => listener.lost(error),
+    });
+  }
+}
