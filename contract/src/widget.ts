@@ -24,7 +24,7 @@ export class NewVisitorMessage {
 }
 
 export class VisitorMessageQuery extends MessageQuery {
-  /** What `after` and `before` count in; the latest if left out. A page runs on into the next. */
+  /** What `after` and `before` count in; the latest if left out. */
   @Optional() @Uuid() conversationId?: string;
 }
 

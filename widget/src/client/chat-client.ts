@@ -110,7 +110,7 @@ export class ChatClient {
     const { conversation, messages } = this.state;
     return messages.filter(
       ({ conversationId, seq, sender }) =>
-        sender !== 'customer' &&
+        (sender === 'agent' || sender === 'bot') &&
         conversationId === conversation?.id &&
         seq > conversation.visitorReadSeq,
     );

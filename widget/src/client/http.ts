@@ -50,7 +50,7 @@ export async function sendFile<Answer>(
   await new Promise((resolve) => {
     request.open('POST', url);
     request.setRequestHeader('Authorization', `Bearer ${token}`);
-    request.setRequestHeader('Content-Type', 'application/octet-stream');
+    request.setRequestHeader('Content-Type', file.type || 'application/octet-stream');
     request.upload.onprogress = ({ loaded, total }) => {
       clearTimeout(timer);
       timer = setTimeout(() => request.abort(), TIMEOUT_MS);

@@ -38,12 +38,14 @@ export class Thread {
   /** Fetches the latest page at first, and from then on all that came since. */
   async catchUp(): Promise<void> {
     const last = this.completeUpTo;
-    const page = await this.fetch(
-      last ? `conversationId=${last.conversationId}&after=${last.seq}` : 'latest=true',
-    );
-    this.completeUpTo = page.items.at(-1) ?? last;
-    if (!last) this.noteEarlier(page);
-    else if (page.nextCursor) await this.catchUp();
+    let query = last ? `conversationId=${last.conversationId}&after=${last.seq}` : 'latest=true';
+    for (;;) {
+      const page = await this.fetch(query);
+      this.completeUpTo = page.items.at(-1) ?? this.completeUpTo;
+      if (!last) return this.noteEarlier(page);
+      if (!page.nextCursor) return;
+      query = `cursor=${page.nextCursor}`;
+    }
   }
 
   async loadEarlier(): Promise<void> {

@@ -33,8 +33,7 @@ export class VisitorApi {
   }
 
   upload(file: Blob, name: string, onProgress?: (share: number) => void): Promise<Attachment> {
-    const query = `name=${encodeURIComponent(name)}&contentType=${encodeURIComponent(file.type)}`;
-    const url = `${this.base}/files?${query}`;
+    const url = `${this.base}/files?name=${encodeURIComponent(name)}`;
     return this.withToken((token) => sendFile({ url, token, file }, onProgress));
   }
 

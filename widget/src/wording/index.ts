@@ -13,7 +13,7 @@ export interface Locale {
 /** The first of these tags that the widget speaks. Only English is bundled, and is the fallback. */
 export async function loadLocale(server: string, wanted: (string | undefined)[]): Promise<Locale> {
   const language = wanted.map(customerLanguageOf).find(Boolean) ?? 'en';
-  const url = `${server}/widget/wording/${language}.json`;
+  const url = `${server}/chat/wording/${language}.json`;
   const wording =
     language === 'en' ? en : await sendJson<Wording>({ method: 'GET', url }).catch(() => en);
   const ownTag = navigator.languages.find((tag) => customerLanguageOf(tag) === language);
