@@ -1,6 +1,7 @@
 import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
+import { generateDtsBundle } from 'dts-bundle-generator';
 import { build } from 'esbuild';
 
 const MAX_GZIP_BYTES = 25_000;
@@ -36,6 +37,14 @@ await build({
   outfile: 'dist/chat-client.mjs',
   format: 'esm',
 });
+const [clientTypes] = generateDtsBundle([
+  {
+    filePath: 'src/client/index.ts',
+    libraries: { inlinedLibraries: ['@contact-center/contract'] },
+    output: { noBanner: true },
+  },
+]);
+await writeFile('dist/chat-client.d.mts', clientTypes);
 
 const gzipped = gzipSync(await readFile('dist/widget.js'), { level: 9 });
 await writeFile('dist/widget.js.gz', gzipped);

@@ -203,6 +203,16 @@ CREATE TABLE "message_receipts" (
 	CONSTRAINT "message_receipts_channel_id_provider_id_pk" PRIMARY KEY("channel_id","provider_id")
 );
 --> statement-breakpoint
+CREATE TABLE "visitors" (
+	"identity_id" uuid PRIMARY KEY NOT NULL,
+	"name" text,
+	"email" text,
+	"email_confirmed" boolean DEFAULT false NOT NULL,
+	"pending_code" jsonb,
+	"mailed_conversation_id" uuid,
+	"mailed_seq" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "conversation_labels" (
 	"org_id" uuid NOT NULL,
 	"name" text NOT NULL,
@@ -692,6 +702,7 @@ ALTER TABLE "channels" ADD CONSTRAINT "channels_department_id_departments_id_fk"
 ALTER TABLE "message_parts" ADD CONSTRAINT "message_parts_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_receipts" ADD CONSTRAINT "message_receipts_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_receipts" ADD CONSTRAINT "message_receipts_part_id_message_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."message_parts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visitors" ADD CONSTRAINT "visitors_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint

@@ -8,7 +8,9 @@ export const inQueueOf = (orgId: string, departmentId: string | null) =>
     eq(conversations.orgId, orgId),
     eq(conversations.state, 'queued'),
     eq(conversations.snoozed, false),
-    departmentId ? eq(conversations.departmentId, departmentId) : isNull(conversations.departmentId),
+    departmentId
+      ? eq(conversations.departmentId, departmentId)
+      : isNull(conversations.departmentId),
   );
 
 /** 1 is next. */

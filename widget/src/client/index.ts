@@ -1,4 +1,4 @@
-export type * from '@contact-center/contract/visitor-chat';
+export * from '@contact-center/contract/visitor-chat';
 export { ChatClient } from './chat-client';
 export { ChatError } from './chat-error';
 export type { ChatOptions, ChatStorage } from './options';

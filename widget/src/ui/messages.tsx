@@ -6,6 +6,10 @@ import { useChat, type Chat } from './context';
 import { QuickReplies } from './quick-replies';
 
 const NEAR_END = 60;
+/** Later, an answer would start a new conversation, in which the buttons mean nothing. */
+const BUTTONS_LAST_MS = 48 * 60 * 60 * 1000;
+
+const isFresh = ({ sentAt }: VisitorMessage) => Date.now() - Date.parse(sentAt) < BUTTONS_LAST_MS;
 
 function senderName({ sender, authorName }: VisitorMessage, { t, state }: Chat): string {
   if (sender === 'customer') return t('you');
@@ -96,7 +100,9 @@ export function Messages({ children }: { children: ComponentChildren }) {
             )),
           ]}
         </div>
-        {last && outgoing.length === 0 && <QuickReplies key={last.id} buttons={last.buttons} />}
+        {last && isFresh(last) && outgoing.length === 0 && (
+          <QuickReplies key={last.id} buttons={last.buttons} />
+        )}
         {state.agentTyping && <p class="typing">{t('typing')}</p>}
         {conversation?.state === 'closed' && <p class="notice">{t('ended')}</p>}
         {children}

@@ -104,7 +104,10 @@ export class EmailReplies {
       const wording = mailWording(language);
       const canAnswer = (await this.directory.live({ type: 'email', orgId }, tx)).length > 0;
       const replies = unread.map(({ authorName, body }) => `${authorName}:\n${body}`);
-      await this.update(tx, identityId, { mailedConversationId: conversationId, mailedSeq: last.seq });
+      await this.update(tx, identityId, {
+        mailedConversationId: conversationId,
+        mailedSeq: last.seq,
+      });
       await this.events.emit(
         tx,
         new MailRequested({

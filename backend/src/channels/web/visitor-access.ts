@@ -69,7 +69,9 @@ export class VisitorAccess {
     const row = await this.directory.find(id);
     const channel = found(row?.enabled && isVisitorChannel(row.type) ? row : undefined, 'Chat');
     const isForeign =
-      origin && origin.split('//')[1] !== host && origin !== new URL(this.settings.publicUrl).origin;
+      origin &&
+      origin.split('//')[1] !== host &&
+      origin !== new URL(this.settings.publicUrl).origin;
     if (isForeign && !isAllowedOrigin(origin, this.settingsOf(channel).allowedOrigins ?? [])) {
       throw forbidden('origin_not_allowed', `Add ${origin} to the channel's allowed sites`);
     }
@@ -102,6 +104,8 @@ export class VisitorAccess {
   }
 
   private markOf(channel: ChannelRow): string {
-    return this.secrets.sign('identity', this.settingsOf(channel).identitySecret ?? '').slice(0, 12);
+    return this.secrets
+      .sign('identity', this.settingsOf(channel).identitySecret ?? '')
+      .slice(0, 12);
   }
 }

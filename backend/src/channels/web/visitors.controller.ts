@@ -49,7 +49,11 @@ export class VisitorsController {
 
   @Post('files')
   @RateLimit(30)
-  upload(@CurrentVisitor() visitor: Visitor, @Query() { name }: FileUpload, @Req() request: Request) {
+  upload(
+    @CurrentVisitor() visitor: Visitor,
+    @Query() { name }: FileUpload,
+    @Req() request: Request,
+  ) {
     return this.messages.upload(visitor, name, request);
   }
 

@@ -19,7 +19,14 @@ import { WidgetFilesController } from './widget-files.controller';
 @Module({
   imports: [CustomersModule, ConversationsModule, RoutingModule, ChannelsModule],
   controllers: [EntranceController, VisitorsController, WidgetFilesController],
-  providers: [VisitorAccess, VisitorChats, VisitorMessages, VisitorProfiles, VisitorSockets, EmailReplies],
+  providers: [
+    VisitorAccess,
+    VisitorChats,
+    VisitorMessages,
+    VisitorProfiles,
+    VisitorSockets,
+    EmailReplies,
+  ],
 })
 export class WebChannelModule implements OnModuleInit {
   constructor(private readonly registry: ChannelRegistry) {}

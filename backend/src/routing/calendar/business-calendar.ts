@@ -52,7 +52,7 @@ export class BusinessCalendar {
     return total / MINUTE;
   }
 
-  private *openSpans(from: number, to: number): Generator<Span> {
+  private *openSpans(from: number, to: number): Generator<Span, void, void> {
     if (!this.hours) return yield { start: from, end: to };
     for (let day = Math.floor(from / DAY); day * DAY < to; day++) {
       for (const { start, end, offset } of steadySpans(this.hours.timeZone, day)) {
@@ -65,7 +65,7 @@ export class BusinessCalendar {
     }
   }
 
-  private *wallClockSpans(from: number, to: number): Generator<Span> {
+  private *wallClockSpans(from: number, to: number): Generator<Span, void, void> {
     for (let day = Math.floor(from / DAY); day * DAY < to; day++) {
       for (const shift of this.week.at((day + EPOCH_WEEKDAY) % 7) ?? []) {
         const start = Math.max(from, day * DAY + shift.start);
