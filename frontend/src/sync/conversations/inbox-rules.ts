@@ -3,6 +3,7 @@ import type { Conversation, InboxView } from '@contact-center/contract/conversat
 export interface InboxFilter {
   channelId?: string;
   departmentId?: string;
+  assigneeId?: string;
   label?: string;
 }
 
@@ -12,8 +13,8 @@ export interface InboxList extends InboxFilter {
 
 export const filterOf = ({ view: _view, ...filter }: InboxList): InboxFilter => filter;
 
-export const filterKey = ({ channelId, departmentId, label }: InboxFilter) =>
-  JSON.stringify([channelId, departmentId, label]);
+export const filterKey = ({ channelId, departmentId, assigneeId, label }: InboxFilter) =>
+  JSON.stringify([channelId, departmentId, assigneeId, label]);
 
 export const listKey = (list: InboxList) => list.view + filterKey(list);
 
@@ -32,6 +33,7 @@ export function belongsTo(list: InboxList, conversation: Conversation, meId: str
     IN_VIEW[list.view](conversation, meId) &&
     (!list.channelId || conversation.channelId === list.channelId) &&
     (!list.departmentId || conversation.departmentId === list.departmentId) &&
+    (!list.assigneeId || conversation.assigneeId === list.assigneeId) &&
     (!list.label || conversation.labels.includes(list.label))
   );
 }
