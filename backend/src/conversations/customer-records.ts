@@ -1,6 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { eq, inArray } from 'drizzle-orm';
-import { CustomerErased, CustomerExported, CustomersMerged } from '../customers/customers.events';
+import { and, eq, inArray, ne } from 'drizzle-orm';
+import {
+  CustomerErased,
+  CustomerExported,
+  CustomerRenamed,
+  CustomersMerged,
+} from '../customers/customers.events';
 import type { Tx } from '../platform/database/database';
 import { OnEvent } from '../platform/events/events';
 import { Files } from '../platform/files/files.service';
@@ -11,7 +16,7 @@ import { conversations, messages } from './conversations.tables';
 import { toConversation, toMessage } from './conversations.views';
 import { MessageLog } from './message-log';
 
-/** Conversations follow their customer's record when it is merged, erased or exported. */
+/** Conversations follow their customer's record when it is renamed, merged, erased or exported. */
 @Injectable()
 export class CustomerRecords {
   constructor(
@@ -20,6 +25,12 @@ export class CustomerRecords {
     private readonly files: Files,
     private readonly realtime: Realtime,
   ) {}
+
+  @OnEvent(CustomerRenamed)
+  async rename(tx: Tx, { customerId }: CustomerRenamed): Promise<void> {
+    const open = and(eq(conversations.customerId, customerId), ne(conversations.state, 'closed'));
+    for (const row of await this.store.lockAll(tx, open)) await this.store.change(tx, row, {});
+  }
 
   @OnEvent(CustomersMerged)
   async merge(tx: Tx, { fromId, intoId }: CustomersMerged): Promise<void> {

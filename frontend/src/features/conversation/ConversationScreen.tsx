@@ -30,14 +30,23 @@ function watchAppState(notify: () => void) {
   return () => subscription.remove();
 }
 
-function OpenConversation({ conversation, hitSeq }: { conversation: Conversation; hitSeq?: number }) {
+function OpenConversation({
+  conversation,
+  hitSeq,
+}: {
+  conversation: Conversation;
+  hitSeq?: number;
+}) {
   const t = useT();
   const channelName = useChannelName();
   const styles = useStyles();
   const isWide = useIsWide();
   const { id, customerName, channelType, state, assigneeName: name } = conversation;
   const messages = useCached(({ threads }) => threads[id]?.messages ?? NO_MESSAGES);
-  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+  const isInFront = useSyncExternalStore(
+    watchAppState,
+    () => AppState.currentState !== 'background',
+  );
   const isWatching = useIsFocused() && isInFront;
   const { viewers, typists } = usePresence(id, customerName, isWatching);
   const [showsDetails, setShowsDetails] = useState(false);
@@ -54,7 +63,13 @@ function OpenConversation({ conversation, hitSeq }: { conversation: Conversation
           back={isWide ? undefined : '/inbox'}
           actions={
             <>
-              {!isWide && <IconButton icon={Info} label={t('details')} onPress={() => setShowsDetails(true)} />}
+              {!isWide && (
+                <IconButton
+                  icon={Info}
+                  label={t('details')}
+                  onPress={() => setShowsDetails(true)}
+                />
+              )}
               <ConversationMenu conversation={conversation} />
             </>
           }
@@ -126,7 +141,12 @@ export function ConversationScreen() {
 
 const useStyles = makeStyles((colors) => ({
   surface: { flex: 1, backgroundColor: colors.surface },
-  header: { paddingLeft: space.lg, paddingRight: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  header: {
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
   presence: { minHeight: 18, flexShrink: 0, paddingHorizontal: space.md },
   side: { padding: space.lg },
 }));

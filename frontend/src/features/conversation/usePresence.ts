@@ -18,7 +18,10 @@ function usePassingNames(lastsMs: number) {
   useEffect(() => {
     const [first] = shown;
     if (!first) return;
-    const timer = setTimeout(() => setShown((all) => all.filter((one) => one !== first)), first.until - Date.now());
+    const timer = setTimeout(
+      () => setShown((all) => all.filter((one) => one !== first)),
+      first.until - Date.now(),
+    );
     return () => clearTimeout(timer);
   }, [shown]);
   const hide = (id: string) => setShown((all) => all.filter((one) => one.id !== id));

@@ -13,13 +13,19 @@ export function ConversationChips({ conversation }: { conversation: Conversation
   const t = useInboxT();
   const common = useCommonT();
   const { state, handoff, priority, ticket, labels, snoozed, snoozedUntil } = conversation;
-  const ticketName = ticket && [t('ticket', { number: ticket.number }), ticket.assigneeName].filter(Boolean).join(' · ');
+  const ticketName =
+    ticket &&
+    [t('ticket', { number: ticket.number }), ticket.assigneeName].filter(Boolean).join(' · ');
   return (
     <>
       {state === 'queued' && handoff && <Chip tone="attention" label={t(handoff.reason)} />}
-      {priority !== 'normal' && <Chip icon={Flag} tone={priority === 'low' ? 'neutral' : 'danger'} label={t(priority)} />}
+      {priority !== 'normal' && (
+        <Chip icon={Flag} tone={priority === 'low' ? 'neutral' : 'danger'} label={t(priority)} />
+      )}
       {ticketName ? <Chip icon={Ticket} label={ticketName} /> : null}
-      {snoozed && <Chip icon={AlarmClock} label={snoozedUntil ? formatTime(snoozedUntil) : t('snoozed')} />}
+      {snoozed && (
+        <Chip icon={AlarmClock} label={snoozedUntil ? formatTime(snoozedUntil) : t('snoozed')} />
+      )}
       {conversation.blocked && <Chip tone="danger" label={t('blocked')} />}
       {conversation.simulated && <Chip tone="bot" label={common('simulated')} />}
       {labels.map((label) => (

@@ -40,7 +40,8 @@ interface ConversationRowProps {
 export function ConversationRow({ conversation, ...card }: ConversationRowProps) {
   const t = useInboxT();
   const me = useMe();
-  const { id, state, assigneeId, assigneeName, lastMessage, waitingSince, unreadCount, hit } = conversation;
+  const { id, state, assigneeId, assigneeName, lastMessage, waitingSince, unreadCount, hit } =
+    conversation;
   const hasDraft = useDraft(id).text !== '';
   const hasFailed = useOutboxItems(MESSAGE_KIND, id).some((item) => item.state === 'failed');
   const { sender, excerpt: text = '' } = lastMessage ?? {};
@@ -61,7 +62,12 @@ export function ConversationRow({ conversation, ...card }: ConversationRowProps)
       }
     >
       <Row>
-        <Text variant="small" tone={unreadCount > 0 ? 'text' : 'muted'} grow numberOfLines={hit ? 2 : 1}>
+        <Text
+          variant="small"
+          tone={unreadCount > 0 ? 'text' : 'muted'}
+          grow
+          numberOfLines={hit ? 2 : 1}
+        >
           {hit?.excerpt ?? lastLine}
         </Text>
         <Badge count={unreadCount} label={t('unread', { count: unreadCount })} />

@@ -20,10 +20,17 @@ function FirstSteps() {
   return (
     <Column gap="sm">
       {chat && (
-        <Button kind="primary" icon={ExternalLink} label={t('openChat')} onPress={() => void openBrowserAsync(serverLink(`/chat/${chat.id}`))} />
+        <Button
+          kind="primary"
+          icon={ExternalLink}
+          label={t('openChat')}
+          onPress={() => void openBrowserAsync(serverLink(`/chat/${chat.id}`))}
+        />
       )}
       {isAdmin && <Button icon={Bot} label={t('teachBot')} onPress={() => router.push('/bot')} />}
-      {isAdmin && <Button icon={UserPlus} label={t('invite')} onPress={() => router.push('/organization')} />}
+      {isAdmin && (
+        <Button icon={UserPlus} label={t('invite')} onPress={() => router.push('/organization')} />
+      )}
     </Column>
   );
 }
@@ -34,7 +41,11 @@ export function EmptyInbox({ view, counts }: { view: InboxView; counts?: InboxCo
   return (
     <Empty icon={Inbox} title={t('empty')} hint={t(`empty_${view}`)}>
       {view !== 'queue' && counts?.queue ? (
-        <Button kind="primary" label={t('toQueue', { count: counts.queue })} onPress={() => useInboxChoice.setState({ view: 'queue' })} />
+        <Button
+          kind="primary"
+          label={t('toQueue', { count: counts.queue })}
+          onPress={() => useInboxChoice.setState({ view: 'queue' })}
+        />
       ) : null}
       {isQuiet && <FirstSteps />}
     </Empty>

@@ -32,7 +32,9 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
           label={t(label)}
           options={[{ value: null, label: common('all') }, ...options]}
           value={filter[name]}
-          onChange={(value) => useInboxChoice.setState({ filter: { ...filter, [name]: value ?? undefined } })}
+          onChange={(value) =>
+            useInboxChoice.setState({ filter: { ...filter, [name]: value ?? undefined } })
+          }
         />
       ))}
     </Sheet>

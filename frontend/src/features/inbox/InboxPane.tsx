@@ -49,7 +49,11 @@ export function InboxPane({ openId }: { openId?: string }) {
     <Column grow gap="sm">
       <Row>
         <Column grow>
-          <SearchField label={t('search')} value={search} onChange={(text) => choose({ search: text })} />
+          <SearchField
+            label={t('search')}
+            value={search}
+            onChange={(text) => choose({ search: text })}
+          />
         </Column>
         <IconButton
           icon={ListFilter}
@@ -63,7 +67,11 @@ export function InboxPane({ openId }: { openId?: string }) {
           list={found}
           empty={noMatches}
           renderItem={(row) => (
-            <ConversationRow conversation={row} selected={row.id === openId} onPress={() => open(row.id, { seq: row.hit?.seq.toString() })} />
+            <ConversationRow
+              conversation={row}
+              selected={row.id === openId}
+              onPress={() => open(row.id, { seq: row.hit?.seq.toString() })}
+            />
           )}
         />
       ) : (
@@ -71,7 +79,11 @@ export function InboxPane({ openId }: { openId?: string }) {
           <Tabs
             value={tab}
             onChange={(value) => choose({ view: value })}
-            tabs={TABS.map((value) => ({ value, label: t(value), count: value === 'closed' ? undefined : counts?.[value] }))}
+            tabs={TABS.map((value) => ({
+              value,
+              label: t(value),
+              count: value === 'closed' ? undefined : counts?.[value],
+            }))}
           />
           {(view === 'snoozed' || (view === 'mine' && Boolean(counts?.snoozed))) && (
             <Row>

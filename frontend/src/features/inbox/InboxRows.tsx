@@ -35,13 +35,23 @@ export function InboxRows({ list, openId, empty, onOpen }: InboxRowsProps) {
   const ids = rows.items?.map(({ id }) => id) ?? [];
   const chosen = ticked?.filter((id) => ids.includes(id)).slice(0, MAX_PAGE_SIZE);
   const toggle = (id: string) =>
-    setTicked(chosen?.includes(id) ? chosen.filter((other) => other !== id) : [...(chosen ?? []), id]);
+    setTicked(
+      chosen?.includes(id) ? chosen.filter((other) => other !== id) : [...(chosen ?? []), id],
+    );
 
   const actionOf = ({ id, customerName: name }: Conversation) =>
     chosen ? (
-      <IconButton icon={chosen.includes(id) ? SquareCheck : Square} label={t('selectRow', { name })} onPress={() => toggle(id)} />
+      <IconButton
+        icon={chosen.includes(id) ? SquareCheck : Square}
+        label={t('selectRow', { name })}
+        onPress={() => toggle(id)}
+      />
     ) : (
-      <IconButton icon={ArrowRightLeft} label={t('reassignRow', { name })} onPress={() => setMoving([id])} />
+      <IconButton
+        icon={ArrowRightLeft}
+        label={t('reassignRow', { name })}
+        onPress={() => setMoving([id])}
+      />
     );
 
   return (
@@ -52,7 +62,12 @@ export function InboxRows({ list, openId, empty, onOpen }: InboxRowsProps) {
             <>
               <Button kind="plain" label={common('cancel')} onPress={() => setTicked(undefined)} />
               <Button kind="plain" label={t('selectAll')} onPress={() => setTicked(ids)} />
-              <Button kind="primary" label={t('reassignCount', { count: chosen.length })} disabled={chosen.length === 0} onPress={() => setMoving(chosen)} />
+              <Button
+                kind="primary"
+                label={t('reassignCount', { count: chosen.length })}
+                disabled={chosen.length === 0}
+                onPress={() => setMoving(chosen)}
+              />
             </>
           ) : (
             <Button icon={SquareCheck} label={t('select')} onPress={() => setTicked([])} />
@@ -73,7 +88,12 @@ export function InboxRows({ list, openId, empty, onOpen }: InboxRowsProps) {
       />
       {moving && (
         <Suspense>
-          <TransferSheet title={t('reassign')} conversationIds={moving} onDone={() => setTicked(undefined)} onClose={() => setMoving(undefined)} />
+          <TransferSheet
+            title={t('reassign')}
+            conversationIds={moving}
+            onDone={() => setTicked(undefined)}
+            onClose={() => setMoving(undefined)}
+          />
         </Suspense>
       )}
     </Column>

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { Column } from '@/components/Layout';
 import { Panes, Screen } from '@/components/Screen';
 import { Empty } from '@/components/States';
+import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { useIsWide } from '@/theme';
 import { useInboxT } from './i18n';
 import { useInboxChoice } from './inbox-choice';
@@ -34,7 +35,7 @@ export function InboxScreen() {
     );
   }
   return (
-    <Screen title={t('inbox')} scroll={false}>
+    <Screen title={t('inbox')} scroll={false} actions={<NotificationBell />}>
       <InboxPane />
     </Screen>
   );

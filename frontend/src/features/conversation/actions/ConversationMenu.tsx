@@ -41,21 +41,45 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const items = [
     maySteer && { label: t('close'), icon: Check, onPress: close },
     maySteer && { label: t('transfer'), icon: ArrowRightLeft, onPress: () => setSheet('transfer') },
-    { label: t('openCustomer'), icon: User, onPress: () => router.push(`/customers/${customerId}`) },
+    {
+      label: t('openCustomer'),
+      icon: User,
+      onPress: () => router.push(`/customers/${customerId}`),
+    },
     { label: t('labelsAndPriority'), icon: Tag, onPress: () => setSheet('labels') },
-    isHeld && !snoozed && { label: t('snooze'), icon: AlarmClock, onPress: () => setSheet('snooze') },
-    isHeld && snoozed && { label: t('wake'), icon: AlarmClock, onPress: () => change.run({ verb: 'wake' }) },
+    isHeld &&
+      !snoozed && { label: t('snooze'), icon: AlarmClock, onPress: () => setSheet('snooze') },
+    isHeld &&
+      snoozed && {
+        label: t('wake'),
+        icon: AlarmClock,
+        onPress: () => change.run({ verb: 'wake' }),
+      },
     isHeld && { label: t('release'), icon: Undo2, onPress: () => giveUp.run({ verb: 'release' }) },
-    maySteer && state !== 'bot' && { label: t('returnToBot'), icon: Bot, onPress: () => giveUp.run({ verb: 'return-to-bot' }) },
+    maySteer &&
+      state !== 'bot' && {
+        label: t('returnToBot'),
+        icon: Bot,
+        onPress: () => giveUp.run({ verb: 'return-to-bot' }),
+      },
     blocked
       ? { label: t('unblock'), icon: Ban, onPress: () => change.run({ verb: 'unblock' }) }
-      : (maySteer || state === 'closed') && { label: t('block'), icon: Ban, danger: true, onPress: () => setSheet('block') },
+      : (maySteer || state === 'closed') && {
+          label: t('block'),
+          icon: Ban,
+          danger: true,
+          onPress: () => setSheet('block'),
+        },
   ];
   return (
     <>
-      {isWide && isHeld && isMine && <Button icon={Check} label={t('closeShort')} busy={giveUp.busy} onPress={close} />}
+      {isWide && isHeld && isMine && (
+        <Button icon={Check} label={t('closeShort')} busy={giveUp.busy} onPress={close} />
+      )}
       <Menu items={items} />
-      {sheet === 'transfer' && <TransferSheet title={t('transfer')} conversationIds={[id]} onDone={leave} onClose={hide} />}
+      {sheet === 'transfer' && (
+        <TransferSheet title={t('transfer')} conversationIds={[id]} onDone={leave} onClose={hide} />
+      )}
       {sheet === 'snooze' && <SnoozeSheet id={id} onDone={leave} onClose={hide} />}
       {sheet === 'labels' && <LabelsSheet conversation={conversation} onClose={hide} />}
       {sheet === 'block' && (

@@ -12,7 +12,13 @@ import { useT } from '../i18n';
 
 const LABELS = '/conversations/labels';
 
-export function LabelsSheet({ conversation, onClose }: { conversation: Conversation; onClose: () => void }) {
+export function LabelsSheet({
+  conversation,
+  onClose,
+}: {
+  conversation: Conversation;
+  onClose: () => void;
+}) {
   const t = useT();
   const inboxT = useInboxT();
   const sync = useConversationSync();
@@ -25,7 +31,11 @@ export function LabelsSheet({ conversation, onClose }: { conversation: Conversat
   });
   const chosen = form.watch('labels') ?? [];
   const toggle = (label: string) =>
-    form.setValue('labels', chosen.includes(label) ? chosen.filter((other) => other !== label) : [...chosen, label], { shouldDirty: true });
+    form.setValue(
+      'labels',
+      chosen.includes(label) ? chosen.filter((other) => other !== label) : [...chosen, label],
+      { shouldDirty: true },
+    );
   return (
     <FormSheet form={form} title={t('labelsAndPriority')} onClose={onClose}>
       <SelectField
@@ -37,7 +47,12 @@ export function LabelsSheet({ conversation, onClose }: { conversation: Conversat
       <ListField form={form} name="labels" kind="literal" label={t('labels')} />
       <Row wrap>
         {known.map((label) => (
-          <ToggleChip key={label} label={label} selected={chosen.includes(label)} onPress={() => toggle(label)} />
+          <ToggleChip
+            key={label}
+            label={label}
+            selected={chosen.includes(label)}
+            onPress={() => toggle(label)}
+          />
         ))}
       </Row>
     </FormSheet>

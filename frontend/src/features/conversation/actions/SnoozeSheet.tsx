@@ -11,7 +11,15 @@ import { useConversationWrite } from './useConversationWrite';
 
 const MORNING = { hour: 9, minute: 0, second: 0, millisecond: 0 };
 
-export function SnoozeSheet({ id, onDone, onClose }: { id: string; onDone: () => void; onClose: () => void }) {
+export function SnoozeSheet({
+  id,
+  onDone,
+  onClose,
+}: {
+  id: string;
+  onDone: () => void;
+  onClose: () => void;
+}) {
   const t = useT();
   const write = useConversationWrite(id, () => {
     onClose();
@@ -30,7 +38,12 @@ export function SnoozeSheet({ id, onDone, onClose }: { id: string; onDone: () =>
       <Text variant="small">{t('snoozeHint')}</Text>
       <Column gap="none">
         {presets.map(([name, until]) => (
-          <LinkRow key={name} label={t(name)} hint={until && formatTime(until)} onPress={() => snooze(until?.toISOString())} />
+          <LinkRow
+            key={name}
+            label={t(name)}
+            hint={until && formatTime(until)}
+            onPress={() => snooze(until?.toISOString())}
+          />
         ))}
       </Column>
       <TimeField form={form} name="until" label={t('untilTime')} />

@@ -15,12 +15,20 @@ interface TransferSheetProps {
   onClose: () => void;
 }
 
-export default function TransferSheet({ title, conversationIds, onDone, onClose }: TransferSheetProps) {
+export default function TransferSheet({
+  title,
+  conversationIds,
+  onDone,
+  onClose,
+}: TransferSheetProps) {
   const t = useT();
   const sync = useConversationSync();
   const people = useEmployees()
     .filter(({ active, imEnabled }) => active && imEnabled)
-    .map(({ id, name, agentStatus }) => ({ value: id, label: `${name} (${t(`status_${agentStatus}`)})` }));
+    .map(({ id, name, agentStatus }) => ({
+      value: id,
+      label: `${name} (${t(`status_${agentStatus}`)})`,
+    }));
   const form = useForm(Transfer, { assigneeId: '', departmentId: '', note: '' }, async (values) => {
     await letRepliesGo(conversationIds);
     await (conversationIds.length === 1
@@ -34,7 +42,12 @@ export default function TransferSheet({ title, conversationIds, onDone, onClose 
   });
   return (
     <FormSheet form={form} title={title} submitLabel={title} onClose={onClose}>
-      <SelectField form={form} name="assigneeId" label={t('person')} options={[{ value: '', label: t('anyone') }, ...people]} />
+      <SelectField
+        form={form}
+        name="assigneeId"
+        label={t('person')}
+        options={[{ value: '', label: t('anyone') }, ...people]}
+      />
       <SelectField
         form={form}
         name="departmentId"

@@ -11,9 +11,12 @@ const PATIENCE_MS = 5000;
 
 /** Whoever gives a conversation up can no longer reply, so their queued replies go first. */
 export async function letRepliesGo(ids: string[]): Promise<void> {
-  const queued = outbox.store.getState().items.filter(({ lane, state }) => state === 'sending' && ids.includes(lane));
+  const queued = outbox.store
+    .getState()
+    .items.filter(({ lane, state }) => state === 'sending' && ids.includes(lane));
   if (queued.length === 0 || !useOnline.getState()) return;
-  const haveGone = () => !outbox.store.getState().items.some(({ id }) => queued.some((item) => item.id === id));
+  const haveGone = () =>
+    !outbox.store.getState().items.some(({ id }) => queued.some((item) => item.id === id));
   await new Promise<void>((resolve) => {
     const finish = () => {
       stop();
@@ -26,7 +29,17 @@ export async function letRepliesGo(ids: string[]): Promise<void> {
   if (!haveGone()) throw new ApiError(409, { code: 'unsent_first', message: t('unsentFirst') });
 }
 
-type Verb = 'accept' | 'take-over' | 'reopen' | 'close' | 'release' | 'return-to-bot' | 'snooze' | 'wake' | 'block' | 'unblock';
+type Verb =
+  | 'accept'
+  | 'take-over'
+  | 'reopen'
+  | 'close'
+  | 'release'
+  | 'return-to-bot'
+  | 'snooze'
+  | 'wake'
+  | 'block'
+  | 'unblock';
 
 /** `run({verb})` changes the conversation and shows the result; a refusal shows the server's words. */
 export function useConversationWrite(id: string, onDone?: () => void) {
@@ -35,7 +48,9 @@ export function useConversationWrite(id: string, onDone?: () => void) {
     async ({ verb, body }: { verb: Verb; body?: object }) => {
       await letRepliesGo([id]);
       try {
-        sync.receiveConversation(await api.post<Conversation>(`/conversations/${id}/${verb}`, body));
+        sync.receiveConversation(
+          await api.post<Conversation>(`/conversations/${id}/${verb}`, body),
+        );
       } catch (error) {
         // A lost race means that this copy was behind.
         void sync.threads.refresh(id);

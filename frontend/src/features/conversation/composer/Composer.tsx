@@ -16,6 +16,7 @@ import { PendingFiles } from '@/features/attachments/PendingFiles';
 import { ReplyWindowNotice, useReplyWindow } from '@/features/channels/writing/ReplyWindow';
 import { MentionPicker, SavedReplyPicker } from '@/features/compose/Completions';
 import { useT as useComposeT } from '@/features/compose/i18n';
+import { SuggestionBar } from '@/features/suggestions/SuggestionBar';
 import { changeDraft, useDraft, type Draft } from '@/sync/drafts';
 import { makeStyles, space } from '@/theme';
 import { useT } from '../i18n';
@@ -66,16 +67,31 @@ export function Composer({ conversation }: { conversation: Conversation }) {
   }
   return (
     <Column gap="sm" style={styles.composer}>
-      {imOff ? <Notice icon={Lock} text={imOff} /> : !isMine && <ReplyGate conversation={conversation} />}
+      {imOff ? (
+        <Notice icon={Lock} text={imOff} />
+      ) : (
+        !isMine && <ReplyGate conversation={conversation} />
+      )}
+      {isReplying && <SuggestionBar conversation={conversation} draft={draft.text} onFill={fill} />}
       {isReplying && <ReplyWindowNotice conversation={conversation} replyWindow={replyWindow} />}
-      {mayWrite && <SavedReplyPicker text={draft.text} onChange={fill} customerName={UNNAMED.test(customerName) ? null : customerName} />}
+      {mayWrite && (
+        <SavedReplyPicker
+          text={draft.text}
+          onChange={fill}
+          customerName={UNNAMED.test(customerName) ? null : customerName}
+        />
+      )}
       {isNote && <MentionPicker text={draft.text} onChange={fill} />}
       {quote && (
         <Row>
           <Column grow>
             <Quote text={quote.excerpt} ink="muted" />
           </Column>
-          <IconButton icon={X} label={t('removeQuote')} onPress={() => change({ quote: undefined })} />
+          <IconButton
+            icon={X}
+            label={t('removeQuote')}
+            onPress={() => change({ quote: undefined })}
+          />
         </Row>
       )}
       <PendingFiles files={draft.files} onChange={(files) => change({ files })} />
@@ -93,16 +109,37 @@ export function Composer({ conversation }: { conversation: Conversation }) {
           }}
         />
         <Row gap="none">
-          <AttachButton files={draft.files} disabled={!mayWrite} onChange={(files) => change({ files })} />
+          <AttachButton
+            files={draft.files}
+            disabled={!mayWrite}
+            onChange={(files) => change({ files })}
+          />
           <IconButton
             icon={MessageSquareQuote}
             label={composeT('savedReplies')}
             disabled={!mayWrite}
-            onPress={() => fill(draft.text.endsWith('/') ? draft.text.slice(0, -1) : `${draft.text.replace(/\S$/, '$& ')}/`)}
+            onPress={() =>
+              fill(
+                draft.text.endsWith('/')
+                  ? draft.text.slice(0, -1)
+                  : `${draft.text.replace(/\S$/, '$& ')}/`,
+              )
+            }
           />
           <Row grow justify="flex-end">
-            <ToggleChip icon={Lock} label={t('note')} selected={isNote} onPress={() => change({ private: !isNote })} />
-            <IconButton kind="primary" icon={SendHorizontal} label={t(isNote ? 'saveNote' : 'send')} disabled={!maySend} onPress={send} />
+            <ToggleChip
+              icon={Lock}
+              label={t('note')}
+              selected={isNote}
+              onPress={() => change({ private: !isNote })}
+            />
+            <IconButton
+              kind="primary"
+              icon={SendHorizontal}
+              label={t(isNote ? 'saveNote' : 'send')}
+              disabled={!maySend}
+              onPress={send}
+            />
           </Row>
         </Row>
       </Column>

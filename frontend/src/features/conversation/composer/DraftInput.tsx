@@ -38,7 +38,14 @@ export function DraftInput({ ref, text, isNote, disabled, onChange, onSend }: Dr
       value={text}
       onChangeText={onChange}
       onKeyPress={sendOnShortcut}
-      style={[input.box, input.text, styles.input, GROWING, isNote && styles.note, disabled && styles.disabled]}
+      style={[
+        input.box,
+        input.text,
+        styles.input,
+        GROWING,
+        isNote && styles.note,
+        disabled && styles.disabled,
+      ]}
     />
   );
 }

@@ -11,7 +11,13 @@ import { useConversationWrite } from '../actions/useConversationWrite';
 import { useT } from '../i18n';
 
 /** For someone who does not hold the conversation: who does, and the way to take it. */
-export function ReplyGate({ conversation, onNote }: { conversation: Conversation; onNote?: () => void }) {
+export function ReplyGate({
+  conversation,
+  onNote,
+}: {
+  conversation: Conversation;
+  onNote?: () => void;
+}) {
   const t = useT();
   const me = useMe();
   const { id, state, assigneeName: name, blocked } = conversation;
@@ -24,14 +30,24 @@ export function ReplyGate({ conversation, onNote }: { conversation: Conversation
   const way = {
     queued: { label: t('accept'), onPress: accept },
     bot: { label: t('takeFromBot'), onPress: accept },
-    active: hasRole(me.role, 'supervisor') && { label: t('takeOver'), onPress: () => setAsking(true) },
+    active: hasRole(me.role, 'supervisor') && {
+      label: t('takeOver'),
+      onPress: () => setAsking(true),
+    },
     closed: !blocked && { label: t('reopen'), onPress: () => write.run({ verb: 'reopen' }) },
   }[state];
   return (
     <Column gap="sm">
       {state === 'active' && <Text variant="small">{t('heldBy', { name })}</Text>}
       <Row wrap>
-        {way && <Button {...way} kind={state === 'queued' ? 'primary' : 'secondary'} busy={write.busy} style={{ flexGrow: 1 }} />}
+        {way && (
+          <Button
+            {...way}
+            kind={state === 'queued' ? 'primary' : 'secondary'}
+            busy={write.busy}
+            style={{ flexGrow: 1 }}
+          />
+        )}
         {onNote && <Button label={t('addNote')} onPress={onNote} />}
       </Row>
       {isAsking && (

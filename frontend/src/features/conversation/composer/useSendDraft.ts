@@ -18,11 +18,17 @@ export function useSendDraft(conversationId: string) {
     const body = text.trim();
     if (isQueueing.current || (!body && files.length === 0)) return false;
     const quote = isNote || !chosen?.private ? chosen : undefined;
-    const audience = isNote ? { private: true, mentionIds: mentionedIn(body, employees) } : { email };
+    const audience = isNote
+      ? { private: true, mentionIds: mentionedIn(body, employees) }
+      : { email };
     const message = { body, quoteId: quote?.id, ...audience };
     isQueueing.current = true;
     try {
-      await queueMessage(conversationId, { conversationId, message, quoteExcerpt: quote?.excerpt }, files);
+      await queueMessage(
+        conversationId,
+        { conversationId, message, quoteExcerpt: quote?.excerpt },
+        files,
+      );
     } catch {
       showError(t('notStored'));
       return false;

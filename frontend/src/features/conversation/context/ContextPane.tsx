@@ -12,6 +12,10 @@ import { useInboxT } from '@/features/inbox/i18n';
 import { formatDate, formatTime } from '@/i18n/time';
 import { useT } from '../i18n';
 
+const DETAILS = ['name', 'email', 'phone', 'orderNumber'] as const;
+const isDetail = (key: string): key is (typeof DETAILS)[number] =>
+  DETAILS.some((one) => one === key);
+
 function AboutConversation({ conversation }: { conversation: Conversation }) {
   const t = useT();
   const inboxT = useInboxT();
@@ -23,9 +27,13 @@ function AboutConversation({ conversation }: { conversation: Conversation }) {
       <Row wrap gap="xs">
         <ConversationChips conversation={conversation} />
       </Row>
-      {handoff && <Fact label={t('handoff')}>{[inboxT(handoff.reason), handoff.question].filter(Boolean).join(': ')}</Fact>}
-      {Object.entries(handoff?.details ?? {}).map(([label, value]) => (
-        <Fact key={label} label={label}>
+      {handoff && (
+        <Fact label={t('handoff')}>
+          {[inboxT(handoff.reason), handoff.question].filter(Boolean).join(': ')}
+        </Fact>
+      )}
+      {Object.entries(handoff?.details ?? {}).map(([key, value]) => (
+        <Fact key={key} label={isDetail(key) ? t(key) : key}>
           {value}
         </Fact>
       ))}
@@ -40,7 +48,10 @@ function AboutConversation({ conversation }: { conversation: Conversation }) {
 function OtherConversations({ conversation }: { conversation: Conversation }) {
   const t = useT();
   const open = useOpenRecord('/inbox');
-  const list = useList<Conversation>('/conversations', { customerId: conversation.customerId, limit: 20 });
+  const list = useList<Conversation>('/conversations', {
+    customerId: conversation.customerId,
+    limit: 20,
+  });
   const others = list.items?.filter(({ id }) => id !== conversation.id);
   return (
     <Section title={t('otherConversations')}>

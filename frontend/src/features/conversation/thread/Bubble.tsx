@@ -14,7 +14,12 @@ export const INKS: Record<Voice, { body: keyof Colors; faint: keyof Colors }> = 
   note: { body: 'text', faint: 'attention' },
 };
 
-const SIDES = { customer: 'flex-start', bot: 'flex-end', agent: 'flex-end', note: 'stretch' } as const;
+const SIDES = {
+  customer: 'flex-start',
+  bot: 'flex-end',
+  agent: 'flex-end',
+  note: 'stretch',
+} as const;
 
 interface BubbleProps {
   voice: Voice;
@@ -26,12 +31,24 @@ interface BubbleProps {
   onLongPress?: () => void;
 }
 
-export function Bubble({ voice, sender, menu, below, onLongPress, children }: PropsWithChildren<BubbleProps>) {
+export function Bubble({
+  voice,
+  sender,
+  menu,
+  below,
+  onLongPress,
+  children,
+}: PropsWithChildren<BubbleProps>) {
   const styles = useStyles();
   return (
     <Column testID="message" gap="xs" align={SIDES[voice]} style={styles.row}>
       <Row gap="none" style={[styles.line, SIDES[voice] === 'flex-end' && styles.mirrored]}>
-        <Pressable accessible={false} tabIndex={-1} onLongPress={onLongPress} style={[styles.bubble, styles[voice]]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onLongPress={onLongPress}
+          style={[styles.bubble, styles[voice]]}
+        >
           <Text variant="overline" tone={INKS[voice].faint} numberOfLines={1}>
             {sender}
           </Text>

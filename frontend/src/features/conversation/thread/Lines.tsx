@@ -47,13 +47,20 @@ export function EventLine({ message: { event, body, sentAt } }: { message: Messa
   const reason = HANDOFF_REASONS.find((known) => known === params.reason);
   const text = isWorded(key) ? t(key, { ...params, reason: reason && inboxT(reason) }) : body;
   const line = (
-    <Text variant="small" style={[styles.line, styles.centred, params.ticketId ? styles.link : null]}>
+    <Text
+      variant="small"
+      style={[styles.line, styles.centred, params.ticketId ? styles.link : null]}
+    >
       {`${text} · ${moment(sentAt).format('LT')}`}
     </Text>
   );
   if (!params.ticketId) return line;
   return (
-    <Touchable role="link" onPress={() => router.push(`/tickets/${params.ticketId}`)} style={styles.target}>
+    <Touchable
+      role="link"
+      onPress={() => router.push(`/tickets/${params.ticketId}`)}
+      style={styles.target}
+    >
       {line}
     </Touchable>
   );

@@ -32,9 +32,12 @@ function DeliveryTrouble({ message }: { message: Message }) {
   const reasonOf = useDeliveryReason();
   const sync = useConversationSync();
   const { id, conversationId, deliveryState, deliveryError, held } = message;
-  const retry = useAction(() => api.post<Message>(`/conversations/${conversationId}/messages/${id}/retry`), {
-    onDone: (stored) => sync.receiveMessage(stored),
-  });
+  const retry = useAction(
+    () => api.post<Message>(`/conversations/${conversationId}/messages/${id}/retry`),
+    {
+      onDone: (stored) => sync.receiveMessage(stored),
+    },
+  );
   const isHeld = deliveryState === 'sending';
   const reason = isHeld ? held : deliveryError;
   return (
@@ -55,13 +58,25 @@ interface MessageBubbleProps {
   onMenu: (message: Message) => void;
 }
 
-export const MessageBubble = memo(function MessageBubble({ message, customerName, onMenu }: MessageBubbleProps) {
+export const MessageBubble = memo(function MessageBubble({
+  message,
+  customerName,
+  onMenu,
+}: MessageBubbleProps) {
   const t = useT();
   const voice = voiceOf(message);
   const { sender, authorName, deliveryState, template } = message;
-  const name = { customer: customerName, agent: authorName ?? '', bot: t('bot'), system: t('automatic') }[sender];
+  const name = {
+    customer: customerName,
+    agent: authorName ?? '',
+    bot: t('bot'),
+    system: t('automatic'),
+  }[sender];
   const isOutgoing = voice === 'agent' || voice === 'bot';
-  const hasTrouble = deliveryState === 'failed' || deliveryState === 'unknown' || (deliveryState === 'sending' && message.held);
+  const hasTrouble =
+    deliveryState === 'failed' ||
+    deliveryState === 'unknown' ||
+    (deliveryState === 'sending' && message.held);
   const facts = [
     message.echo && t('echo'),
     message.automatic && sender === 'customer' && t('automatic'),
@@ -78,7 +93,11 @@ export const MessageBubble = memo(function MessageBubble({ message, customerName
       onLongPress={() => onMenu(message)}
       below={hasTrouble ? <DeliveryTrouble message={message} /> : null}
       menu={
-        <Touchable aria-label={t('messageActions')} onPress={() => onMenu(message)} style={styles.menu}>
+        <Touchable
+          aria-label={t('messageActions')}
+          onPress={() => onMenu(message)}
+          style={styles.menu}
+        >
           <Icon icon={Ellipsis} size={16} tone="muted" />
         </Touchable>
       }
@@ -97,7 +116,11 @@ export function PendingBubble({ item }: { item: OutboxItem<MessageWrite> }) {
   const { message, quoteExcerpt } = item.payload;
   const voice = message.private ? 'note' : 'agent';
   return (
-    <Bubble voice={voice} sender={message.private ? t('noteBy', { name }) : name} below={<SendState item={item} />}>
+    <Bubble
+      voice={voice}
+      sender={message.private ? t('noteBy', { name }) : name}
+      below={<SendState item={item} />}
+    >
       {quoteExcerpt ? <Quote text={quoteExcerpt} ink={INKS[voice].faint} /> : null}
       <PendingFiles files={item.files} />
       {message.body ? (
@@ -110,6 +133,11 @@ export function PendingBubble({ item }: { item: OutboxItem<MessageWrite> }) {
 }
 
 const styles = StyleSheet.create({
-  menu: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  menu: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   facts: { alignSelf: 'flex-end' },
 });

@@ -27,14 +27,19 @@ export function MessageContent({ message, voice }: { message: Message; voice: Vo
       <AttachmentList attachments={message.attachments} />
       {message.body ? <LinkedText tone={ink} text={message.body} /> : null}
       {location && (
-        <LinkedText tone={ink} text={`${location.label ?? t('location')}\n${mapLink(location.latitude, location.longitude)}`} />
+        <LinkedText
+          tone={ink}
+          text={`${location.label ?? t('location')}\n${mapLink(location.latitude, location.longitude)}`}
+        />
       )}
       {unsupported ? remark(t('unsupported', { kind: unsupported })) : null}
       {media?.pending ? remark(t('mediaPending', { count: media.pending })) : null}
       {media?.failed ? remark(t('mediaFailed', { count: media.failed })) : null}
       {buttons?.length || reaction ? (
         <Row wrap gap="xs">
-          {buttons?.map(({ id, label }) => <Chip key={id} label={label} />)}
+          {buttons?.map(({ id, label }) => (
+            <Chip key={id} label={label} />
+          ))}
           {reaction ? <Chip label={t('reacted', { emoji: reaction })} /> : null}
         </Row>
       ) : null}

@@ -15,7 +15,11 @@ export function MessageMenu({ message, onClose }: { message: Message; onClose: (
   const { id, conversationId, body, attachments } = message;
   const quote = () =>
     changeDraft(conversationId, {
-      quote: { id, excerpt: excerpt(body || (attachments[0]?.name ?? '')), private: message.private },
+      quote: {
+        id,
+        excerpt: excerpt(body || (attachments[0]?.name ?? '')),
+        private: message.private,
+      },
       ...(message.private && { private: true }),
     });
   const copy = () => void setStringAsync(body).then(() => showDone(common('copied')), showError);

@@ -18,7 +18,11 @@ import { MessageMenu } from './MessageMenu';
 import { timelineOf, type TimelineRow } from './timeline';
 import { useReading } from './useReading';
 
-const FROM_THE_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25, animateAutoScrollToBottom: false };
+const FROM_THE_BOTTOM = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.25,
+  animateAutoScrollToBottom: false,
+};
 const CONTEXT_BEFORE_HIT = 20;
 
 const isFarFromEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) =>
@@ -42,8 +46,15 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
   const [isScrolledBack, setScrolledBack] = useState(false);
   const error = useCached((state) => state.errors[id]);
   const pending = useOutboxItems<MessageWrite>(MESSAGE_KIND, id);
-  const unreadAfter = useReading(conversation, messages.at(-1)?.seq ?? 0, isWatching && !isScrolledBack);
-  const rows = useMemo(() => timelineOf(messages, pending, unreadAfter), [messages, pending, unreadAfter]);
+  const unreadAfter = useReading(
+    conversation,
+    messages.at(-1)?.seq ?? 0,
+    isWatching && !isScrolledBack,
+  );
+  const rows = useMemo(
+    () => timelineOf(messages, pending, unreadAfter),
+    [messages, pending, unreadAfter],
+  );
 
   const firstSeq = messages[0]?.seq ?? 0;
   const lacksHit = hitSeq !== undefined && hitSeq < firstSeq;
@@ -90,7 +101,9 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
         getItemType={(row) => row.kind}
         initialScrollIndex={hitIndex === -1 ? undefined : Math.max(0, hitIndex - 1)}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
-        onStartReached={() => void (firstSeq > 1 && sync.threads.loadBackTo(id, firstSeq - DEFAULT_PAGE_SIZE))}
+        onStartReached={() =>
+          void (firstSeq > 1 && sync.threads.loadBackTo(id, firstSeq - DEFAULT_PAGE_SIZE))
+        }
         onScroll={({ nativeEvent }) => setScrolledBack(isFarFromEnd(nativeEvent))}
         // The keyboard, a suggestion or a growing draft must not cover the last message.
         onLayout={() => void (hitSeq === undefined && !isScrolledBack && toEnd())}
@@ -98,7 +111,15 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       />
-      {isScrolledBack && <IconButton kind="primary" icon={ArrowDown} label={t('toLatest')} onPress={toEnd} style={styles.toLatest} />}
+      {isScrolledBack && (
+        <IconButton
+          kind="primary"
+          icon={ArrowDown}
+          label={t('toLatest')}
+          onPress={toEnd}
+          style={styles.toLatest}
+        />
+      )}
       {menuFor && <MessageMenu message={menuFor} onClose={() => setMenuFor(undefined)} />}
     </View>
   );

@@ -5,14 +5,19 @@ import { useOnline } from '@/api/online';
 import { useConversationSync } from '@/sync/useLiveSync';
 
 /** Marks what the assignee has in view as read, and gives the `seq` after which it was new. */
-export function useReading(conversation: Conversation, shownSeq: number, isWatching: boolean): number | null {
+export function useReading(
+  conversation: Conversation,
+  shownSeq: number,
+  isWatching: boolean,
+): number | null {
   const sync = useConversationSync();
   const isOnline = useOnline();
   const { id, readSeq, unreadCount, assigneeId } = conversation;
   const [unreadAfter, setUnreadAfter] = useState(unreadCount > 0 ? readSeq : null);
   if (!isWatching && unreadCount > 0 && unreadAfter !== readSeq) setUnreadAfter(readSeq);
 
-  const isDue = isWatching && isOnline && assigneeId === sync.meId && unreadCount > 0 && shownSeq > readSeq;
+  const isDue =
+    isWatching && isOnline && assigneeId === sync.meId && unreadCount > 0 && shownSeq > readSeq;
   useEffect(() => {
     if (!isDue) return;
     api.post<Conversation>(`/conversations/${id}/read`, { seq: shownSeq }).then(
