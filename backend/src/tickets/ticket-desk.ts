@@ -14,7 +14,7 @@ import { found, invalid, invalidField, Refusal } from '../platform/errors';
 import { OnEvent } from '../platform/events/events';
 import { Files } from '../platform/files/files.service';
 import { PublicReplies } from './customer/public-replies';
-import { union } from './rules/ticket-diff';
+import { union } from '@contact-center/contract/ticket-diff';
 import { TicketOpener } from './ticket-opener';
 import { TicketStore } from './ticket-store';
 import { asEmployee, SYSTEM } from './tickets.events';

@@ -11,7 +11,7 @@ import type { Db } from '../platform/database/database';
 import { invalidField } from '../platform/errors';
 import { BusinessCalendar } from '../routing/calendar/business-calendar';
 import { mustBeResolvable, withFieldValues } from './rules/field-values';
-import { union } from './rules/ticket-diff';
+import { union } from '@contact-center/contract/ticket-diff';
 import { movedTo } from './rules/ticket-life';
 import { TicketSetups } from './setup/ticket-setup.cache';
 import { breachesAt, policyFor, resolutionClockAt, targetsFor } from './sla/sla-clocks';

@@ -8,7 +8,7 @@ import { Database, type Tx } from '../platform/database/database';
 import { found, invalidField } from '../platform/errors';
 import { ChatLinks } from './customer/chat-links';
 import { PublicReplies } from './customer/public-replies';
-import { diffTickets, union } from './rules/ticket-diff';
+import { diffTickets, union } from '@contact-center/contract/ticket-diff';
 import { eventsFor, movedTo, statusAfterCustomerReply, type EventDraft } from './rules/ticket-life';
 import { TicketEditor } from './ticket-editor';
 import { TicketStore } from './ticket-store';

@@ -8,7 +8,7 @@ import { found } from '../platform/errors';
 import { Files } from '../platform/files/files.service';
 import { Realtime } from '../platform/realtime/realtime';
 import { eventWords, ticketWords } from './rules/search-words';
-import { union } from './rules/ticket-diff';
+import { union } from '@contact-center/contract/ticket-diff';
 import { newEvent, type EventDraft } from './rules/ticket-life';
 import { TicketSetups } from './setup/ticket-setup.cache';
 import { nextTimes } from './sla/sla-clocks';

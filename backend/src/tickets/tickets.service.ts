@@ -8,7 +8,7 @@ import { conflict, invalid, Refusal } from '../platform/errors';
 import { Events } from '../platform/events/events';
 import { Files } from '../platform/files/files.service';
 import { PublicReplies } from './customer/public-replies';
-import { diffTickets, union } from './rules/ticket-diff';
+import { diffTickets, union } from '@contact-center/contract/ticket-diff';
 import { eventsFor } from './rules/ticket-life';
 import { breachesAt } from './sla/sla-clocks';
 import { TicketEditor } from './ticket-editor';

@@ -10,7 +10,7 @@ import { ownRecord } from '../../platform/access/policy';
 import { newId } from '../../platform/database/columns';
 import { Database, lockName, type Tx } from '../../platform/database/database';
 import { found, invalid, invalidField } from '../../platform/errors';
-import { union } from '../rules/ticket-diff';
+import { union } from '@contact-center/contract/ticket-diff';
 import { HAS_FIELDS, tickets } from '../tickets.tables';
 import { TicketSetups, type TicketSetup } from './ticket-setup.cache';
 import { slaPolicies, ticketFields, ticketSettings } from './ticket-setup.tables';

@@ -175,4 +175,6 @@ export const en = {
   general: "Closing and acknowledging",
   autoCloseDays: "Days until a resolved ticket closes",
   acknowledge: "Send customers the number and their private link",
+  fieldsHint: "They appear on every ticket, and in filters, rules and exports.",
+  fromThisChat: "#{{number}}, from this conversation",
 };

@@ -178,4 +178,6 @@ export const zh: Translated<typeof en> = {
   general: "关闭与受理通知",
   autoCloseDays: "已解决的工单多少天后自动关闭",
   acknowledge: "向客户发送工单编号和专属链接",
+  fieldsHint: "显示在每张工单上，也可用于筛选、规则和导出。",
+  fromThisChat: "#{{number}}，来自此会话",
 };

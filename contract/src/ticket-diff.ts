@@ -3,8 +3,8 @@ import {
   type ChangedValue,
   type FieldChange,
   type TrackedTicketField,
-} from '@contact-center/contract/ticket-events';
-import type { TicketFieldValues } from '@contact-center/contract/ticket-fields';
+} from './ticket-events';
+import type { TicketFieldValues } from './ticket-fields';
 
 export type TrackedValues = Record<TrackedTicketField, string | string[] | Date | null> & {
   fields: TicketFieldValues;
