@@ -10,6 +10,7 @@ import { ownRecord } from '../platform/access/policy';
 import type { Db } from '../platform/database/database';
 import { invalidField } from '../platform/errors';
 import { BusinessCalendar } from '../routing/calendar/business-calendar';
+import { RoutingSettingsService } from '../routing/routing-settings.service';
 import { mustBeResolvable, withFieldValues } from './rules/field-values';
 import { union } from '@contact-center/contract/ticket-diff';
 import { movedTo } from './rules/ticket-life';
@@ -24,7 +25,7 @@ const AROUND_THE_CLOCK = new BusinessCalendar(null);
 /** Works out what a ticket would be after a change, or refuses the change. It writes nothing. */
 @Injectable()
 export class TicketEditor {
-  constructor(private readonly setups: TicketSetups) {}
+  constructor(private readonly setups: TicketSetups, private readonly routing: RoutingSettingsService) {}
 
   async edited(db: Db, before: TicketRow, changes: TicketChanges, now: Date): Promise<TicketRow> {
     const { fields } = await this.setups.of(db, before.orgId);
@@ -63,7 +64,7 @@ export class TicketEditor {
     if (isUnmoved || after.source === 'import') return after;
 
     const { policies } = await this.setups.of(db, after.orgId);
-    const calendarOf = (_ticket: TicketRow) => Promise.resolve(AROUND_THE_CLOCK);
+    const calendarOf = (ticket: TicketRow) => policyFor(policies, ticket)?.aroundTheClock ? AROUND_THE_CLOCK : this.routing.calendarFor(ticket.orgId, ticket.departmentId, db);
     // Time so far counts on the calendar under which it passed.
     const stopped = resolutionClockAt(
       { ...after, status: 'pending' },

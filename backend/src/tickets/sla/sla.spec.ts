@@ -66,6 +66,20 @@ describe('SLA', () => {
     expect(await alertsOf(admin, ticket)).toEqual([]);
   });
 
+  it("counts on the organisation's business hours, unless the policy says otherwise", async () => {
+    const { admin } = await companyWithPolicy({ resolutionMinutes: 30 });
+    const urgent = { name: 'Urgent', priority: 'urgent', resolutionMinutes: 30 };
+    await admin.post('/sla-policies', { ...urgent, aroundTheClock: true });
+    const opening = server.clock.in(3 * DAY);
+    const shifts = [{ weekday: opening.getUTCDay() || 7, opens: '09:00', closes: '17:00' }];
+    await admin.patch('/routing', { hours: { schedule: { timeZone: 'UTC', shifts, holidays: [] } } });
+
+    const normal = await admin.post('/tickets', { title: 'Waits for opening' });
+    expect(normal.deadlineAt).toBe(`${opening.toISOString().slice(0, 10)}T09:30:00.000Z`);
+    const { deadlineAt, createdAt } = await admin.post('/tickets', { title: 'Now', priority: 'urgent' });
+    expect(Date.parse(deadlineAt) - Date.parse(createdAt)).toBe(30 * MINUTE);
+  });
+
   it('closes a resolved ticket after the set time', async () => {
     const { admin } = await server.company();
     const ticket = await admin.post('/tickets', { title: 'Done', status: 'resolved' });
