@@ -1,0 +1,1 @@
+export { TicketSettingsScreen as default } from '@/features/tickets/settings/TicketSettingsScreen';
