@@ -25,7 +25,10 @@ const AROUND_THE_CLOCK = new BusinessCalendar(null);
 /** Works out what a ticket would be after a change, or refuses the change. It writes nothing. */
 @Injectable()
 export class TicketEditor {
-  constructor(private readonly setups: TicketSetups, private readonly routing: RoutingSettingsService) {}
+  constructor(
+    private readonly setups: TicketSetups,
+    private readonly routing: RoutingSettingsService,
+  ) {}
 
   async edited(db: Db, before: TicketRow, changes: TicketChanges, now: Date): Promise<TicketRow> {
     const { fields } = await this.setups.of(db, before.orgId);
@@ -64,7 +67,10 @@ export class TicketEditor {
     if (isUnmoved || after.source === 'import') return after;
 
     const { policies } = await this.setups.of(db, after.orgId);
-    const calendarOf = (ticket: TicketRow) => policyFor(policies, ticket)?.aroundTheClock ? AROUND_THE_CLOCK : this.routing.calendarFor(ticket.orgId, ticket.departmentId, db);
+    const calendarOf = (ticket: TicketRow) =>
+      policyFor(policies, ticket)?.aroundTheClock
+        ? AROUND_THE_CLOCK
+        : this.routing.calendarFor(ticket.orgId, ticket.departmentId, db);
     // Time so far counts on the calendar under which it passed.
     const stopped = resolutionClockAt(
       { ...after, status: 'pending' },

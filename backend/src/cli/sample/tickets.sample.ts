@@ -26,7 +26,11 @@ export const sample: Sample = {
     const { order, cause } = await setUp(company);
     const { items: customers } = await as.admin<Page<{ id: string }>>('GET', '/customers');
     const page = app.get(CustomerPage);
-    const inHours = (hours: number) => app.get(Clock).in(hours * HOUR).toISOString();
+    const inHours = (hours: number) =>
+      app
+        .get(Clock)
+        .in(hours * HOUR)
+        .toISOString();
     let opened = 0;
     const open = (input: NewTicket) =>
       as.supervisor<Ticket>('POST', '/tickets', {
@@ -52,7 +56,12 @@ export const sample: Sample = {
     const rater = await customersSide(solved);
     if (rater) await page.rate(rater, 5);
     await open({ title: 'Invoice shows the old company address', tags: ['invoice'] });
-    await open({ title: '退款已申请五天，仍未到账', priority: 'high', dueAt: inHours(5), tags: ['refund'] });
+    await open({
+      title: '退款已申请五天，仍未到账',
+      priority: 'high',
+      dueAt: inHours(5),
+      tags: ['refund'],
+    });
     await open({ title: 'Bulk order quote for 40 desk lamps', priority: 'low', status: 'pending' });
     await open({
       title: 'Parcel marked delivered, but not received',
@@ -72,7 +81,11 @@ export const sample: Sample = {
     await as.admin('PATCH', '/ticket-settings', { acknowledge: true });
 
     const visitor = { channelId: webChannelId };
-    const { token } = await company.withToken()<{ token: string }>('POST', '/widget/visitors', visitor);
+    const { token } = await company.withToken()<{ token: string }>(
+      'POST',
+      '/widget/visitors',
+      visitor,
+    );
     const { conversationId } = await company.withToken(token)<{ conversationId: string }>(
       'POST',
       '/widget/messages',
@@ -88,7 +101,10 @@ export const sample: Sample = {
     });
     const text = `@${people.agent.name} that is the third from this batch; ask for the serial number.`;
     await comment(leak, { text, mentionIds: [people.agent.id] }, as.supervisor);
-    await comment(leak, { text: 'Sorry about that. What is the number under the base?', public: true });
+    await comment(leak, {
+      text: 'Sorry about that. What is the number under the base?',
+      public: true,
+    });
     await as.agent('PATCH', `/tickets/${leak.id}`, { status: 'pending' });
     const writer = await customersSide(leak);
     if (writer) await page.reply(writer, 'It says K2-0931.');

@@ -72,11 +72,16 @@ describe('SLA', () => {
     await admin.post('/sla-policies', { ...urgent, aroundTheClock: true });
     const opening = server.clock.in(3 * DAY);
     const shifts = [{ weekday: opening.getUTCDay() || 7, opens: '09:00', closes: '17:00' }];
-    await admin.patch('/routing', { hours: { schedule: { timeZone: 'UTC', shifts, holidays: [] } } });
+    await admin.patch('/routing', {
+      hours: { schedule: { timeZone: 'UTC', shifts, holidays: [] } },
+    });
 
     const normal = await admin.post('/tickets', { title: 'Waits for opening' });
     expect(normal.deadlineAt).toBe(`${opening.toISOString().slice(0, 10)}T09:30:00.000Z`);
-    const { deadlineAt, createdAt } = await admin.post('/tickets', { title: 'Now', priority: 'urgent' });
+    const { deadlineAt, createdAt } = await admin.post('/tickets', {
+      title: 'Now',
+      priority: 'urgent',
+    });
     expect(Date.parse(deadlineAt) - Date.parse(createdAt)).toBe(30 * MINUTE);
   });
 

@@ -12,7 +12,8 @@ import { useT } from './i18n';
 import { useTickets } from './ticket-data';
 import { Reference } from './TicketReferences';
 
-const openForm = (params: Record<string, string>) => router.push({ pathname: '/tickets/new', params });
+const openForm = (params: Record<string, string>) =>
+  router.push({ pathname: '/tickets/new', params });
 
 export function useCreateTicketAction(conversation: Conversation): MenuItem {
   const onPress = () => openForm({ conversationId: conversation.id });
@@ -20,21 +21,36 @@ export function useCreateTicketAction(conversation: Conversation): MenuItem {
 }
 
 /** With a conversation, its own tickets are marked, and a new one is linked to it. */
-export function CustomerTickets({ customerId, conversationId }: { customerId: string; conversationId?: string }) {
+export function CustomerTickets({
+  customerId,
+  conversationId,
+}: {
+  customerId: string;
+  conversationId?: string;
+}) {
   const t = useT();
   const list = useTickets({ customerId, limit: 10 });
   const create = () => openForm(conversationId ? { conversationId } : { customerId });
   return (
-    <Section title={t('tickets')} action={<IconButton kind="secondary" icon={Plus} label={t('newTicket')} onPress={create} />}>
+    <Section
+      title={t('tickets')}
+      action={<IconButton kind="secondary" icon={Plus} label={t('newTicket')} onPress={create} />}
+    >
       {list.items?.map((ticket) => (
         <Reference
           key={ticket.id}
           ticket={ticket}
-          caption={conversationId && ticket.conversationId === conversationId ? t('fromThisChat', { number: ticket.number }) : undefined}
+          caption={
+            conversationId && ticket.conversationId === conversationId
+              ? t('fromThisChat', { number: ticket.number })
+              : undefined
+          }
         />
       )) ?? <Pending query={list} />}
       {list.items?.length === 0 && <Text variant="small">{t('noTickets')}</Text>}
-      {list.loadMore && <Button kind="plain" label={t('earlier')} onPress={() => void list.loadMore?.()} />}
+      {list.loadMore && (
+        <Button kind="plain" label={t('earlier')} onPress={() => void list.loadMore?.()} />
+      )}
     </Section>
   );
 }

@@ -29,11 +29,18 @@ export function Countdown({ to, words }: { to: string; words: 'replyIn' | 'resol
   const left = Date.parse(to) - useNow(10_000);
   const time = formatDuration(Math.abs(left));
   if (left <= 0) return <Chip icon={Clock} tone="danger" label={t('lateBy', { time })} />;
-  return <Chip icon={Clock} tone={left < SOON_MS ? 'attention' : 'neutral'} label={t(words, { time })} />;
+  return (
+    <Chip icon={Clock} tone={left < SOON_MS ? 'attention' : 'neutral'} label={t(words, { time })} />
+  );
 }
 
 export function DeadlineChip({ ticket: { deadlineAt, sla } }: { ticket: Ticket }) {
   if (!deadlineAt) return null;
   if (deadlineAt === sla.firstResponse?.dueAt) return <Countdown to={deadlineAt} words="replyIn" />;
-  return <Countdown to={deadlineAt} words={deadlineAt === sla.resolution?.dueAt ? 'resolveIn' : 'dueIn'} />;
+  return (
+    <Countdown
+      to={deadlineAt}
+      words={deadlineAt === sla.resolution?.dueAt ? 'resolveIn' : 'dueIn'}
+    />
+  );
 }

@@ -1,4 +1,8 @@
-import type { SimilarTickets, SimilarTicketsQuery, TicketReference } from '@contact-center/contract/tickets';
+import type {
+  SimilarTickets,
+  SimilarTicketsQuery,
+  TicketReference,
+} from '@contact-center/contract/tickets';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRecord } from '@/api/queries';
@@ -19,7 +23,11 @@ interface ReferenceProps {
 export function Reference({ ticket, caption = `#${ticket.number}`, action }: ReferenceProps) {
   return (
     <Row gap="none">
-      <Touchable role="link" onPress={() => router.push(`/tickets/${ticket.id}`)} style={{ flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' }}>
+      <Touchable
+        role="link"
+        onPress={() => router.push(`/tickets/${ticket.id}`)}
+        style={{ flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' }}
+      >
         <Row>
           <Column grow gap="none">
             <Text variant="label" numberOfLines={2}>

@@ -1,5 +1,9 @@
 import { excerpt } from '@contact-center/contract/text';
-import type { ChangedValue, FieldChange, TrackedTicketField } from '@contact-center/contract/ticket-events';
+import type {
+  ChangedValue,
+  FieldChange,
+  TrackedTicketField,
+} from '@contact-center/contract/ticket-events';
 import type { TicketPriority, TicketStatus } from '@contact-center/contract/tickets';
 import { useDepartments, useEmployees } from '@/api/directory';
 import { formatTime } from '@/i18n/time';
@@ -15,7 +19,8 @@ export function useChangeWords(): (change: FieldChange) => string {
   const shown = (field: FieldChange['field'], value: ChangedValue): string => {
     if (value === null) return field === 'assigneeId' ? t('unassigned') : '—';
     if (value === true) return t('yes');
-    if (field === 'status' || field === 'priority') return t(value as TicketStatus | TicketPriority);
+    if (field === 'status' || field === 'priority')
+      return t(value as TicketStatus | TicketPriority);
     if (field === 'dueAt') return formatTime(String(value));
     const isId = ['assigneeId', 'departmentId', 'followerIds'].includes(field);
     return isId ? (named.find(({ id }) => id === value)?.name ?? '…') : excerpt(String(value), 80);
@@ -23,7 +28,8 @@ export function useChangeWords(): (change: FieldChange) => string {
 
   const howChanged = ({ field, from, to }: FieldChange): string => {
     if (field === 'customerId') return t('edited');
-    if (!Array.isArray(from) || !Array.isArray(to)) return `${shown(field, from)} → ${shown(field, to)}`;
+    if (!Array.isArray(from) || !Array.isArray(to))
+      return `${shown(field, from)} → ${shown(field, to)}`;
     const onlyIn = (verb: 'added' | 'removed', list: string[], other: string[]) => {
       const names = list.filter((one) => !other.includes(one)).map((one) => shown(field, one));
       return names.length > 0 ? [t(verb, { names: names.join(', ') })] : [];

@@ -35,7 +35,12 @@ export function useActorName() {
 }
 
 /** A note and a reply differ in colour, side, icon and words, so that nobody mistakes one. */
-export function Bubble({ look, heading, text, children }: PropsWithChildren<{ look: Look; heading: string; text: string }>) {
+export function Bubble({
+  look,
+  heading,
+  text,
+  children,
+}: PropsWithChildren<{ look: Look; heading: string; text: string }>) {
   const styles = useStyles();
   const ink = look === 'reply' ? 'onAccent' : 'text';
   const headingInk = ({ note: 'attention', reply: 'onAccent' } as const)[look as 'note' | 'reply'];
@@ -95,11 +100,14 @@ export function CommentCard({ event, text = event.text }: { event: TicketEvent; 
     fromNumber && t('fromNumber', { number: fromNumber }),
     deliveryState && !hasFailed && t(deliveryState),
   ];
-  const heading = kind === 'acknowledgement' ? t(kind) : look === 'customer' ? who : `${t(look)} · ${who}`;
+  const heading =
+    kind === 'acknowledgement' ? t(kind) : look === 'customer' ? who : `${t(look)} · ${who}`;
   return (
     <Bubble look={look} heading={heading} text={isQuoteShown ? `${text}\n\n${quoted}` : text}>
       <AttachmentList attachments={event.attachments} />
-      {quoted && !isQuoteShown ? <Button kind="plain" label={t('showQuoted')} onPress={() => setQuoteShown(true)} /> : null}
+      {quoted && !isQuoteShown ? (
+        <Button kind="plain" label={t('showQuoted')} onPress={() => setQuoteShown(true)} />
+      ) : null}
       <Text variant="tiny">{facts.filter(Boolean).join(' · ')}</Text>
       <Failure event={event} />
     </Bubble>

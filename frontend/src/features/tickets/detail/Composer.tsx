@@ -15,6 +15,7 @@ import { AttachButton } from '@/features/attachments/AttachButton';
 import { PendingFiles } from '@/features/attachments/PendingFiles';
 import { MentionPicker, SavedReplyPicker } from '@/features/compose/Completions';
 import { mentionedIn } from '@/features/compose/triggers';
+import { TicketSuggestions } from '@/features/suggestions/SuggestionBar';
 import { changeDraft, draftOf, useDraft } from '@/sync/drafts';
 import { makeStyles, space, useColors } from '@/theme';
 import { useT } from '../i18n';
@@ -47,7 +48,9 @@ export function Composer({ ticket, route }: { ticket: Ticket; route?: ReplyRoute
   const colors = useColors();
   const channelName = useChannelName();
   const colleagues = useEmployees().filter(({ active }) => active);
-  const [mode, setMode] = useState<Mode>(() => (draftOf(draftKey(ticket, 'reply')).text ? 'reply' : 'note'));
+  const [mode, setMode] = useState<Mode>(() =>
+    draftOf(draftKey(ticket, 'reply')).text ? 'reply' : 'note',
+  );
   const key = draftKey(ticket, mode);
   const { text, files } = useDraft(key);
   const isNote = mode === 'note';
@@ -76,16 +79,36 @@ export function Composer({ ticket, route }: { ticket: Ticket; route?: ReplyRoute
     if (ticket.status === 'closed') return t('closedNotice');
     if (!route) return t('replyHintUnknown');
     if (route.via === 'none') return t('unreachable');
-    return t('replyHint', { way: route.via === 'email' ? route.address : channelName(route.channelType) });
+    return t('replyHint', {
+      way: route.via === 'email' ? route.address : channelName(route.channelType),
+    });
   };
 
   return (
     <Column gap="xs" style={[styles.composer, isNote && styles.note]}>
       <Viewers ticketId={ticket.id} isTyping={text !== ''} />
       <Row>
-        <ToggleChip icon={Lock} label={t('note')} selected={isNote} onPress={() => setMode('note')} />
-        <ToggleChip icon={Send} label={t('reply')} selected={!isNote} onPress={() => setMode('reply')} />
+        <ToggleChip
+          icon={Lock}
+          label={t('note')}
+          selected={isNote}
+          onPress={() => setMode('note')}
+        />
+        <ToggleChip
+          icon={Send}
+          label={t('reply')}
+          selected={!isNote}
+          onPress={() => setMode('reply')}
+        />
       </Row>
+      {!isNote && !isBlocked && (
+        <TicketSuggestions
+          ticketId={ticket.id}
+          version={ticket.updatedAt}
+          draft={text}
+          onFill={setText}
+        />
+      )}
       <SavedReplyPicker text={text} onChange={setText} customerName={ticket.customerName} />
       {isNote && <MentionPicker text={text} onChange={setText} />}
       <PendingFiles files={files} onChange={setFiles} />
@@ -105,14 +128,24 @@ export function Composer({ ticket, route }: { ticket: Ticket; route?: ReplyRoute
           {hint()}
         </Text>
         <AttachButton files={files} onChange={setFiles} />
-        <Button kind="primary" label={t(isNote ? 'addNote' : 'sendReply')} disabled={isBlocked || (!text.trim() && files.length === 0)} onPress={send} />
+        <Button
+          kind="primary"
+          label={t(isNote ? 'addNote' : 'sendReply')}
+          disabled={isBlocked || (!text.trim() && files.length === 0)}
+          onPress={send}
+        />
       </Row>
     </Column>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  composer: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderTopWidth: 1, borderTopColor: colors.line },
+  composer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
   note: { backgroundColor: colors.attentionFill },
   box: { maxHeight: 160, paddingVertical: space.sm, textAlignVertical: 'top' },
   tall: { minHeight: 112 },

@@ -19,9 +19,15 @@ import { ticketPath, useTicketFields } from '../ticket-data';
 import { Countdown } from '../TicketChips';
 import { Reference, Similar } from '../TicketReferences';
 
-const CLOCK_TONES = { running: 'neutral', paused: 'neutral', met: 'success', breached: 'danger' } as const;
+const CLOCK_TONES = {
+  running: 'neutral',
+  paused: 'neutral',
+  met: 'success',
+  breached: 'danger',
+} as const;
 
-export const useTicketContext = (id: string) => useRecord<TicketContext>(`${ticketPath(id)}/context`).data;
+export const useTicketContext = (id: string) =>
+  useRecord<TicketContext>(`${ticketPath(id)}/context`).data;
 
 function Clock({ name, clock }: { name: 'firstResponse' | 'resolution'; clock: SlaClock | null }) {
   const t = useT();
@@ -54,7 +60,15 @@ function Links({ ticket }: { ticket: Ticket }) {
           key={other.id}
           ticket={other}
           caption={t(relation, { number: other.number })}
-          action={relation === 'related' && <IconButton icon={X} label={t('unlink', { number: other.number })} onPress={() => unlink.run(other.id)} />}
+          action={
+            relation === 'related' && (
+              <IconButton
+                icon={X}
+                label={t('unlink', { number: other.number })}
+                onPress={() => unlink.run(other.id)}
+              />
+            )
+          }
         />
       ))}
     </Column>
@@ -71,8 +85,18 @@ export function Details({ ticket }: { ticket: Ticket }) {
     <ScrollView tabIndex={0} contentContainerStyle={{ padding: space.lg, gap: space.lg }}>
       {customerId && (
         <Column gap="none">
-          <LinkRow icon={User} label={ticket.customerName ?? t('customerId')} onPress={() => router.push(`/customers/${customerId}`)} />
-          {conversationId && <LinkRow icon={MessageCircle} label={t('openConversation')} onPress={() => router.push(`/inbox/${conversationId}`)} />}
+          <LinkRow
+            icon={User}
+            label={ticket.customerName ?? t('customerId')}
+            onPress={() => router.push(`/customers/${customerId}`)}
+          />
+          {conversationId && (
+            <LinkRow
+              icon={MessageCircle}
+              label={t('openConversation')}
+              onPress={() => router.push(`/inbox/${conversationId}`)}
+            />
+          )}
           <Divider />
         </Column>
       )}
@@ -89,7 +113,9 @@ export function Details({ ticket }: { ticket: Ticket }) {
           </Row>
         </Fact>
       )}
-      {followers.length > 0 && <Fact label={t('followerIds')}>{followers.map(({ name }) => name).join(', ')}</Fact>}
+      {followers.length > 0 && (
+        <Fact label={t('followerIds')}>{followers.map(({ name }) => name).join(', ')}</Fact>
+      )}
       {fields.map(({ id, label, type }) => (
         <Fact key={id} label={label}>
           {type === 'checkbox' ? t(ticket.fields[id] ? 'yes' : 'no') : ticket.fields[id]}

@@ -1,5 +1,10 @@
 import { missingToResolve } from '@contact-center/contract/ticket-fields';
-import { nextStatuses, type Ticket, type TicketChanges, type TicketStatus } from '@contact-center/contract/tickets';
+import {
+  nextStatuses,
+  type Ticket,
+  type TicketChanges,
+  type TicketStatus,
+} from '@contact-center/contract/tickets';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { refresh, useAction } from '@/api/queries';
@@ -44,9 +49,18 @@ export function QuickChanges({ ticket }: { ticket: Ticket }) {
     ...colleagues.filter(({ value }) => value !== me.id),
   ];
   const menus = {
-    status: nextStatuses(ticket.status).map((status) => ({ label: t(status), onPress: () => moveTo(status) })),
-    priority: priorities.map(({ value, label }) => ({ label, onPress: () => run({ priority: value }) })),
-    assigneeId: assignees.map(({ value, label }) => ({ label, onPress: () => run({ assigneeId: value }) })),
+    status: nextStatuses(ticket.status).map((status) => ({
+      label: t(status),
+      onPress: () => moveTo(status),
+    })),
+    priority: priorities.map(({ value, label }) => ({
+      label,
+      onPress: () => run({ priority: value }),
+    })),
+    assigneeId: assignees.map(({ value, label }) => ({
+      label,
+      onPress: () => run({ assigneeId: value }),
+    })),
   };
   const values: [Choice, string][] = [
     ['status', t(ticket.status)],
@@ -58,7 +72,13 @@ export function QuickChanges({ ticket }: { ticket: Ticket }) {
   return (
     <Row gap="xs" align="stretch">
       {values.map(([choice, value]) => (
-        <Touchable key={choice} aria-label={`${t(choice)}: ${value}`} disabled={busy || isClosed} onPress={() => setSheet(choice)} style={styles.choice}>
+        <Touchable
+          key={choice}
+          aria-label={`${t(choice)}: ${value}`}
+          disabled={busy || isClosed}
+          onPress={() => setSheet(choice)}
+          style={styles.choice}
+        >
           <Column grow gap="none">
             <Text variant="tiny">{t(choice)}</Text>
             <Text variant="label" numberOfLines={1}>
@@ -81,7 +101,9 @@ export function QuickChanges({ ticket }: { ticket: Ticket }) {
           }}
         />
       )}
-      {sheet && sheet !== 'resolve' && sheet !== 'close' && <MenuSheet title={t(sheet)} items={menus[sheet]} onClose={close} />}
+      {sheet && sheet !== 'resolve' && sheet !== 'close' && (
+        <MenuSheet title={t(sheet)} items={menus[sheet]} onClose={close} />
+      )}
     </Row>
   );
 }

@@ -31,7 +31,10 @@ export function RelateSheet({ ticket, how, onClose }: RelateProps) {
     status: how === 'merge' ? ['open', 'in_progress', 'pending', 'resolved'] : undefined,
   });
   const path = ticketPath(ticket.id);
-  const link = useAction((ticketId: string) => api.post(`${path}/links`, { ticketId }), { refresh: [path], onDone: onClose });
+  const link = useAction((ticketId: string) => api.post(`${path}/links`, { ticketId }), {
+    refresh: [path],
+    onDone: onClose,
+  });
   const merge = useAction((intoId: string) => api.post<Ticket>(`${path}/merge`, { intoId }), {
     refresh: ['/tickets'],
     onDone: ({ id }) => {
@@ -41,8 +44,11 @@ export function RelateSheet({ ticket, how, onClose }: RelateProps) {
   });
 
   if (target) {
-    const customersDiffer = ticket.customerId && target.customerId && ticket.customerId !== target.customerId;
-    const warning = customersDiffer ? `\n\n${t('mergeOtherCustomer', { name: target.customerName })}` : '';
+    const customersDiffer =
+      ticket.customerId && target.customerId && ticket.customerId !== target.customerId;
+    const warning = customersDiffer
+      ? `\n\n${t('mergeOtherCustomer', { name: target.customerName })}`
+      : '';
     return (
       <Confirm
         kind="primary"
@@ -60,7 +66,11 @@ export function RelateSheet({ ticket, how, onClose }: RelateProps) {
     <Sheet title={t(how)} onClose={onClose}>
       <SearchField label={t('searchTickets')} value={search} onChange={setSearch} />
       {others?.map((other) => (
-        <TicketRow key={other.id} ticket={other} onPress={() => (how === 'merge' ? setTarget(other) : link.run(other.id))} />
+        <TicketRow
+          key={other.id}
+          ticket={other}
+          onPress={() => (how === 'merge' ? setTarget(other) : link.run(other.id))}
+        />
       )) ?? <Pending query={list} />}
       {others?.length === 0 && <Empty title={common('noMatches')} />}
     </Sheet>

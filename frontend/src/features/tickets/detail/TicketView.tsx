@@ -36,20 +36,31 @@ function Actions({ ticket }: { ticket: Ticket }) {
   const customerUrl = useTicketContext(ticket.id)?.customerUrl;
   const follows = ticket.followerIds.includes(useMe().id);
   const path = `${ticketPath(ticket.id)}/follow`;
-  const follow = useAction(() => (follows ? api.delete<Ticket>(path) : api.put<Ticket>(path)), { onDone: showTicket });
-  const copy = (url: string) => void setStringAsync(url).then(() => showDone(common('copied')), showError);
+  const follow = useAction(() => (follows ? api.delete<Ticket>(path) : api.put<Ticket>(path)), {
+    onDone: showTicket,
+  });
+  const copy = (url: string) =>
+    void setStringAsync(url).then(() => showDone(common('copied')), showError);
   const isOpen = ticket.status !== 'closed';
   const close = () => setSheet(undefined);
   return (
     <>
-      {isOpen && <IconButton icon={Pencil} label={t('editTicket')} onPress={() => setSheet('edit')} />}
+      {isOpen && (
+        <IconButton icon={Pencil} label={t('editTicket')} onPress={() => setSheet('edit')} />
+      )}
       <Menu
         label={t('ticketActions')}
         items={[
-          isOpen && { label: t(follows ? 'unfollow' : 'follow'), icon: Bell, onPress: () => follow.run() },
+          isOpen && {
+            label: t(follows ? 'unfollow' : 'follow'),
+            icon: Bell,
+            onPress: () => follow.run(),
+          },
           { label: t('link'), icon: Link, onPress: () => setSheet('link') },
           isOpen && { label: t('merge'), icon: GitMerge, onPress: () => setSheet('merge') },
-          customerUrl ? { label: t('copyCustomerLink'), icon: Copy, onPress: () => copy(customerUrl) } : null,
+          customerUrl
+            ? { label: t('copyCustomerLink'), icon: Copy, onPress: () => copy(customerUrl) }
+            : null,
         ]}
       />
       {sheet === 'edit' && <EditTicketSheet ticket={ticket} onClose={close} />}
@@ -68,7 +79,10 @@ export function TicketView({ ticket }: { ticket: Ticket }) {
   const { mergedIntoId } = ticket;
   return (
     <Column grow gap="none">
-      <Column gap="xs" style={{ paddingHorizontal: space.lg, paddingBottom: isWide ? space.md : 0 }}>
+      <Column
+        gap="xs"
+        style={{ paddingHorizontal: space.lg, paddingBottom: isWide ? space.md : 0 }}
+      >
         <Header
           title={`#${ticket.number}`}
           subtitle={ticket.customerName ?? undefined}
@@ -80,12 +94,29 @@ export function TicketView({ ticket }: { ticket: Ticket }) {
             </>
           }
         />
-        <Text variant="heading" selectable numberOfLines={tab === 'details' || isWide ? undefined : 2} style={{ marginBottom: space.xs }}>
+        <Text
+          variant="heading"
+          selectable
+          numberOfLines={tab === 'details' || isWide ? undefined : 2}
+          style={{ marginBottom: space.xs }}
+        >
           {ticket.title}
         </Text>
         <QuickChanges ticket={ticket} />
-        {mergedIntoId && <Notice tone="neutral" text={t('mergedNotice')} action={<Button label={t('openIt')} onPress={() => open(mergedIntoId)} />} />}
-        {!isWide && <Tabs value={tab} onChange={setTab} tabs={(['timeline', 'details'] as const).map((value) => ({ value, label: t(value) }))} />}
+        {mergedIntoId && (
+          <Notice
+            tone="neutral"
+            text={t('mergedNotice')}
+            action={<Button label={t('openIt')} onPress={() => open(mergedIntoId)} />}
+          />
+        )}
+        {!isWide && (
+          <Tabs
+            value={tab}
+            onChange={setTab}
+            tabs={(['timeline', 'details'] as const).map((value) => ({ value, label: t(value) }))}
+          />
+        )}
       </Column>
       {isWide && <Divider />}
       {isWide || tab === 'timeline' ? (

@@ -50,7 +50,10 @@ function Entry({ event, ticket }: { event: TicketEvent; ticket: Ticket }) {
   // An agent's description can be edited, so it is shown as it stands now.
   const isDescription = kind === 'created' && !event.public && !fromNumber;
   const text = isDescription ? ticket.description : event.text;
-  const hasWords = kind === 'created' ? text || attachments.length > 0 : kind === 'comment' || kind === 'acknowledgement';
+  const hasWords =
+    kind === 'created'
+      ? text || attachments.length > 0
+      : kind === 'comment' || kind === 'acknowledgement';
   return hasWords ? <CommentCard event={event} text={text} /> : <EventLine event={event} />;
 }
 
@@ -79,13 +82,18 @@ export function Timeline({ ticket }: { ticket: Ticket }) {
       onLayout={keepAtEnd}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-        const isNearEnd = contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END;
+        const isNearEnd =
+          contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END;
         if (isNearEnd || contentOffset.y < lastOffset.current) followsEnd.current = isNearEnd;
         lastOffset.current = contentOffset.y;
       }}
     >
-      {list.loadMore && <Button kind="plain" label={t('earlier')} onPress={() => void list.loadMore?.()} />}
-      {!list.items && ticket.description ? <Bubble look="description" heading={t('description')} text={ticket.description} /> : null}
+      {list.loadMore && (
+        <Button kind="plain" label={t('earlier')} onPress={() => void list.loadMore?.()} />
+      )}
+      {!list.items && ticket.description ? (
+        <Bubble look="description" heading={t('description')} text={ticket.description} />
+      ) : null}
       {!list.items && <Pending query={list} />}
       {events.map((event) => (
         <Entry key={event.id} event={event} ticket={ticket} />

@@ -65,7 +65,12 @@ export function ResolveSheet({ ticket, onClose }: EditProps) {
     onClose();
   });
   return (
-    <FormSheet form={form} title={t('requiredToResolve')} submitLabel={t('resolve')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('requiredToResolve')}
+      submitLabel={t('resolve')}
+      onClose={onClose}
+    >
       <CustomFields form={form} fields={missing} />
     </FormSheet>
   );

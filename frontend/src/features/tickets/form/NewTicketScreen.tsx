@@ -2,7 +2,12 @@ import type { Page } from '@contact-center/contract/api';
 import type { Conversation } from '@contact-center/contract/conversations';
 import type { Message } from '@contact-center/contract/messages';
 import { excerpt } from '@contact-center/contract/text';
-import { MAX_TICKET_TEXT, MAX_TICKET_TITLE, NewTicket, type Ticket } from '@contact-center/contract/tickets';
+import {
+  MAX_TICKET_TEXT,
+  MAX_TICKET_TITLE,
+  NewTicket,
+  type Ticket,
+} from '@contact-center/contract/tickets';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -31,7 +36,9 @@ import { NEW_TICKET, queueTicket } from '../ticket-writes';
 import { Similar } from '../TicketReferences';
 import { FurtherFields, MainFields, type TicketForm } from './TicketFields';
 
-type Params = Partial<Record<'title' | 'description' | 'customerId' | 'conversationId' | 'unsent', string>>;
+type Params = Partial<
+  Record<'title' | 'description' | 'customerId' | 'conversationId' | 'unsent', string>
+>;
 
 /** The customer's side of the conversation's last messages. */
 function usePrefill(conversationId: string | undefined) {
@@ -39,7 +46,9 @@ function usePrefill(conversationId: string | undefined) {
   const conversation = useRecord<Conversation>(path, undefined, { cache: false });
   const latest = { latest: true, limit: 20 };
   const thread = useRecord<Page<Message>>(path && `${path}/messages`, latest, { cache: false });
-  const said = (thread.data?.items ?? []).filter(({ sender, body }) => sender === 'customer' && body).map(({ body }) => body);
+  const said = (thread.data?.items ?? [])
+    .filter(({ sender, body }) => sender === 'customer' && body)
+    .map(({ body }) => body);
   const longest = [...said].sort((a, b) => b.length - a.length)[0];
   return {
     isLoading: path !== null && [conversation, thread].some(({ data, error }) => !data && !error),
@@ -72,8 +81,13 @@ function NewTicketForm({ defaults, draftKey, unsentId, customerName }: FormProps
   const create = async (ticket: NewTicket): Promise<Ticket | undefined> => {
     try {
       if (!useOnline.getState() && !unsent) return undefined;
-      const uploaded = await Promise.all([...(unsent?.files ?? []), ...files].map((file) => uploadFile(file)));
-      return await api.post<Ticket>('/tickets', { ...ticket, attachmentIds: uploaded.map(({ id }) => id) });
+      const uploaded = await Promise.all(
+        [...(unsent?.files ?? []), ...files].map((file) => uploadFile(file)),
+      );
+      return await api.post<Ticket>('/tickets', {
+        ...ticket,
+        attachmentIds: uploaded.map(({ id }) => id),
+      });
     } catch (error) {
       if (error instanceof ApiError && error.status === 0 && !unsent) return undefined;
       throw error;
@@ -102,12 +116,19 @@ function NewTicketForm({ defaults, draftKey, unsentId, customerName }: FormProps
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values, name }) => name && changeDraft(draftKey, { text: JSON.stringify(values) }),
+        callback: ({ values, name }) =>
+          name && changeDraft(draftKey, { text: JSON.stringify(values) }),
       }),
     [subscribe, draftKey],
   );
-  const [title = '', customerId] = useWatch({ control: form.control, name: ['title', 'customerId'] });
-  const similarTo = { title: useSettled(title.slice(0, MAX_TICKET_TITLE), 400), customerId: customerId ?? undefined };
+  const [title = '', customerId] = useWatch({
+    control: form.control,
+    name: ['title', 'customerId'],
+  });
+  const similarTo = {
+    title: useSettled(title.slice(0, MAX_TICKET_TITLE), 400),
+    customerId: customerId ?? undefined,
+  };
   const fields = form as unknown as TicketForm;
   const setFiles = (next: typeof files) => changeDraft(draftKey, { files: next });
   const discard = () => {
@@ -116,11 +137,23 @@ function NewTicketForm({ defaults, draftKey, unsentId, customerName }: FormProps
   };
 
   return (
-    <Screen title={t('newTicket')} back="/tickets" actions={<Button kind="primary" label={t('createTicket')} busy={form.busy} onPress={form.submit} />}>
+    <Screen
+      title={t('newTicket')}
+      back="/tickets"
+      actions={
+        <Button kind="primary" label={t('createTicket')} busy={form.busy} onPress={form.submit} />
+      }
+    >
       <FormFailure form={form} />
-      {customerName ? <Notice tone="neutral" text={t('linkedToChat', { name: customerName })} /> : null}
+      {customerName ? (
+        <Notice tone="neutral" text={t('linkedToChat', { name: customerName })} />
+      ) : null}
       <Card>
-        <MainFields form={fields} hasFixedCustomer={Boolean(defaults.conversationId)} underTitle={<Similar query={similarTo} />} />
+        <MainFields
+          form={fields}
+          hasFixedCustomer={Boolean(defaults.conversationId)}
+          underTitle={<Similar query={similarTo} />}
+        />
         <Column gap="xs">
           <Row>
             <Text variant="label" grow>
@@ -154,5 +187,12 @@ export function NewTicketScreen() {
     conversationId,
   };
   const draftKey = ['ticket:new', unsent, conversationId, customerId, title].join(':');
-  return <NewTicketForm key={draftKey} {...{ defaults, draftKey }} unsentId={unsent} customerName={prefill.customerName} />;
+  return (
+    <NewTicketForm
+      key={draftKey}
+      {...{ defaults, draftKey }}
+      unsentId={unsent}
+      customerName={prefill.customerName}
+    />
+  );
 }

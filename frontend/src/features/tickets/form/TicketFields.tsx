@@ -20,20 +20,42 @@ function CustomField({ form, field }: { form: TicketForm; field: TicketField }) 
   const props = { form, name: `fields.${field.id}` as const, label, hint };
   if (type === 'checkbox') return <ToggleField {...props} />;
   if (type === 'choice') {
-    const options = choices.map((value): { value: TicketFieldValue | null; label: string } => ({ value, label: value }));
-    return <SelectField {...props} options={[{ value: null, label: common('none') }, ...options]} />;
+    const options = choices.map((value): { value: TicketFieldValue | null; label: string } => ({
+      value,
+      label: value,
+    }));
+    return (
+      <SelectField {...props} options={[{ value: null, label: common('none') }, ...options]} />
+    );
   }
   // A phone's number pad has no minus sign.
-  return <TextField {...props} kind={type === 'text' ? 'text' : 'literal'} placeholder={type === 'date' ? 'YYYY-MM-DD' : undefined} />;
+  return (
+    <TextField
+      {...props}
+      kind={type === 'text' ? 'text' : 'literal'}
+      placeholder={type === 'date' ? 'YYYY-MM-DD' : undefined}
+    />
+  );
 }
 
 function CustomerField({ form }: { form: TicketForm }) {
-  const { value, ...field } = useField<string | null | undefined, TicketChanges>({ form, name: 'customerId' });
+  const { value, ...field } = useField<string | null | undefined, TicketChanges>({
+    form,
+    name: 'customerId',
+  });
   return <CustomerPicker label={useT()('customerId')} value={value ?? null} {...field} />;
 }
 
 /** What most tickets need. `underTitle` is for hints at duplicates. */
-export function MainFields({ form, underTitle, hasFixedCustomer }: { form: TicketForm; underTitle?: ReactNode; hasFixedCustomer?: boolean }) {
+export function MainFields({
+  form,
+  underTitle,
+  hasFixedCustomer,
+}: {
+  form: TicketForm;
+  underTitle?: ReactNode;
+  hasFixedCustomer?: boolean;
+}) {
   const t = useT();
   const { priorities, colleagues } = useTicketOptions();
   return (
@@ -42,7 +64,12 @@ export function MainFields({ form, underTitle, hasFixedCustomer }: { form: Ticke
       {underTitle}
       <TextField form={form} name="description" label={t('description')} multiline />
       <SelectField form={form} name="priority" label={t('priority')} options={priorities} />
-      <SelectField form={form} name="assigneeId" label={t('assigneeId')} options={[{ value: null, label: t('unassigned') }, ...colleagues]} />
+      <SelectField
+        form={form}
+        name="assigneeId"
+        label={t('assigneeId')}
+        options={[{ value: null, label: t('unassigned') }, ...colleagues]}
+      />
       {!hasFixedCustomer && <CustomerField form={form} />}
     </>
   );
@@ -54,10 +81,20 @@ export function FurtherFields({ form }: { form: TicketForm }) {
   const { departments, colleagues } = useTicketOptions();
   return (
     <>
-      <SelectField form={form} name="departmentId" label={t('departmentId')} options={[{ value: null, label: common('none') }, ...departments]} />
+      <SelectField
+        form={form}
+        name="departmentId"
+        label={t('departmentId')}
+        options={[{ value: null, label: common('none') }, ...departments]}
+      />
       <TimeField form={form} name="dueAt" label={t('dueAt')} />
       <ListField form={form} name="tags" label={t('tags')} kind="literal" />
-      <MultiSelectField form={form} name="followerIds" label={t('followerIds')} options={colleagues} />
+      <MultiSelectField
+        form={form}
+        name="followerIds"
+        label={t('followerIds')}
+        options={colleagues}
+      />
       <CustomFields form={form} fields={useTicketFields()} />
     </>
   );

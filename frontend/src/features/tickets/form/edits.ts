@@ -12,12 +12,16 @@ function asStored(typed: unknown, stored: unknown): unknown {
 /** Only what the user changed, so that saving never writes back an old value of something else. */
 export function editsOf(base: Ticket, typed: TicketChanges): TicketChanges {
   const fields = Object.fromEntries(
-    Object.entries(typed.fields ?? base.fields).map(([id, value]) => [id, asStored(value, base.fields[id])]),
+    Object.entries(typed.fields ?? base.fields).map(([id, value]) => [
+      id,
+      asStored(value, base.fields[id]),
+    ]),
   );
-  const edits: Record<string, unknown> & TicketChanges = {};
+  const edits: TicketChanges = {};
   for (const { field, to } of diffTickets(base, { ...base, ...typed, fields } as Ticket)) {
-    if (field.startsWith(CUSTOM)) edits.fields = { ...edits.fields, [field.slice(CUSTOM.length)]: to };
-    else edits[field] = to;
+    if (field.startsWith(CUSTOM))
+      edits.fields = { ...edits.fields, [field.slice(CUSTOM.length)]: to };
+    else Object.assign(edits, { [field]: to });
   }
   return edits;
 }

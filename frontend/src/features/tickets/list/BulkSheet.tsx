@@ -1,4 +1,8 @@
-import { BulkTicketChanges, type BulkTicketResult, type Ticket } from '@contact-center/contract/tickets';
+import {
+  BulkTicketChanges,
+  type BulkTicketResult,
+  type Ticket,
+} from '@contact-center/contract/tickets';
 import { useState } from 'react';
 import { api } from '@/api/client';
 import { refresh } from '@/api/queries';
@@ -33,7 +37,11 @@ export function BulkSheet({ tickets, onClose, onDone }: BulkSheetProps) {
     const count = results.filter(({ error }) => !error).length;
     const refusedFirst = [...results].sort((a, b) => Number(!a.error) - Number(!b.error));
     return (
-      <Sheet title={t('bulkDone', { count })} onClose={onDone} footer={<Button kind="primary" label={common('done')} onPress={onDone} />}>
+      <Sheet
+        title={t('bulkDone', { count })}
+        onClose={onDone}
+        footer={<Button kind="primary" label={common('done')} onPress={onDone} />}
+      >
         {refusedFirst.map(({ id, error }) => {
           const ticket = tickets.find((ticket) => ticket.id === id);
           return (
@@ -50,7 +58,12 @@ export function BulkSheet({ tickets, onClose, onDone }: BulkSheetProps) {
   }
   return (
     <FormSheet form={form} title={t('selected', { count: tickets.length })} onClose={onClose}>
-      <SelectField form={form} name="assigneeId" label={t('assigneeId')} options={options.colleagues} />
+      <SelectField
+        form={form}
+        name="assigneeId"
+        label={t('assigneeId')}
+        options={options.colleagues}
+      />
       <SelectField form={form} name="status" label={t('status')} options={options.statuses} />
       <SelectField form={form} name="priority" label={t('priority')} options={options.priorities} />
       <ListField form={form} name="addTags" label={t('addTags')} kind="literal" />

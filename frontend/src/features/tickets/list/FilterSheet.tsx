@@ -25,9 +25,15 @@ function Condition({ field, operator, conditions, onChange }: ConditionProps) {
   const prefix = writeFieldCondition({ fieldId: field.id, operator, value: '' });
   const value = conditions.find((text) => text.startsWith(prefix))?.slice(prefix.length) ?? '';
   const set = (next: string) =>
-    onChange([...conditions.filter((text) => !text.startsWith(prefix)), ...(next ? [prefix + next] : [])]);
+    onChange([
+      ...conditions.filter((text) => !text.startsWith(prefix)),
+      ...(next ? [prefix + next] : []),
+    ]);
   const { type, choices } = field;
-  const label = operator === 'is' ? field.label : t(operator === 'min' ? 'fieldFrom' : 'fieldTo', { label: field.label });
+  const label =
+    operator === 'is'
+      ? field.label
+      : t(operator === 'min' ? 'fieldFrom' : 'fieldTo', { label: field.label });
 
   if (type === 'choice' || type === 'checkbox') {
     const options =
@@ -61,19 +67,56 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
   );
   return (
     <Sheet title={t('filters')} onClose={onClose} footer={footer}>
-      <MultiSelect label={t('status')} options={options.statuses} value={filter.status ?? []} onChange={(status) => set({ status })} />
-      <MultiSelect label={t('priority')} options={options.priorities} value={filter.priority ?? []} onChange={(priority) => set({ priority })} />
-      <Select label={t('assigneeId')} options={[any, ...options.colleagues]} value={filter.assigneeId} onChange={(assigneeId) => set({ assigneeId })} />
-      <Select label={t('departmentId')} options={[any, ...options.departments]} value={filter.departmentId} onChange={(departmentId) => set({ departmentId })} />
-      <Input label={t('tag')} kind="literal" maxLength={40} value={filter.tag ?? ''} onChangeText={(tag) => set({ tag: tag.trimStart() })} />
+      <MultiSelect
+        label={t('status')}
+        options={options.statuses}
+        value={filter.status ?? []}
+        onChange={(status) => set({ status })}
+      />
+      <MultiSelect
+        label={t('priority')}
+        options={options.priorities}
+        value={filter.priority ?? []}
+        onChange={(priority) => set({ priority })}
+      />
+      <Select
+        label={t('assigneeId')}
+        options={[any, ...options.colleagues]}
+        value={filter.assigneeId}
+        onChange={(assigneeId) => set({ assigneeId })}
+      />
+      <Select
+        label={t('departmentId')}
+        options={[any, ...options.departments]}
+        value={filter.departmentId}
+        onChange={(departmentId) => set({ departmentId })}
+      />
+      <Input
+        label={t('tag')}
+        kind="literal"
+        maxLength={40}
+        value={filter.tag ?? ''}
+        onChangeText={(tag) => set({ tag: tag.trimStart() })}
+      />
       {fields.flatMap((field) =>
-        (field.type === 'number' || field.type === 'date' ? (['min', 'max'] as const) : (['is'] as const)).map((operator) => (
-          <Condition key={field.id + operator} {...{ field, operator }} conditions={filter.field ?? []} onChange={(field) => set({ field })} />
+        (field.type === 'number' || field.type === 'date'
+          ? (['min', 'max'] as const)
+          : (['is'] as const)
+        ).map((operator) => (
+          <Condition
+            key={field.id + operator}
+            {...{ field, operator }}
+            conditions={filter.field ?? []}
+            onChange={(field) => set({ field })}
+          />
         )),
       )}
       <Select
         label={t('sort')}
-        options={[{ value: undefined, label: t('sortDefault') }, ...TICKET_SORTS.map((value) => ({ value, label: t(value) }))]}
+        options={[
+          { value: undefined, label: t('sortDefault') },
+          ...TICKET_SORTS.map((value) => ({ value, label: t(value) })),
+        ]}
         value={filter.sort}
         onChange={(sort) => set({ sort })}
       />

@@ -7,14 +7,24 @@ import { useForm } from '@/components/form/useForm';
 import { useT } from '../i18n';
 import { useQueue, WHOLE_QUEUE } from './queue-state';
 
-export function SaveFilterSheet({ filter, onClose }: { filter: TicketFilter; onClose: () => void }) {
+export function SaveFilterSheet({
+  filter,
+  onClose,
+}: {
+  filter: TicketFilter;
+  onClose: () => void;
+}) {
   const t = useT();
-  const form = useForm(NewSavedTicketFilter, { name: '', shared: false, filter }, async (values) => {
-    const { id } = await api.post<SavedTicketFilter>('/ticket-filters', values);
-    await refresh('/ticket-filters', '/tickets/counts');
-    useQueue.setState({ ...WHOLE_QUEUE, tab: id });
-    onClose();
-  });
+  const form = useForm(
+    NewSavedTicketFilter,
+    { name: '', shared: false, filter },
+    async (values) => {
+      const { id } = await api.post<SavedTicketFilter>('/ticket-filters', values);
+      await refresh('/ticket-filters', '/tickets/counts');
+      useQueue.setState({ ...WHOLE_QUEUE, tab: id });
+      onClose();
+    },
+  );
   return (
     <FormSheet form={form} title={t('saveFilter')} onClose={onClose}>
       <TextField form={form} name="name" label={t('name')} autoFocus />

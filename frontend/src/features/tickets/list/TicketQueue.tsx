@@ -4,17 +4,15 @@ import { TICKET_VIEWS, ticketQueryString } from '@contact-center/contract/ticket
 import type { SavedTicketFilter, TicketCounts } from '@contact-center/contract/ticket-views';
 import { MAX_BULK_TICKETS, type Ticket } from '@contact-center/contract/tickets';
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
-import Upload from 'lucide-react-native/icons/upload';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { api, download } from '@/api/client';
+import { api } from '@/api/client';
 import { useAction, useRecord } from '@/api/queries';
 import { useMe } from '@/api/session';
 import { Button, IconButton } from '@/components/Button';
@@ -26,6 +24,7 @@ import { SearchField, useSettled } from '@/components/SearchField';
 import { Empty } from '@/components/States';
 import { Tabs } from '@/components/Tabs';
 import { Text } from '@/components/Text';
+import { useCsvExport, useCsvImport } from '@/features/imports/ExportButton';
 import { useCommonT } from '@/i18n/common';
 import { useT } from '../i18n';
 import { useTickets } from '../ticket-data';
@@ -57,7 +56,11 @@ export function TicketQueue({ openId }: { openId?: string }) {
   const list = useTickets(filter);
   const narrowedBy = Object.keys(narrowing).length;
 
-  const exporting = useAction(() => download(`/tickets/export?${ticketQueryString(filter)}`, 'tickets.csv'));
+  const csvExport = useCsvExport({
+    path: `/ticket-export?${ticketQueryString(filter)}`,
+    fileName: 'tickets.csv',
+  });
+  const csvImport = useCsvImport('tickets');
   const deleting = useAction(() => api.delete(`/ticket-filters/${tab}`), {
     refresh: ['/ticket-filters'],
     onDone: () => useQueue.setState(WHOLE_QUEUE),
@@ -77,10 +80,19 @@ export function TicketQueue({ openId }: { openId?: string }) {
       <Menu
         items={[
           { label: t('select'), icon: ListChecks, onPress: () => setTicked([]) },
-          { label: t('exportCsv'), icon: Download, onPress: () => exporting.run() },
-          isAdmin && { label: t('importCsv'), icon: Upload, onPress: () => router.push('/import/tickets') },
-          isAdmin && { label: t('settings'), icon: Timer, onPress: () => router.push('/ticket-settings') },
-          mayDelete && { label: t('deleteFilter'), icon: Trash, danger: true, onPress: () => deleting.run() },
+          csvExport,
+          isAdmin && csvImport,
+          isAdmin && {
+            label: t('settings'),
+            icon: Timer,
+            onPress: () => router.push('/ticket-settings'),
+          },
+          mayDelete && {
+            label: t('deleteFilter'),
+            icon: Trash,
+            danger: true,
+            onPress: () => deleting.run(),
+          },
         ]}
       />
     </>
@@ -101,16 +113,29 @@ export function TicketQueue({ openId }: { openId?: string }) {
       <Header title={t('tickets')} actions={actions} />
       <Row>
         <Column grow>
-          <SearchField label={t('searchTickets')} value={search} onChange={(search) => useQueue.setState({ search })} />
+          <SearchField
+            label={t('searchTickets')}
+            value={search}
+            onChange={(search) => useQueue.setState({ search })}
+          />
         </Column>
-        <IconButton kind={narrowedBy ? 'primary' : 'secondary'} icon={Sliders} label={t('filters')} onPress={() => setSheet('filter')} />
+        <IconButton
+          kind={narrowedBy ? 'primary' : 'secondary'}
+          icon={Sliders}
+          label={t('filters')}
+          onPress={() => setSheet('filter')}
+        />
       </Row>
       <Tabs
         value={tab}
         onChange={(tab) => useQueue.setState({ tab })}
         tabs={[
           ...VIEWS.map((value) => ({ value, label: t(value), count: counts?.views[value] })),
-          ...savedFilters.map(({ id, name }) => ({ value: id, label: name, count: counts?.filters[id] })),
+          ...savedFilters.map(({ id, name }) => ({
+            value: id,
+            label: name,
+            count: counts?.filters[id],
+          })),
         ]}
       />
       {narrowedBy > 0 && (
@@ -119,7 +144,11 @@ export function TicketQueue({ openId }: { openId?: string }) {
             {t('activeFilters', { count: narrowedBy })}
           </Text>
           <Button kind="plain" label={t('saveFilter')} onPress={() => setSheet('save')} />
-          <Button kind="plain" label={t('clearFilters')} onPress={() => useQueue.setState({ narrowing: {} })} />
+          <Button
+            kind="plain"
+            label={t('clearFilters')}
+            onPress={() => useQueue.setState({ narrowing: {} })}
+          />
         </Row>
       )}
       <PagedList
@@ -143,8 +172,17 @@ export function TicketQueue({ openId }: { openId?: string }) {
           <Text variant="label" grow>
             {t('selected', { count: ticked.length })}
           </Text>
-          <Button kind="plain" label={t('selectAll')} onPress={() => setTicked(list.items?.slice(0, MAX_BULK_TICKETS) ?? [])} />
-          <Button kind="primary" label={common('edit')} disabled={!ticked.length} onPress={() => setSheet('bulk')} />
+          <Button
+            kind="plain"
+            label={t('selectAll')}
+            onPress={() => setTicked(list.items?.slice(0, MAX_BULK_TICKETS) ?? [])}
+          />
+          <Button
+            kind="primary"
+            label={common('edit')}
+            disabled={!ticked.length}
+            onPress={() => setSheet('bulk')}
+          />
         </Row>
       )}
       {sheet === 'filter' && <FilterSheet onClose={closeSheet} />}

@@ -24,7 +24,11 @@ interface TicketRowProps {
 export function TicketRow({ ticket, isOpen, isTicked, ...presses }: TicketRowProps) {
   const t = useT();
   const people = [ticket.customerName, ticket.assigneeName ?? t('unassigned')];
-  const tick = isTicked ? <Icon icon={SquareCheck} label={t('isSelected')} /> : <Icon icon={Square} />;
+  const tick = isTicked ? (
+    <Icon icon={SquareCheck} label={t('isSelected')} />
+  ) : (
+    <Icon icon={Square} />
+  );
   return (
     <RowCard
       testID="ticket-row"

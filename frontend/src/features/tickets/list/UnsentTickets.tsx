@@ -19,7 +19,10 @@ export function UnsentTickets() {
         <RowCard key={item.id} title={item.payload.title} subtitle={item.payload.description}>
           <SendState item={item} />
           {item.state === 'failed' && (
-            <Button label={common('edit')} onPress={() => router.push(`/tickets/new?unsent=${item.id}`)} />
+            <Button
+              label={common('edit')}
+              onPress={() => router.push(`/tickets/new?unsent=${item.id}`)}
+            />
           )}
         </RowCard>
       ))}

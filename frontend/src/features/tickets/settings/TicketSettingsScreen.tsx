@@ -34,9 +34,18 @@ function Policies() {
       `${t('priority')}: ${t(priority ?? 'any')}`,
     ].join(' · ');
   return (
-    <Section title={t('policies')} hint={t('policiesHint')} action={<Button label={t('addPolicy')} onPress={() => setEdited({})} />}>
+    <Section
+      title={t('policies')}
+      hint={t('policiesHint')}
+      action={<Button label={t('addPolicy')} onPress={() => setEdited({})} />}
+    >
       {query.data?.items.map((policy) => (
-        <RowCard key={policy.id} title={policy.name} subtitle={scopeOf(policy)} onPress={() => setEdited(policy)}>
+        <RowCard
+          key={policy.id}
+          title={policy.name}
+          subtitle={scopeOf(policy)}
+          onPress={() => setEdited(policy)}
+        >
           <Row wrap gap="xs">
             {target('firstResponse', policy.firstResponseMinutes)}
             {target('resolution', policy.resolutionMinutes)}
@@ -53,13 +62,19 @@ function Fields() {
   const t = useT();
   const [edited, setEdited] = useState<Partial<TicketField>>();
   return (
-    <Section title={t('fields')} hint={t('fieldsHint')} action={<Button label={t('addField')} onPress={() => setEdited({})} />}>
+    <Section
+      title={t('fields')}
+      hint={t('fieldsHint')}
+      action={<Button label={t('addField')} onPress={() => setEdited({})} />}
+    >
       {useTicketFields().map((field) => (
         <RowCard
           key={field.id}
           title={field.label}
           subtitle={[t(field.type), field.choices.join(', ')].filter(Boolean).join(' · ')}
-          trailing={field.requiredToResolve && <Chip tone="attention" label={t('requiredToResolve')} />}
+          trailing={
+            field.requiredToResolve && <Chip tone="attention" label={t('requiredToResolve')} />
+          }
           onPress={() => setEdited(field)}
         />
       ))}
