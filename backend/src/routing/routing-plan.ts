@@ -11,6 +11,12 @@ export interface Routing {
   ownHours: boolean;
 }
 
+/** One department's conversations, or those of none, with the settings that hold for them. */
+export interface Desk extends Routing {
+  orgId: string;
+  departmentId: string | null;
+}
+
 const DEFAULTS = { rules: DEFAULT_ROUTING_RULES, calendar: new BusinessCalendar(null) };
 
 /** One organisation's settings. A department follows its parent, and the top ones the organisation. */

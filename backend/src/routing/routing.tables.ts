@@ -32,9 +32,9 @@ export const routingMarks = pgTable('routing_marks', {
   alertedAt: instant(),
   /** The agent from whom it last returned to the queue. */
   passedOverId: uuid(),
-  /** What the customer's next message may answer, and since when. */
-  asked: text({ enum: ['score', 'more', 'comment'] }),
-  askedAt: instant(),
+  passedOverAt: instant(),
+  /** When it was last transferred or woke from a snooze; its agent's silence counts from here. */
+  heldSince: instant(),
 });
 
 export const ratings = pgTable(
@@ -46,6 +46,8 @@ export const ratings = pgTable(
     employeeId: uuid(),
     score: smallint().notNull(),
     comment: text(),
+    /** Set while the customer's next message is to be the comment. */
+    commentInvitedAt: instant(),
     ratedAt: instant().notNull(),
   },
   (table) => [index('ratings_org').on(table.orgId, table.ratedAt)],
