@@ -461,6 +461,7 @@ CREATE TABLE "ratings" (
 	"employee_id" uuid,
 	"score" smallint NOT NULL,
 	"comment" text,
+	"comment_invited_at" timestamp (3) with time zone,
 	"rated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -470,8 +471,8 @@ CREATE TABLE "routing_marks" (
 	"position_told_at" timestamp (3) with time zone,
 	"alerted_at" timestamp (3) with time zone,
 	"passed_over_id" uuid,
-	"asked" text,
-	"asked_at" timestamp (3) with time zone
+	"passed_over_at" timestamp (3) with time zone,
+	"held_since" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "routing_settings" (

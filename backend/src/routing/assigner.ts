@@ -123,7 +123,9 @@ export class Assigner {
     }
     const forgivenBefore = this.clock.ago(PASSED_OVER_FOR);
     return heads
-      .map((one) => ((one.passedOverAt ?? 0) < forgivenBefore ? { ...one, passedOverId: null } : one))
+      .map((one) =>
+        (one.passedOverAt ?? 0) < forgivenBefore ? { ...one, passedOverId: null } : one,
+      )
       .sort((a, b) => +a.stateSince - +b.stateSince);
   }
 }
@@ -132,7 +134,9 @@ export class Assigner {
 function mayAllowAssignment(before: ConversationRow | null, after: ConversationRow): boolean {
   const placeOf = (row: ConversationRow | null) =>
     [row?.state, row?.departmentId, row?.assigneeId, row?.snoozed].join();
-  return (after.state === 'queued' || before?.state === 'active') && placeOf(before) !== placeOf(after);
+  return (
+    (after.state === 'queued' || before?.state === 'active') && placeOf(before) !== placeOf(after)
+  );
 }
 
 function availableAgents(db: Db, orgId: string) {
@@ -159,5 +163,7 @@ function availableAgents(db: Db, orgId: string) {
     .leftJoin(conversations, isHeld)
     .where(isAvailable)
     .groupBy(id)
-    .then((rows) => rows.map(({ newest, ...agent }) => ({ ...agent, lastAssignedAt: +(newest ?? 0) })));
+    .then((rows) =>
+      rows.map(({ newest, ...agent }) => ({ ...agent, lastAssignedAt: +(newest ?? 0) })),
+    );
 }

@@ -85,7 +85,8 @@ const LINES: Record<CustomerLanguage, RoutingLines> = {
   },
   de: {
     away: 'Wir haben gerade geschlossen. Wieder erreichbar: {opens}. Schreiben Sie Ihre Frage hier, wir antworten dann.',
-    position: 'Sie sind Nummer {position} in der Warteschlange. Wir sind so bald wie möglich für Sie da.',
+    position:
+      'Sie sind Nummer {position} in der Warteschlange. Wir sind so bald wie möglich für Sie da.',
     askRating: 'Wie waren wir? Bitte bewerten Sie dieses Gespräch.',
     scores: ['Sehr schlecht', 'Schlecht', 'In Ordnung', 'Gut', 'Ausgezeichnet'],
     thanks: 'Danke für Ihre Bewertung.',

@@ -58,12 +58,16 @@ export class LongWaits {
     const unreported = and(isNull(routingMarks.alertedAt), ne(conversations.channelType, 'email'));
     const now = this.clock.now();
     const overdue = (await this.waiting(desk, limit * MINUTE, unreported))
-      .map(({ id, since }) => ({ id, minutes: Math.floor(desk.calendar.minutesBetween(since, now)) }))
+      .map(({ id, since }) => ({
+        id,
+        minutes: Math.floor(desk.calendar.minutesBetween(since, now)),
+      }))
       .filter(({ minutes }) => minutes >= limit);
     if (overdue.length === 0) return;
 
     await this.database.transaction(async (tx) => {
-      for (const { id, minutes } of overdue.slice(0, ALERTS_AT_ONCE)) await this.alert(tx, id, minutes);
+      for (const { id, minutes } of overdue.slice(0, ALERTS_AT_ONCE))
+        await this.alert(tx, id, minutes);
       await tx
         .insert(routingMarks)
         .values(overdue.map(({ id }) => ({ conversationId: id, alertedAt: now })))

@@ -11,7 +11,9 @@ export const atDesk = (
     eq(conversations.orgId, orgId),
     eq(conversations.state, state),
     eq(conversations.snoozed, false),
-    departmentId ? eq(conversations.departmentId, departmentId) : isNull(conversations.departmentId),
+    departmentId
+      ? eq(conversations.departmentId, departmentId)
+      : isNull(conversations.departmentId),
   );
 
 /** 1 is next. */

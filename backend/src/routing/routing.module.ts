@@ -14,7 +14,15 @@ import { StalledConversations } from './stalled-conversations';
 @Module({
   imports: [NotificationsModule, ConversationsModule],
   controllers: [RoutingController, RatingsController],
-  providers: [RoutingSettingsService, Assigner, AwayReplies, StalledConversations, LongWaits, Patrol, Ratings],
+  providers: [
+    RoutingSettingsService,
+    Assigner,
+    AwayReplies,
+    StalledConversations,
+    LongWaits,
+    Patrol,
+    Ratings,
+  ],
   exports: [RoutingSettingsService],
 })
 export class RoutingModule {}

@@ -1,4 +1,5 @@
 import { DEFAULT_ROUTING_RULES } from '@contact-center/contract/routing';
+import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '../platform/clock';
 import { useServer } from '../testing/test-server';
 
@@ -27,7 +28,11 @@ async function desk(rules = {}) {
 /** Open for two hours a day, starting this many hours from now. */
 function openingIn(hours: number) {
   const clock = (hour: number) => `${(server.clock.now().getUTCHours() + hour) % 24}:00`;
-  const shifts = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, opens: clock(hours), closes: clock(hours + 2) }));
+  const shifts = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
+    weekday,
+    opens: clock(hours),
+    closes: clock(hours + 2),
+  }));
   return { schedule: { timeZone: 'UTC', shifts, holidays: [] } };
 }
 
@@ -42,7 +47,10 @@ describe('settings', () => {
     expect(inherited).toMatchObject({ rules: { capacity: 9 }, ownRules: false, ownHours: false });
     expect(inherited.closedUntil).not.toBeNull();
 
-    const own = await admin.patch('/routing', { departmentId: north.id, hours: { schedule: null } });
+    const own = await admin.patch('/routing', {
+      departmentId: north.id,
+      hours: { schedule: null },
+    });
     expect(own).toMatchObject({ ownHours: true, schedule: null, closedUntil: null });
     const back = await admin.patch('/routing', { departmentId: north.id, hours: null });
     expect(back.schedule).toEqual(inherited.schedule);
@@ -68,7 +76,10 @@ describe('automatic assignment', () => {
     const late = await agent({}, 'busy');
     await Promise.all(Array.from({ length: 7 }, async () => (await visitor()).say('Hi')));
     await server.settle();
-    const loads = () => Promise.all([...agents, late].map(async (one) => (await one.list('/conversations?view=mine')).length));
+    const loads = () =>
+      Promise.all(
+        [...agents, late].map(async (one) => (await one.list('/conversations?view=mine')).length),
+      );
     expect(await loads()).toEqual([2, 2, 0]);
 
     const [next] = await admin.list('/conversations?view=queue');
@@ -151,7 +162,10 @@ describe('an accepted conversation', () => {
     for (const { id } of [ignored, snoozed]) await silent.post(`/conversations/${id}/accept`);
     await silent.post(`/conversations/${snoozed.id}/snooze`, {});
     await server.advance(4 * MINUTE);
-    expect([(await ignored.now()).state, (await snoozed.now()).state]).toEqual(['queued', 'active']);
+    expect([(await ignored.now()).state, (await snoozed.now()).state]).toEqual([
+      'queued',
+      'active',
+    ]);
 
     await silent.post(`/conversations/${snoozed.id}/wake`);
     await server.advance(MINUTE);
@@ -172,26 +186,43 @@ describe('the queue', () => {
   it('tells customers on other channels their place, once', async () => {
     const { admin, customer } = await desk();
     const web = await customer();
-    const { id: channelId } = await admin.post('/channels', { type: 'line', name: 'LINE', simulated: true });
-    await admin.post('/simulator/messages', { channelId, senderName: 'Mei', body: 'Hello' });
+    const { id: channelId } = await admin.post('/channels', {
+      type: 'line',
+      name: 'LINE',
+      simulated: true,
+    });
+    await admin.post('/simulator/messages', {
+      channelId,
+      personId: randomUUID(),
+      clientId: randomUUID(),
+      body: 'Hello',
+    });
     await server.advance(2 * MINUTE);
     await server.advance(MINUTE);
     const [{ id }] = await admin.list(`/conversations?view=queue&channelId=${channelId}`);
-    const told = (await admin.list(`/conversations/${id}/messages`)).filter(({ sender }) => sender === 'system');
+    const told = (await admin.list(`/conversations/${id}/messages`)).filter(
+      ({ sender }) => sender === 'system',
+    );
     expect(told.map(({ body }) => body)).toEqual([expect.stringContaining('number 2')]);
     expect(await web.heard()).toEqual([]);
   });
 
   it('alerts supervisors to a long wait, once, and not while closed', async () => {
-    const alerts = async (person) => (await person.list('/notifications')).filter(({ kind }) => kind === 'long_wait');
+    const alerts = async (person) =>
+      (await person.list('/notifications')).filter(({ kind }) => kind === 'long_wait');
     const [open, closed] = [await desk(), await desk()];
     await closed.admin.patch('/routing', { hours: openingIn(5) });
-    const supervisors = [await open.hire({ role: 'supervisor' }), await closed.hire({ role: 'supervisor' })];
+    const supervisors = [
+      await open.hire({ role: 'supervisor' }),
+      await closed.hire({ role: 'supervisor' }),
+    ];
     const { id } = await open.customer();
     await closed.customer();
     await server.advance(6 * MINUTE);
     await server.advance(6 * MINUTE);
-    expect(await alerts(supervisors[0])).toMatchObject([{ path: `/inbox/${id}`, params: { minutes: 6 } }]);
+    expect(await alerts(supervisors[0])).toMatchObject([
+      { path: `/inbox/${id}`, params: { minutes: 6 } },
+    ]);
     expect(await alerts(supervisors[1])).toEqual([]);
   });
 });
@@ -203,7 +234,9 @@ describe('out of hours', () => {
     const { visitor, heard } = await customer();
     await visitor.say('Anyone?');
     await server.settle();
-    expect(await heard()).toMatchObject([{ body: expect.stringMatching(/^Back \w+day, .*:00.* UTC$/) }]);
+    expect(await heard()).toMatchObject([
+      { body: expect.stringMatching(/^Back \w+day, .*:00.* UTC$/) },
+    ]);
 
     await server.advance(DAY);
     await visitor.say('And now?');

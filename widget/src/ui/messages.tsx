@@ -13,7 +13,7 @@ const isFresh = ({ sentAt }: VisitorMessage) => Date.now() - Date.parse(sentAt) 
 
 function senderName({ sender, authorName }: VisitorMessage, { t, state }: Chat): string {
   if (sender === 'customer') return t('you');
-  return sender === 'bot' ? t('bot') : (authorName ?? state.config?.title ?? '');
+  return authorName ?? (sender === 'bot' ? t('bot') : (state.config?.title ?? ''));
 }
 
 function describeTime(sentAt: string, tag: string): string {

@@ -3,13 +3,13 @@ import type { NewLeftMessage, VisitorDetails } from '@contact-center/contract/wi
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import { TicketRequested } from '../../conversations/ticket-requests.events';
-import { CustomerExported } from '../../customers/customers.events';
+import { contactSearch } from '../../customers/contact-search';
+import { CustomerExported, CustomerRenamed } from '../../customers/customers.events';
 import { customers, identities, type IdentityRow } from '../../customers/customers.tables';
 import { Identities } from '../../customers/identities.service';
 import { Database, only, type Tx } from '../../platform/database/database';
 import { found } from '../../platform/errors';
 import { Events, OnEvent } from '../../platform/events/events';
-import { searchVector } from '../../platform/search/tokens';
 import { standInName, type Visitor } from './visitor-access';
 import { toProfile } from './visitor.views';
 import { visitors, type VisitorRow } from './visitors.tables';
@@ -83,7 +83,12 @@ export class VisitorProfiles {
     const name = (record.name === standInName(identity.externalId) && details.name) || undefined;
     const email = (!record.email && details.email) || undefined;
     if (!name && !email) return;
-    const search = sql`${customers.search} || ${searchVector(name, email)}::tsvector`;
+    const search = contactSearch({
+      ...record,
+      name: name ?? record.name,
+      email: email ?? record.email,
+    });
     await tx.update(customers).set({ name, email, search }).where(own);
+    if (name) await this.events.emit(tx, new CustomerRenamed(record.orgId, record.id));
   }
 }

@@ -11,7 +11,7 @@ export function toVisitorMessage(message: Message): VisitorMessage {
     seq: message.seq,
     clientId: message.sender === 'customer' ? message.clientId : null,
     sender: message.sender,
-    authorName: message.sender === 'agent' ? message.authorName : null,
+    authorName: message.sender === 'customer' ? null : message.authorName,
     body: message.body,
     attachments: message.attachments,
     buttons: message.buttons?.map(({ id, label }) => ({ id, label })) ?? [],

@@ -85,18 +85,28 @@ export class Ratings {
     const rating = toRating(only(await this.record(tx, conversation, answer)));
     this.realtime.send(tx, viewersOf(conversation), 'conversation.rated', rating);
     // By a job, so that it follows the customer's message, which is not stored yet.
-    await this.jobs.enqueue(tx, Acknowledge, { conversationId, clientId: newId(), kind: answer.kind });
+    await this.jobs.enqueue(tx, Acknowledge, {
+      conversationId,
+      clientId: newId(),
+      kind: answer.kind,
+    });
   }
 
   @OnJob(Acknowledge)
   acknowledge({ conversationId, clientId, kind }: (typeof Acknowledge)['payload']): Promise<void> {
     return this.database.transaction(async (tx) => {
       const conversation = await this.store.lock(tx, conversationId);
-      const same = and(eq(messages.conversationId, conversationId), eq(messages.clientId, clientId));
+      const same = and(
+        eq(messages.conversationId, conversationId),
+        eq(messages.clientId, clientId),
+      );
       if (conversation?.state !== 'closed' || (await this.log.select(tx, same)).length > 0) return;
       const { thanks, addComment, askComment, commentThanks } = linesIn(conversation.language);
       const reply = {
-        score: { body: thanks, extras: { buttons: [{ id: ADD_COMMENT_BUTTON, label: addComment }] } },
+        score: {
+          body: thanks,
+          extras: { buttons: [{ id: ADD_COMMENT_BUTTON, label: addComment }] },
+        },
         wants_to_comment: { body: askComment },
         comment: { body: commentThanks },
       }[kind];

@@ -73,9 +73,12 @@ describe('readRatingAnswer', () => {
   const offered = RATING_BUTTONS.map((id, index) => ({ id, label: linesIn('en').scores[index] }));
   const asked = { offered, isRated: false, commentInvited: false };
 
-  it.each(['4', ' 4. ', '４', '٤', '4/5', 'GOOD!', '4. Good', '⭐️⭐️⭐️⭐️'])('reads %s as 4', (body) => {
-    expect(readRatingAnswer({ body }, asked)).toEqual({ kind: 'score', score: 4 });
-  });
+  it.each(['4', ' 4. ', '４', '٤', '4/5', 'GOOD!', '4. Good', '⭐️⭐️⭐️⭐️'])(
+    'reads %s as 4',
+    (body) => {
+      expect(readRatingAnswer({ body }, asked)).toEqual({ kind: 'score', score: 4 });
+    },
+  );
 
   it('reads no number unless the question was the last thing said', () => {
     expect(readRatingAnswer({ body: '4' }, { ...asked, offered: [] })).toBeUndefined();
