@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { CustomerWrote } from '../conversations/conversations.events';
 import { identities } from '../customers/customers.tables';
+import { spellingsOf } from '../customers/phone-numbers';
 import { only, type Tx } from '../platform/database/database';
 import { OnEvent } from '../platform/events/events';
 import { keywordOf } from './sms-rules';
@@ -15,13 +16,17 @@ export class OptOuts {
     if (conversation.channelType !== 'sms') return;
     const keyword = messages.map(({ body }) => keywordOf(body)).findLast(Boolean);
     if (!keyword) return;
-    const { orgId, externalId: number } = only(
+    const { orgId, externalId } = only(
       await tx.select().from(identities).where(eq(identities.id, conversation.identityId)),
     );
+    const numbers = spellingsOf(externalId);
     await (keyword === 'stop'
-      ? tx.insert(smsOptOuts).values({ orgId, number }).onConflictDoNothing()
+      ? tx
+          .insert(smsOptOuts)
+          .values(numbers.map((number) => ({ orgId, number })))
+          .onConflictDoNothing()
       : tx
           .delete(smsOptOuts)
-          .where(and(eq(smsOptOuts.orgId, orgId), eq(smsOptOuts.number, number))));
+          .where(and(eq(smsOptOuts.orgId, orgId), inArray(smsOptOuts.number, numbers))));
   }
 }

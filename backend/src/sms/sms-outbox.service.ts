@@ -54,7 +54,7 @@ export class SmsOutbox {
       .from(smsBatches)
       .where(and(eq(smsBatches.orgId, orgId), isSame));
     if (batch && batch.requestHash !== hashOf(request)) {
-      throw conflict('client_id_used', 'A different SMS was already sent with this client id');
+      throw conflict('sms_already_sent', 'This request already sent a different SMS; see History');
     }
     return batch;
   }

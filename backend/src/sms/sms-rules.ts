@@ -1,6 +1,6 @@
 import { SMS_REASONS, type RecipientResult, type SmsRecipient } from '@contact-center/contract/sms';
 import { renderSms } from '@contact-center/contract/sms-text';
-import { typedNumber } from '../channels/sms/sms-number';
+import { readPhone } from '../customers/phone-numbers';
 
 export interface PlannedSms {
   toNumber: string;
@@ -15,7 +15,7 @@ export interface PlannedSms {
 export function planBatch(template: string, recipients: SmsRecipient[], country: string) {
   const planned = new Map<string, PlannedSms>();
   const results = recipients.map((recipient): RecipientResult => {
-    const number = typedNumber(recipient.number, country);
+    const number = readPhone(recipient.number, country);
     if (!number) return { number: recipient.number, status: 'invalid', error: SMS_REASONS.invalid };
     if (planned.has(number)) return { number, status: 'duplicate', error: SMS_REASONS.duplicate };
     const { text } = renderSms(template, recipient);

@@ -1,7 +1,7 @@
 import { MAX_BATCH_RECIPIENTS, SMS_REASONS } from '@contact-center/contract/sms';
 import type { NewSms, NewSmsBatch, SmsBatchResult } from '@contact-center/contract/sms';
 import { Injectable } from '@nestjs/common';
-import { typedNumber } from '../channels/sms/sms-number';
+import { readPhone } from '../customers/phone-numbers';
 import type { Actor } from '../platform/access/policy';
 import { Database } from '../platform/database/database';
 import { found, invalid, invalidField } from '../platform/errors';
@@ -53,7 +53,7 @@ export class SmsSending {
         : null;
       const typed = content.number ?? customer?.phone;
       if (!typed) throw invalidField('number', 'required', 'This is required');
-      const toNumber = typedNumber(typed, (await localeOf(tx, orgId)).country);
+      const toNumber = readPhone(typed, (await localeOf(tx, orgId)).country);
       if (!toNumber) throw invalidField('number', 'invalid_sms_number', SMS_REASONS.invalid);
       const sms = { toNumber, toName: customer?.name ?? null, renderedBody: body, customerId };
       return this.outbox.add(tx, request, { body, senderName }, [sms]);

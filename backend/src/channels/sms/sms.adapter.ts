@@ -2,6 +2,7 @@ import { describeDelivery } from '@contact-center/contract/delivery-reasons';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { Subject } from 'rxjs';
+import { readPhone } from '../../customers/phone-numbers';
 import { organizations } from '../../organization/organization.tables';
 import { Database, only } from '../../platform/database/database';
 import { describeError } from '../../platform/errors';
@@ -20,12 +21,12 @@ import { SmppLink } from './smpp/smpp-link';
 import { SmppSession } from './smpp/smpp-session';
 import type { InboundText } from './smpp/text-assembler';
 import { SmsReceiptArrived } from './sms-channel.events';
-import { senderNumber } from './sms-number';
 import type { SmsSettings } from './sms-settings';
 import { smsSetup } from './sms-setup';
 
 function messageEvent({ id, from, text }: InboundText, country: string): ChannelEvent {
-  const sender = senderNumber(from, country) || 'unknown';
+  // Short codes and names stay as they are.
+  const sender = readPhone(from, country) ?? (from || 'unknown');
   return {
     ...about(sender, text),
     kind: 'message',
