@@ -27,15 +27,15 @@ function fileUrlOf(item: unknown): string | undefined {
   return FILE_TYPES.has(textAt(item, 'type') ?? '') ? url : undefined;
 }
 
-/** Meta sends some items twice under two type names, with the same sticker id or link. */
+/** While Meta renames a type, it sends the one item under both names. */
+const NEW_NAMES = new Map([
+  ['image', 'sticker'],
+  ['share', 'ig_post'],
+]);
+
 function distinct(items: unknown[]): unknown[] {
-  const seen = new Set<string>();
-  return items.filter((item) => {
-    const keys = [textAt(item, 'payload', 'sticker_id'), urlOf(item)].filter((key) => key != null);
-    const isRepeat = keys.some((key) => seen.has(key));
-    for (const key of keys) seen.add(key);
-    return !isRepeat;
-  });
+  const types = new Set(items.map((item) => textAt(item, 'type')));
+  return items.filter((item) => !types.has(NEW_NAMES.get(textAt(item, 'type') ?? '') ?? ''));
 }
 
 function contentOf(message: unknown): Content {
