@@ -1,3 +1,4 @@
+import { isEmail } from 'class-validator';
 import type { MessageEvent } from '../../adapter/events';
 import type { ReadMail } from '../reading/read-mail';
 import { correspondentOf } from '../thread-rules';
@@ -19,7 +20,7 @@ export interface Arrival {
 export function arrivalOf(mail: ReadMail, own: string): Arrival {
   const { verdict, from, recipients } = mail;
   const address = correspondentOf(mail, own) ?? NO_SENDER;
-  const others = recipients.filter((one) => one !== own && one !== address);
+  const others = recipients.filter((one) => one !== own && one !== address && isEmail(one));
   return {
     mail,
     writer: { address, name: from?.address === address ? from.name : '' },
@@ -48,7 +49,9 @@ export function messageOf(arrival: Arrival, customer: string): MessageEvent {
         ...{ subject, html, quotedText: quotedText || undefined },
         from: author === customer ? undefined : author,
         // A colleague who answered stays in the thread.
-        cc: [...new Set([...cc, writer.address])].filter((one) => one !== customer),
+        cc: [...new Set([writer.address, ...cc])]
+          .filter((one) => one !== customer)
+          .slice(0, MAX_CC),
       },
     },
   };
