@@ -10,7 +10,7 @@ const project = (platform, testMatch) => ({
       '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@react-native|react-native|@?expo|@shopify/flash-list|standard-navigation))',
+    '/node_modules/(?!(@react-native|react-native|@?expo|@shopify/flash-list|standard-navigation|uuid))',
     '/contract/dist/',
   ],
 });
