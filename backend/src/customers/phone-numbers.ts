@@ -2,9 +2,12 @@ import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js'
 
 /** A typed number in E.164, reading a national form by `country`; undefined if it can be none. */
 export function readPhone(typed: string, country: string): string | undefined {
-  const text = typed.normalize('NFKC').trim().replace(/^00/, '+');
-  if (!/^\(?\+?[\d\s()./\p{Pd}]+$/u.test(text)) return undefined;
-  const international = text.replace(/^\+521(?=(\D*\d){10}$)/, '+52');
+  const text = typed
+    .normalize('NFKC')
+    .replace(/\(0\)|[\s\p{Pd}\p{Cf}()./]/gu, '')
+    .replace(/^00/, '+');
+  if (!/^\+?\d+$/.test(text)) return undefined;
+  const international = text.replace(/^\+521(?=\d{10}$)/, '+52');
   const national = parsePhoneNumberFromString(international, country as CountryCode);
   if (national?.isValid()) return national.number;
   // Spreadsheets drop the plus.

@@ -4,11 +4,17 @@ import { makeStyles } from '@/theme';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-/** Labelled horizontal bars. `text` replaces the number shown. */
-export function Bars({ bars }: { bars: { label: string; value: number; text?: string }[] }) {
+/** Labelled horizontal bars. `text` replaces the number shown; `full` is a whole bar's value. */
+export function Bars({
+  bars,
+  full,
+}: {
+  bars: { label: string; value: number; text?: string }[];
+  full?: number;
+}) {
   const t = useCommonT();
   const styles = useStyles();
-  const largest = Math.max(...bars.map(({ value }) => value));
+  const largest = full ?? Math.max(...bars.map(({ value }) => value));
   if (bars.length === 0) return <Text variant="small">{t('noData')}</Text>;
   return (
     <Column>

@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import { radius, space } from '@/theme';
 import { Notice } from './States';
 
@@ -12,11 +12,17 @@ const frame = {
 } as const;
 
 const toast = (tone: 'danger' | 'success' | 'neutral'): ToastConfig[string] =>
-  function Message({ text1, isVisible }) {
+  function Message({ text1, isVisible, onPress, hide }) {
     return isVisible && text1 ? (
-      <View style={frame}>
+      <Pressable
+        style={frame}
+        onPress={() => {
+          hide();
+          onPress();
+        }}
+      >
         <Notice tone={tone} text={text1} />
-      </View>
+      </Pressable>
     ) : null;
   };
 

@@ -1,5 +1,6 @@
 import type { InputClass } from '@contact-center/contract/field-schema';
 import { validateInput } from '@contact-center/contract/validate';
+import { useRef } from 'react';
 import {
   useForm as useHookForm,
   type DefaultValues,
@@ -33,6 +34,8 @@ export function useForm<Values extends object>(
 ): Form<Values> {
   const form = useHookForm<Values>({ defaultValues: defaults as DefaultValues<Values> });
   const { isSubmitting, errors } = form.formState;
+  // `isSubmitting` changes only with the next render, which a second tap can beat.
+  const isSaving = useRef(false);
 
   /** Puts each message beside its field, or above the buttons if the form shows no such field. */
   const show = (messages: [path: string, message: string][]) => {
@@ -64,9 +67,12 @@ export function useForm<Values extends object>(
   };
 
   const submit = () => {
-    if (isSubmitting) return;
+    if (isSaving.current) return;
+    isSaving.current = true;
     form.clearErrors();
-    void form.handleSubmit(checkAndSave)();
+    void form
+      .handleSubmit(checkAndSave)()
+      .finally(() => (isSaving.current = false));
   };
   return { ...form, submit, busy: isSubmitting, failure: errors.root?.message };
 }

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { makeStyles, space } from '@/theme';
 import { useBadges } from './badges';
 import { useDestinations } from './destinations';
@@ -80,6 +81,7 @@ export function TopBar() {
           </Touchable>
         ))}
       </ScrollView>
+      <NotificationBell />
     </Row>
   );
 }

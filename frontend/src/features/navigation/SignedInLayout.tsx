@@ -9,6 +9,7 @@ import { refresh, useRecord } from '@/api/queries';
 import { useSession } from '@/api/session';
 import { Text } from '@/components/Text';
 import { NotificationListener } from '@/features/notifications/NotificationListener';
+import { useLiveTickets } from '@/features/tickets/useLiveTickets';
 import { useCommonT } from '@/i18n/common';
 import { useResync, useServerEvent } from '@/realtime/hooks';
 import { useLiveSync } from '@/sync/useLiveSync';
@@ -35,6 +36,7 @@ export function SignedInLayout() {
   const isOnline = useOnline();
   const isDemo = useRecord<Health>('/health').data?.demo;
   useLiveSync();
+  useLiveTickets();
   useFreshData();
   return (
     <SafeAreaView style={styles.page}>

@@ -1,6 +1,7 @@
 import { hasRole, type Role } from '@contact-center/contract/organization';
 import Activity from 'lucide-react-native/icons/activity';
 import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import Bot from 'lucide-react-native/icons/bot';
 import Building from 'lucide-react-native/icons/building';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -13,6 +14,7 @@ import Route from 'lucide-react-native/icons/route';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
+import Webhook from 'lucide-react-native/icons/webhook';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useMe } from '@/api/session';
 import type { IconShape } from '@/components/Icon';
@@ -41,10 +43,12 @@ const DESTINATIONS: Destination[] = [
   { name: 'organization', path: '/organization', icon: Building, place: 'top', role: 'admin' },
   { name: 'me', path: '/me', icon: CircleUser, place: 'tab' },
   { name: 'notifications', path: '/notifications', icon: Bell, place: 'me' },
+  { name: 'notificationSettings', path: '/notifications/settings', icon: BellRing, place: 'me' },
   { name: 'savedReplies', path: '/saved-replies', icon: MessageSquareQuote, place: 'me' },
   { name: 'routing', path: '/routing', icon: Route, place: 'me', role: 'admin' },
   { name: 'ticketSettings', path: '/ticket-settings', icon: Timer, place: 'me', role: 'admin' },
   { name: 'automation', path: '/automation', icon: Workflow, place: 'me', role: 'admin' },
+  { name: 'integrations', path: '/integrations', icon: Webhook, place: 'me', role: 'admin' },
 ];
 
 /** Those in these places that the user's role may open. */
