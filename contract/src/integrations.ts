@@ -1,7 +1,8 @@
 import type { Timestamp } from './api';
-import { Flag, OneOf, Optional, Text, Uuid, WebAddress } from './fields';
+import { Flag, OneOf, Optional, Text, WebAddress } from './fields';
 
 export const MAX_WEBHOOKS = 20;
+export const MAX_API_KEYS = 50;
 
 export const WEBHOOK_EVENTS = [
   'conversation.created',
@@ -40,14 +41,12 @@ export interface WebhookDelivery {
 
 export class NewApiKey {
   @Text({ max: 80 }) name!: string;
-  /** The key acts as this employee, with their role. Left out, as the admin who makes it. */
-  @Optional() @Uuid() employeeId?: string;
 }
 
 export interface ApiKey {
   id: string;
   name: string;
-  employeeId: string;
+  /** Who made it, and whom it acts as. */
   employeeName: string;
   createdAt: Timestamp;
   lastUsedAt: Timestamp | null;

@@ -70,4 +70,7 @@ translateRefusals({
   yesOrNo: '请填写“是”或“否”',
   dateSpelling: '请写成 2027-01-31 或 2027-01-31 09:00 这样的日期',
   unknownChoice: '请填写其中之一：{{choices}}',
+  unknownName: '找不到此员工或部门，请先添加，或不导入此列',
+  sharedName: '有多个同名的员工或部门',
+  future: '不能是将来的时间',
 });
