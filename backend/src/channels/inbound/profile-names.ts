@@ -1,14 +1,15 @@
 import { excerpt, storableText } from '@contact-center/contract/text';
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { ConversationStore } from '../../conversations/conversation-store';
 import { ConversationChanged } from '../../conversations/conversations.events';
+import { contactSearch } from '../../customers/contact-search';
+import { CustomerRenamed } from '../../customers/customers.events';
 import { customers, identities } from '../../customers/customers.tables';
 import { Clock, SECOND } from '../../platform/clock';
 import { Database, type Tx } from '../../platform/database/database';
-import { OnEvent } from '../../platform/events/events';
+import { Events, OnEvent } from '../../platform/events/events';
 import { Job, Jobs, OnJob } from '../../platform/jobs/jobs';
-import { searchVector } from '../../platform/search/tokens';
 import { ChannelError } from '../adapter/channel-error';
 import { ChannelDirectory } from '../channel-directory';
 import { ChannelRegistry } from '../channel-registry';
@@ -28,6 +29,7 @@ export class ProfileNames {
     private readonly directory: ChannelDirectory,
     private readonly registry: ChannelRegistry,
     private readonly store: ConversationStore,
+    private readonly events: Events,
     private readonly jobs: Jobs,
     private readonly clock: Clock,
   ) {}
@@ -64,14 +66,13 @@ export class ProfileNames {
     if (!name) return;
 
     await this.database.transaction(async (tx) => {
-      const isStillUnnamed = eq(customers.name, conversation.customerName);
-      await tx
-        .update(customers)
-        .set({ name, search: sql`${customers.search} || ${searchVector(name)}::tsvector` })
-        .where(and(eq(customers.id, conversation.customerId), isStillUnnamed));
-      const locked = await this.store.lock(tx, conversation.id);
-      if (locked)
-        await this.store.change(tx, locked, { language: locked.language ?? profile?.language });
+      const { orgId, customerId, customerName } = conversation;
+      const stillUnnamed = and(eq(customers.id, customerId), eq(customers.name, customerName));
+      const [customer] = await tx.select().from(customers).where(stillUnnamed).for('no key update');
+      if (!customer) return;
+      const search = contactSearch({ ...customer, name });
+      await tx.update(customers).set({ name, search }).where(stillUnnamed);
+      await this.events.emit(tx, new CustomerRenamed(orgId, customerId));
     });
   }
 }

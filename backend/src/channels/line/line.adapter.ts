@@ -99,7 +99,7 @@ export const lineAdapter: ChannelAdapter<LineSettings> = {
 
   async fetchProfile(id, context) {
     const person = accepted(await callLine(context, `profile/${encodeURIComponent(id)}`));
-    return { name: textAt(person, 'displayName'), language: textAt(person, 'language') };
+    return { name: textAt(person, 'displayName') };
   },
 
   async test(context) {

@@ -2,7 +2,7 @@ import { about, type ChannelEvent, type StatusEvent } from '../adapter/events';
 import { at, listAt, readJson, textAt, timeAt } from '../adapter/payload';
 import { graphError } from '../meta/graph-errors';
 import { whatsAppContent } from './whatsapp-content';
-import { dialledForm, isPhoneId, spellings } from './whatsapp-ids';
+import { isPhoneId, phoneOf, spellings } from './whatsapp-ids';
 
 const STATES = new Map<string | undefined, StatusEvent['state']>([
   ['sent', 'sent'],
@@ -69,7 +69,7 @@ function messageEvent(
       quotedId: textAt(message, 'context', 'id'),
       profile: {
         name: textAt(contact, 'profile', 'name') ?? textAt(contact, 'profile', 'username'),
-        phone: phone && `+${dialledForm(phone)}`,
+        phone: phone && phoneOf(phone),
       },
       ...whatsAppContent(message),
     }
