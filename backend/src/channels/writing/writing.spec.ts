@@ -57,6 +57,7 @@ it('fails a late reply at once, and offers the approved templates', async () => 
   const { admin, channel, chat, hire } = await connect('whatsapp');
   const { id, reply, becomes, window } = await chat();
   await server.advance(24 * HOUR);
+  await admin.post(`/conversations/${id}/accept`);
   expect(await window()).toMatchObject({ blocked: 'windowClosed', hasTemplates: true });
   await becomes(await reply('Still there?'), { deliveryState: 'failed' });
   expect(await admin.list(`/channels/${channel.id}/templates`)).toHaveLength(2);
