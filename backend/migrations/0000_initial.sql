@@ -122,6 +122,50 @@ CREATE TABLE "bot_missed_questions" (
 	"asked_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "call_settings" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"dial_countries" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "calls" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"line_id" uuid NOT NULL,
+	"client_id" uuid,
+	"employee_id" uuid,
+	"department_id" uuid,
+	"transfer_to_id" uuid,
+	"participant_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"tried_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"customer_id" uuid,
+	"direction" text NOT NULL,
+	"remote_number" text NOT NULL,
+	"state" text NOT NULL,
+	"failure" text,
+	"muted" boolean DEFAULT false NOT NULL,
+	"held" boolean DEFAULT false NOT NULL,
+	"simulated" boolean NOT NULL,
+	"media" jsonb,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"connected_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"duration_sec" integer DEFAULT 0 NOT NULL,
+	"deadline" timestamp (3) with time zone,
+	"wrap_up_note" text DEFAULT '' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lines" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"number" text NOT NULL,
+	"region" text DEFAULT '' NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"sealed_trunk" text,
+	"employee_ids" uuid[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "channel_aliases" (
 	"channel_id" uuid NOT NULL,
 	"alias" text NOT NULL,
@@ -693,6 +737,12 @@ ALTER TABLE "bot_memories" ADD CONSTRAINT "bot_memories_conversation_id_conversa
 ALTER TABLE "bot_settings" ADD CONSTRAINT "bot_settings_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bot_missed_questions" ADD CONSTRAINT "bot_missed_questions_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bot_missed_questions" ADD CONSTRAINT "bot_missed_questions_answer_id_bot_answers_id_fk" FOREIGN KEY ("answer_id") REFERENCES "public"."bot_answers"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_settings" ADD CONSTRAINT "call_settings_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lines" ADD CONSTRAINT "lines_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_aliases" ADD CONSTRAINT "channel_aliases_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_aliases" ADD CONSTRAINT "channel_aliases_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_contacts" ADD CONSTRAINT "channel_contacts_identity_id_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -756,6 +806,14 @@ CREATE INDEX "bot_answers_org" ON "bot_answers" USING btree ("org_id","id");--> 
 CREATE INDEX "bot_missed_status" ON "bot_missed_questions" USING btree ("org_id","status","id");--> statement-breakpoint
 CREATE INDEX "bot_missed_conversation" ON "bot_missed_questions" USING btree ("conversation_id");--> statement-breakpoint
 CREATE INDEX "bot_missed_answer" ON "bot_missed_questions" USING btree ("answer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "calls_client_id" ON "calls" USING btree ("org_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "calls_one_per_agent" ON "calls" USING btree ("employee_id") WHERE ended_at is null;--> statement-breakpoint
+CREATE INDEX "calls_history" ON "calls" USING btree ("org_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "calls_employee" ON "calls" USING btree ("employee_id","ended_at");--> statement-breakpoint
+CREATE INDEX "calls_customer" ON "calls" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "calls_under_way" ON "calls" USING btree ("org_id") WHERE ended_at is null or deadline is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "lines_number" ON "lines" USING btree ("org_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "lines_trunk_number" ON "lines" USING btree ("number") WHERE sealed_trunk is not null;--> statement-breakpoint
 CREATE INDEX "channel_aliases_identity" ON "channel_aliases" USING btree ("identity_id");--> statement-breakpoint
 CREATE INDEX "channels_org" ON "channels" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "mails_message_id" ON "mails" USING btree ("org_id","message_id");--> statement-breakpoint

@@ -1,0 +1,13 @@
+/** With these lines left in, packets arrive and the agent hears silence. */
+export const withoutSources = (sdp: string) => sdp.replace(/^a=ssrc.*\r?\n/gm, '');
+
+/** Line ends are trimmed on the way through the API, and parsers want the last one. */
+export const terminated = (sdp: string) => `${sdp.trimEnd()}\r\n`;
+
+/** Presents `next` as a later version of the session that the carrier knows. */
+export function asNextVersion(previous: string, next: string): string {
+  const origin = /^o=(\S+ \S+) (\d+) (.*)$/m.exec(previous);
+  if (!origin) return next;
+  const [, session, version = '0', address] = origin;
+  return next.replace(/^o=.*$/m, () => `o=${session} ${BigInt(version) + 1n} ${address}`);
+}
