@@ -23,6 +23,7 @@ import { asOptions, useDepartments, useEmployees } from '@/api/directory';
 import { useWholeList } from '@/api/queries';
 import type { InputProps } from '@/components/form/Inputs';
 import type { Option } from '@/components/form/Select';
+import { useT as useTicketT } from '@/features/tickets/i18n';
 import { useCommonT } from '@/i18n/common';
 import { useT } from './i18n';
 
@@ -39,6 +40,7 @@ const VARIABLES = [...REPLY_VARIABLES, 'number', 'title'].map((name) => `{${name
 /** What steps can name in this organisation, for both their forms and their summaries. */
 export function useVocabulary(owner: 'rule' | 'macro') {
   const t = useT();
+  const ticketWord = useTicketT();
   const common = useCommonT();
   const people = asOptions(useEmployees().filter(({ active }) => active));
   const departments = asOptions(useDepartments());
@@ -47,8 +49,8 @@ export function useVocabulary(owner: 'rule' | 'macro') {
 
   const label = t('value');
   const choices: Partial<Record<ConditionField, Question['options']>> = {
-    status: TICKET_STATUSES.map((value) => ({ value, label: t(value) })),
-    priority: TICKET_PRIORITIES.map((value) => ({ value, label: t(value) })),
+    status: TICKET_STATUSES.map((value) => ({ value, label: ticketWord(value) })),
+    priority: TICKET_PRIORITIES.map((value) => ({ value, label: ticketWord(value) })),
     source: TICKET_SOURCES.map((value) => ({ value, label: t(`source.${value}`) })),
     assigneeId: people,
     departmentId: departments,
