@@ -1,35 +1,17 @@
 import type { ChannelTypeGuide } from '@contact-center/contract/channel-setup';
 import type { Channel } from '@contact-center/contract/channels';
-import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
 import { useEffect, useState } from 'react';
 import { api } from '@/api/client';
-import { showDone, showError } from '@/api/errors';
 import { useAction } from '@/api/queries';
-import { Button, IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Confirm } from '@/components/Confirm';
-import { Card, Column, Fact, Row } from '@/components/Layout';
+import { Card, Fact, Row } from '@/components/Layout';
 import { Notice } from '@/components/States';
 import { Text } from '@/components/Text';
-import { useCommonT } from '@/i18n/common';
 import { afterSaving, useGenerated } from './channel-data';
+import { Copyable } from './Copyable';
 import { useT, useWording } from './i18n';
 import { Steps } from './Steps';
-
-function Copyable({ label, value }: { label: string; value: string }) {
-  const t = useT();
-  const common = useCommonT();
-  const copy = () => void setStringAsync(value).then(() => showDone(common('copied')), showError);
-  return (
-    <Row>
-      <Column grow gap="xs">
-        <Text variant="overline">{label}</Text>
-        <Text selectable>{value}</Text>
-      </Column>
-      <IconButton kind="secondary" icon={Copy} label={t('copyValue', { label })} onPress={copy} />
-    </Row>
-  );
-}
 
 function GeneratedSecrets({ id, generated }: { id: string } & Pick<ChannelTypeGuide, 'generated'>) {
   const t = useT();
@@ -73,10 +55,15 @@ function GeneratedSecrets({ id, generated }: { id: string } & Pick<ChannelTypeGu
 export function SetupCard({ channel, guide }: { channel: Channel; guide: ChannelTypeGuide }) {
   const t = useT();
   const { id, webhookUrl } = channel;
+  if (guide.after.length + guide.generated.length === 0) return null;
   return (
     <Card gap="lg">
-      <Text variant="heading">{t('after')}</Text>
-      <Steps steps={guide.after} />
+      {guide.after.length > 0 && (
+        <>
+          <Text variant="heading">{t('after')}</Text>
+          <Steps steps={guide.after} />
+        </>
+      )}
       {webhookUrl ? <Copyable label={t('webhookAddress')} value={webhookUrl} /> : null}
       {webhookUrl?.startsWith('http:') && <Notice text={t('notPublic')} />}
       {guide.generated.length > 0 && <GeneratedSecrets id={id} generated={guide.generated} />}
