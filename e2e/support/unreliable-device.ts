@@ -15,11 +15,18 @@ import type { Person } from './company';
 export type Fault = 'none' | 'lose' | 'lose the answer' | 'repeat' | 'delay';
 
 /** One run of the app's own socket, outbox and catch-up, on a network that suffers these faults. */
-export async function launchDevice(person: Person, storage: KeyValueStorage, nextFault: () => Fault) {
+export async function launchDevice(
+  person: Person,
+  storage: KeyValueStorage,
+  nextFault: () => Fault,
+) {
   let isDead = false;
   const forever = new Promise<never>(() => {});
   const disk = Object.fromEntries(
-    ['getAllKeys', 'getItem', 'setItem', 'removeItem'].map((name) => [name, (...args) => (isDead ? forever : storage[name](...args))]),
+    ['getAllKeys', 'getItem', 'setItem', 'removeItem'].map((name) => [
+      name,
+      (...args) => (isDead ? forever : storage[name](...args)),
+    ]),
   ) as unknown as KeyValueStorage;
 
   async function request(path: string, init: RequestInit & { json?: object } = {}) {
@@ -28,7 +35,10 @@ export async function launchDevice(person: Person, storage: KeyValueStorage, nex
       fetch(`${person.server.url}/api${path}`, {
         body: JSON.stringify(init.json),
         ...init,
-        headers: { authorization: `Bearer ${person.token}`, 'content-type': init.json ? 'application/json' : 'text/plain' },
+        headers: {
+          authorization: `Bearer ${person.token}`,
+          'content-type': init.json ? 'application/json' : 'text/plain',
+        },
       });
     const fault = nextFault();
     if (fault === 'lose') throw { status: 0 };

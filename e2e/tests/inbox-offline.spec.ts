@@ -11,16 +11,30 @@ async function atWork({ company, open }) {
   const inbox = inboxOf(page);
   await expect(inbox.message('Where is my order?')).toBeVisible();
   const received = async () =>
-    (await visitor.list('/widget/messages')).filter(({ sender }) => sender === 'agent').map(({ body }) => body);
+    (await visitor.list('/widget/messages'))
+      .filter(({ sender }) => sender === 'agent')
+      .map(({ body }) => body);
   return { page, network, inbox, visitor, received };
 }
 
-test('acceptance check 11: an offline message shows as sending, outlives a restart and is delivered @phone', async ({ company, open }) => {
+test('acceptance check 11: an offline message shows as sending, outlives a restart and is delivered @phone', async ({
+  company,
+  open,
+}) => {
   const { page, network, inbox, visitor, received } = await atWork({ company, open });
-  await expect.poll(() => page.evaluate(() => localStorage.conversations ?? '')).toContain('"seq":1');
+  await expect
+    .poll(() => page.evaluate(() => localStorage.conversations ?? ''))
+    .toContain('"seq":1');
   await network.cut();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), inbox.button('Attach').click()]);
-  await chooser.setFiles({ name: 'invoice.txt', mimeType: 'text/plain', buffer: Buffer.from('Paid') });
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    inbox.button('Attach').click(),
+  ]);
+  await chooser.setFiles({
+    name: 'invoice.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('Paid'),
+  });
   await expect(inbox.button('Remove invoice.txt')).toBeVisible();
   await inbox.send('First');
   await inbox.send('Second');
@@ -40,7 +54,10 @@ test('acceptance check 11: an offline message shows as sending, outlives a resta
   expect(await received()).toEqual(['First', 'Second']);
 });
 
-test('acceptance check 11: a message is marked failed after 3 tries, and Retry sends it once @phone', async ({ company, open }) => {
+test('acceptance check 11: a message is marked failed after 3 tries, and Retry sends it once @phone', async ({
+  company,
+  open,
+}) => {
   const { page, inbox, received } = await atWork({ company, open });
   let tries = 0;
   await page.route('**/messages', async (route) => {

@@ -10,16 +10,35 @@ import { launchDevice, type Fault } from '../support/unreliable-device';
 const THREADS = 3;
 const LISTS = [{ view: 'mine' }, { view: 'closed' }] as const;
 
-const faults = fc.array(fc.constantFrom<Fault>('none', 'none', 'lose', 'lose the answer', 'repeat', 'delay'), { minLength: 7, maxLength: 40 });
+const faults = fc.array(
+  fc.constantFrom<Fault>('none', 'none', 'lose', 'lose the answer', 'repeat', 'delay'),
+  { minLength: 7, maxLength: 40 },
+);
 const steps = fc.array(
   fc.record({
-    act: fc.constantFrom('reply', 'reply', 'reply', 'file', 'customer', 'customer', 'offline', 'online', 'drop', 'restart', 'retry', 'close', 'wait'),
+    act: fc.constantFrom(
+      'reply',
+      'reply',
+      'reply',
+      'file',
+      'customer',
+      'customer',
+      'offline',
+      'online',
+      'drop',
+      'restart',
+      'retry',
+      'close',
+      'wait',
+    ),
     thread: fc.nat(THREADS - 1),
   }),
   { minLength: 15, maxLength: 40 },
 );
 
-test('through drops, repeats, reordering and restarts, each message arrives once or visibly fails @desktop', async ({ company }) => {
+test('through drops, repeats, reordering and restarts, each message arrives once or visibly fails @desktop', async ({
+  company,
+}) => {
   test.setTimeout(240_000);
   const property = fc.asyncProperty(steps, faults, async (script, pattern) => {
     const agent = await company.hire();
@@ -36,8 +55,12 @@ test('through drops, repeats, reordering and restarts, each message arrives once
     const everFailed = new Set<string>();
     let [isStormy, turn] = [true, 0];
     const launch = async () => {
-      const device = await launchDevice(agent, storage, () => (isStormy ? pattern[turn++ % pattern.length] : 'none'));
-      device.outbox.store.subscribe(({ items }) => items.forEach(({ id, state }) => state === 'failed' && everFailed.add(id)));
+      const device = await launchDevice(agent, storage, () =>
+        isStormy ? pattern[turn++ % pattern.length] : 'none',
+      );
+      device.outbox.store.subscribe(({ items }) =>
+        items.forEach(({ id, state }) => state === 'failed' && everFailed.add(id)),
+      );
       for (const { id } of threads) device.sync.showThread(id, Date.now());
       for (const list of LISTS) device.sync.showList({ ...list, assigneeId: agent.id });
       return device;
@@ -48,8 +71,13 @@ test('through drops, repeats, reordering and restarts, each message arrives once
       for (const [index, { act, thread }] of script.entries()) {
         const { id, visitor } = threads[thread];
         if (act === 'reply' || act === 'file') {
-          const files = act === 'file' ? [{ id: `${index}`, name: 'a.txt', contentType: 'text/plain', size: 5 }] : [];
-          written.push(await device.queue(id, { conversationId: id, message: { body: `${index}` } }, files));
+          const files =
+            act === 'file'
+              ? [{ id: `${index}`, name: 'a.txt', contentType: 'text/plain', size: 5 }]
+              : [];
+          written.push(
+            await device.queue(id, { conversationId: id, message: { body: `${index}` } }, files),
+          );
         }
         if (act === 'customer') await visitor.say(`Customer ${index}`);
         if (act === 'offline' || act === 'online') device.outbox.setOnline(act === 'online');
@@ -69,27 +97,40 @@ test('through drops, repeats, reordering and restarts, each message arrives once
       // Repeated, as the slow timer would: the server's own jobs may still be adding lines.
       await expect(async () => {
         await device.sync.catchUp();
-        const stored = await Promise.all(threads.map(({ id }) => agent.list(`/conversations/${id}/messages?limit=100`)));
+        const stored = await Promise.all(
+          threads.map(({ id }) => agent.list(`/conversations/${id}/messages?limit=100`)),
+        );
         const cached = device.sync.cache.state;
         expect(threads.map(({ id }) => cached.threads[id].messages)).toEqual(stored);
         for (const { view } of LISTS) {
           const list = { view, assigneeId: agent.id };
-          const rows = await agent.list(`/conversations?view=${view}&assigneeId=${agent.id}&limit=2`);
+          const rows = await agent.list(
+            `/conversations?view=${view}&assigneeId=${agent.id}&limit=2`,
+          );
           expect(rowsOf(cached, list, cached.lists[listKey(list)].edge, agent.id)).toEqual(rows);
         }
 
         const replies = stored.map((thread) => thread.filter(({ sender }) => sender === 'agent'));
-        const ends = [...replies.flat().map(({ clientId }) => clientId), ...unsent().map(({ id }) => id)];
+        const ends = [
+          ...replies.flat().map(({ clientId }) => clientId),
+          ...unsent().map(({ id }) => id),
+        ];
         expect(ends.toSorted()).toEqual(written.toSorted());
         for (const thread of replies) {
-          const order = thread.filter(({ clientId }) => !everFailed.has(clientId)).map(({ body }) => Number(body));
+          const order = thread
+            .filter(({ clientId }) => !everFailed.has(clientId))
+            .map(({ body }) => Number(body));
           expect(order).toEqual(order.toSorted((a, b) => a - b));
-          for (const { body, attachments } of thread) expect(attachments).toHaveLength(Number(script[body].act === 'file'));
+          for (const { body, attachments } of thread)
+            expect(attachments).toHaveLength(Number(script[body].act === 'file'));
         }
       }).toPass({ timeout: 15_000 });
     } finally {
       device.kill();
     }
   });
-  await fc.assert(property, { numRuns: Number(process.env.PROPERTY_RUNS ?? 12), endOnFailure: true });
+  await fc.assert(property, {
+    numRuns: Number(process.env.PROPERTY_RUNS ?? 12),
+    endOnFailure: true,
+  });
 });

@@ -26,8 +26,8 @@ export class ThreadSync {
       this.cache.putConversations([conversation]);
       const held = this.messagesOf(id);
       const complete = completeUpTo(held);
-      if (held[0] && conversation.lastSeq - complete <= MAX_CATCH_UP) {
-        const after = Math.max(held[0].seq - 1, complete - DEFAULT_PAGE_SIZE);
+      if (held.length > 0 && conversation.lastSeq - complete <= MAX_CATCH_UP) {
+        const after = Math.max(0, complete - DEFAULT_PAGE_SIZE);
         return this.fetchRange(id, after, conversation.lastSeq);
       }
       const { items } = await this.api.messages(id, { latest: true });
