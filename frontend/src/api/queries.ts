@@ -3,7 +3,7 @@ import { QueryClient, useInfiniteQuery, useMutation, useQuery } from '@tanstack/
 import { useEffect, useMemo } from 'react';
 import { api } from './client';
 import { ApiError, showDone, showError } from './errors';
-import { readCached, writeCached } from './list-cache';
+import { listCache, readCached, writeCached } from './list-cache';
 import { useSession } from './session';
 
 export const queryClient = new QueryClient({
@@ -19,6 +19,13 @@ export function refresh(...prefixes: string[]): Promise<void> {
     predicate: ({ queryKey: [path] }) =>
       prefixes.length === 0 || prefixes.some((prefix) => String(path).startsWith(prefix)),
   });
+}
+
+/** Drops every stored answer and asks again, as after erasing someone. */
+export function forgetEverything(): void {
+  listCache.setState({ entries: [] });
+  queryClient.removeQueries({ type: 'inactive' });
+  void refresh();
 }
 
 const isDenied = (error: unknown) => error instanceof ApiError && [403, 404].includes(error.status);

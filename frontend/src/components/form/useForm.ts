@@ -27,13 +27,22 @@ function validateTyped<Values extends object>(input: InputClass<Values>, typed: 
   return validateInput(input, Object.fromEntries(given));
 }
 
+/** Only what was edited, so that a save does not undo a colleague's change to another field. */
+export function editedFields<Values extends object>(values: Values, opened: Partial<Values>) {
+  const textOf = (value: unknown) => JSON.stringify(value ?? null);
+  return Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => textOf(value) !== textOf(opened[name as keyof Values])),
+  ) as Partial<Values>;
+}
+
 export function useForm<Values extends object>(
   input: InputClass<Values>,
   defaults: Partial<NoInfer<Values>>,
-  save: (values: Values) => unknown,
+  save: (values: Values, opened: Partial<Values>) => unknown,
 ): Form<Values> {
   const form = useHookForm<Values>({ defaultValues: defaults as DefaultValues<Values> });
   const { isSubmitting, errors } = form.formState;
+  const opened = useRef(defaults);
   // `isSubmitting` changes only with the next render, which a second tap can beat.
   const isSaving = useRef(false);
 
@@ -51,7 +60,8 @@ export function useForm<Values extends object>(
     if (problems)
       return show(Object.entries(problems).map(([path, problem]) => [path, refusalText(problem)]));
     try {
-      await save(value);
+      await save(value, opened.current);
+      opened.current = value;
       form.reset(undefined, { keepValues: true, keepDirty: false });
     } catch (error) {
       const { fields, code } =

@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useCommonT } from '@/i18n/common';
 import { space, TOUCH_TARGET } from '@/theme';
+import { contactLine } from './ContactParts';
 
 function Choices({ onPick }: { onPick: (customer: Customer) => void }) {
   const t = useCommonT();
@@ -25,7 +26,7 @@ function Choices({ onPick }: { onPick: (customer: Customer) => void }) {
         <LinkRow
           key={customer.id}
           label={customer.name}
-          hint={[customer.company, customer.email, customer.phone].filter(Boolean).join(' · ')}
+          hint={contactLine(customer)}
           trailing={null}
           onPress={() => onPick(customer)}
         />

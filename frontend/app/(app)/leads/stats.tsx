@@ -1,0 +1,1 @@
+export { LeadStatsScreen as default } from '@/features/leads/LeadStatsScreen';
