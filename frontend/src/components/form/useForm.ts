@@ -31,7 +31,9 @@ function validateTyped<Values extends object>(input: InputClass<Values>, typed: 
 export function editedFields<Values extends object>(values: Values, opened: Partial<Values>) {
   const textOf = (value: unknown) => JSON.stringify(value ?? null);
   return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => textOf(value) !== textOf(opened[name as keyof Values])),
+    Object.entries(values).filter(
+      ([name, value]) => textOf(value) !== textOf(opened[name as keyof Values]),
+    ),
   ) as Partial<Values>;
 }
 

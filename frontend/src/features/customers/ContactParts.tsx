@@ -56,13 +56,25 @@ export function ContactFacts({ contact, children }: PropsWithChildren<{ contact:
   const t = useT();
   const owner = useEmployees().find(({ id }) => id === contact.ownerId);
   const facts = [
-    <Fact key="phone" label={t('phone')}>{contact.phone}</Fact>,
-    <Fact key="email" label={t('email')}>{contact.email}</Fact>,
-    <Fact key="company" label={t('company')}>{contact.company}</Fact>,
+    <Fact key="phone" label={t('phone')}>
+      {contact.phone}
+    </Fact>,
+    <Fact key="email" label={t('email')}>
+      {contact.email}
+    </Fact>,
+    <Fact key="company" label={t('company')}>
+      {contact.company}
+    </Fact>,
     ...Children.toArray(children),
-    <Fact key="tags" label={t('tags')}>{contact.tags.length > 0 ? <Tags tags={contact.tags} /> : null}</Fact>,
-    <Fact key="owner" label={t('owner')}>{owner?.name}</Fact>,
-    <Fact key="added" label={t('added')}>{formatDate(contact.createdAt)}</Fact>,
+    <Fact key="tags" label={t('tags')}>
+      {contact.tags.length > 0 ? <Tags tags={contact.tags} /> : null}
+    </Fact>,
+    <Fact key="owner" label={t('owner')}>
+      {owner?.name}
+    </Fact>,
+    <Fact key="added" label={t('added')}>
+      {formatDate(contact.createdAt)}
+    </Fact>,
   ];
   return (
     <Card>

@@ -27,7 +27,10 @@ export function MergeSheet(props: MergeProps & { intoId?: string; onClose: () =>
     void refresh();
     showDone(t('merged'));
   });
-  const { value = null, ...field } = useField<string | null, CustomerMerge>({ form, name: 'intoId' });
+  const { value = null, ...field } = useField<string | null, CustomerMerge>({
+    form,
+    name: 'intoId',
+  });
   const chosen = useRecord<Customer>(value && `/customers/${value}`).data;
   return (
     <FormSheet form={form} title={t('mergeWith')} submitLabel={t('merge')} onClose={onClose}>
@@ -54,7 +57,9 @@ export function CustomerMatches({ customer, onMerged }: MergeProps) {
           action={<Button kind="plain" label={t('review')} onPress={() => setIntoId(match.id)} />}
         />
       ))}
-      {intoId && <MergeSheet {...{ customer, intoId, onMerged }} onClose={() => setIntoId(undefined)} />}
+      {intoId && (
+        <MergeSheet {...{ customer, intoId, onMerged }} onClose={() => setIntoId(undefined)} />
+      )}
     </>
   );
 }

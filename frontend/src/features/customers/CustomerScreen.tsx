@@ -54,11 +54,18 @@ function CustomerActions({ customer }: { customer: Customer }) {
             onPress: () => router.push(`/leads/${customer.fromLeadId}`),
           },
           isAdmin && { label: t('exportData'), icon: Download, onPress: exportData.run },
-          isAdmin && { label: t('eraseCustomer'), icon: Trash, danger: true, onPress: () => setOpen('erase') },
+          isAdmin && {
+            label: t('eraseCustomer'),
+            icon: Trash,
+            danger: true,
+            onPress: () => setOpen('erase'),
+          },
         ]}
       />
       {open === 'edit' && <CustomerEditor customer={customer} onClose={close} />}
-      {open === 'merge' && <MergeSheet customer={customer} onMerged={showInstead} onClose={close} />}
+      {open === 'merge' && (
+        <MergeSheet customer={customer} onMerged={showInstead} onClose={close} />
+      )}
       {open === 'erase' && (
         <Confirm
           title={t('eraseTitle', { name: customer.name })}

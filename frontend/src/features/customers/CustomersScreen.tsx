@@ -40,7 +40,9 @@ function CustomerList({ q, onAdd }: { q?: string; onAdd: () => void }) {
   return (
     <PagedList
       list={useList<Customer>('/customers', { q })}
-      renderItem={(customer) => <ContactRow contact={customer} onPress={() => openCustomer(customer)} />}
+      renderItem={(customer) => (
+        <ContactRow contact={customer} onPress={() => openCustomer(customer)} />
+      )}
       empty={empty}
     />
   );
@@ -63,17 +65,33 @@ export function CustomersScreen() {
 
   const actions = (
     <>
-      {isLeads && <IconButton icon={ChartBar} label={leadsT('stats')} onPress={() => router.push('/leads/stats')} />}
+      {isLeads && (
+        <IconButton
+          icon={ChartBar}
+          label={leadsT('stats')}
+          onPress={() => router.push('/leads/stats')}
+        />
+      )}
       {hasRole(role, 'supervisor') && (
         <Menu
           items={[
             importCsv,
             exportCsv,
-            isLeads && role === 'admin' && { label: leadsT('settings'), icon: Settings, onPress: () => setOpen('settings') },
+            isLeads &&
+              role === 'admin' && {
+                label: leadsT('settings'),
+                icon: Settings,
+                onPress: () => setOpen('settings'),
+              },
           ]}
         />
       )}
-      <IconButton kind="primary" icon={Plus} label={isLeads ? leadsT('addLead') : t('addCustomer')} onPress={add} />
+      <IconButton
+        kind="primary"
+        icon={Plus}
+        label={isLeads ? leadsT('addLead') : t('addCustomer')}
+        onPress={add}
+      />
     </>
   );
   return (

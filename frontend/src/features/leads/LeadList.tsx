@@ -35,13 +35,22 @@ export function LeadList({ q, onAdd }: { q?: string; onAdd: () => void }) {
         contentContainerStyle={{ gap: space.sm }}
       >
         {LEAD_STAGES.map((one) => (
-          <ToggleChip key={one} label={t(one)} selected={one === stage} onPress={() => setStage(one === stage ? undefined : one)} />
+          <ToggleChip
+            key={one}
+            label={t(one)}
+            selected={one === stage}
+            onPress={() => setStage(one === stage ? undefined : one)}
+          />
         ))}
       </ScrollView>
       <PagedList
         list={useList<Lead>('/leads', { q, stage })}
         renderItem={(lead) => (
-          <ContactRow contact={lead} trailing={<StageChip stage={lead.stage} />} onPress={() => router.push(`/leads/${lead.id}`)} />
+          <ContactRow
+            contact={lead}
+            trailing={<StageChip stage={lead.stage} />}
+            onPress={() => router.push(`/leads/${lead.id}`)}
+          />
         )}
         empty={empty}
       />

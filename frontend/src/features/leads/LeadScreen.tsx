@@ -37,7 +37,13 @@ function ConvertButton({ leadId }: { leadId: string }) {
   });
   return (
     <>
-      <Button kind="primary" icon={UserCheck} label={t('convert')} busy={check.busy || convert.busy} onPress={check.run} />
+      <Button
+        kind="primary"
+        icon={UserCheck}
+        label={t('convert')}
+        busy={check.busy || convert.busy}
+        onPress={check.run}
+      />
       {matches.length > 0 && (
         <Sheet
           title={t('alreadyKnown')}
@@ -66,7 +72,9 @@ export function LeadScreen() {
       title={lead?.name ?? t('lead')}
       subtitle={lead && t('lead')}
       back="/customers?tab=leads"
-      actions={lead && <IconButton icon={Pencil} label={t('editLead')} onPress={() => setEditing(true)} />}
+      actions={
+        lead && <IconButton icon={Pencil} label={t('editLead')} onPress={() => setEditing(true)} />
+      }
     >
       {lead ? (
         <>

@@ -17,8 +17,19 @@ function SettingsForm({ settings, onClose }: { settings: LeadSettings; onClose: 
   });
   return (
     <FormSheet form={form} title={t('settings')} onClose={onClose}>
-      <ListField form={form} name="sources" multiline label={t('sources')} hint={t('sourcesHint')} />
-      <ToggleField form={form} name="autoAssign" label={t('autoAssign')} hint={t('autoAssignHint')} />
+      <ListField
+        form={form}
+        name="sources"
+        multiline
+        label={t('sources')}
+        hint={t('sourcesHint')}
+      />
+      <ToggleField
+        form={form}
+        name="autoAssign"
+        label={t('autoAssign')}
+        hint={t('autoAssignHint')}
+      />
     </FormSheet>
   );
 }

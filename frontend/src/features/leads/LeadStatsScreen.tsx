@@ -9,7 +9,8 @@ import { Tabs } from '@/components/Tabs';
 import { Text } from '@/components/Text';
 import { useT } from './i18n';
 
-const percent = (share: number | null) => (share === null ? '—' : `${Math.round(share * 1000) / 10}%`);
+const percent = (share: number | null) =>
+  share === null ? '—' : `${Math.round(share * 1000) / 10}%`;
 
 function Figures({ stats: { conversionRate, total, byStage, bySource } }: { stats: LeadStats }) {
   const t = useT();
@@ -17,7 +18,9 @@ function Figures({ stats: { conversionRate, total, byStage, bySource } }: { stat
     <>
       <Card gap="xs" role="group" aria-label={t('conversionRate')}>
         <Text variant="overline">{t('conversionRate')}</Text>
-        <Text variant="name" style={{ fontSize: 36, lineHeight: 44 }}>{percent(conversionRate)}</Text>
+        <Text variant="name" style={{ fontSize: 36, lineHeight: 44 }}>
+          {percent(conversionRate)}
+        </Text>
         <Text variant="small">{t('rateOf', { converted: byStage.converted, total })}</Text>
       </Card>
       <Section title={t('byStage')}>
@@ -27,7 +30,12 @@ function Figures({ stats: { conversionRate, total, byStage, bySource } }: { stat
       </Section>
       <Section title={t('bySource')}>
         <Card>
-          <Bars bars={bySource.map(({ source, count }) => ({ label: source || t('noSource'), value: count }))} />
+          <Bars
+            bars={bySource.map(({ source, count }) => ({
+              label: source || t('noSource'),
+              value: count,
+            }))}
+          />
         </Card>
       </Section>
     </>
