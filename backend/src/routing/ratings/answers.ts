@@ -28,7 +28,7 @@ const tidy = (text: string) =>
 /** A button's number, label or both, as typed on a channel without buttons; also `5/5` and stars. */
 function typedButton(body: string, offered: QuickReply[]): string | undefined {
   if (body.length > 60) return undefined;
-  const text = tidy(body).replace(/[.!。\uFE0F]/g, '');
+  const text = tidy(body).replace(/[.!。]|\uFE0F/g, '');
   const stars = /^[★⭐]+$/.test(text) ? text.length : undefined;
   return offered.find(({ id, label }, index) => {
     const forms = [`${index + 1}`, tidy(label), `${index + 1} ${tidy(label)}`];

@@ -1,0 +1,1 @@
+export { RoutingScreen as default } from '@/features/routing/RoutingScreen';
