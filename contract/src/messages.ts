@@ -56,7 +56,6 @@ export interface MessageExtras {
     subject?: string;
     /** The writer, when it is not the customer. */
     from?: string;
-    replyTo?: string;
     cc?: string[];
     quotedText?: string;
     html?: string;

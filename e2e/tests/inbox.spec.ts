@@ -203,7 +203,7 @@ test('search opens a long thread at the hit, and older messages load on the way 
   await inbox.button('Go to the latest message').click();
   await expect(inbox.message('Line 120.')).toBeInViewport();
 
-  await page.getByRole('textbox', { name: 'Search messages and customers' }).fill('退款');
+  await page.getByRole('textbox', { name: 'Search conversations' }).fill('退款');
   await inbox.rows.filter({ hasText: '我想申请退款' }).click();
   await expect(inbox.message('我想申请退款')).toBeInViewport();
   await checkScreen(page, 'conversation-hit');

@@ -15,6 +15,8 @@ import { Button } from '@/components/Button';
 import { Confirm } from '@/components/Confirm';
 import { Menu } from '@/components/Menu';
 import { goBack } from '@/components/Screen';
+import { useSendSms } from '@/features/sms/SendSms';
+import { useCreateTicketAction } from '@/features/tickets/LinkedTickets';
 import { useIsWide } from '@/theme';
 import { useT } from '../i18n';
 import { LabelsSheet } from './LabelsSheet';
@@ -33,6 +35,8 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const leave = () => void (isWide || goBack('/inbox'));
   const giveUp = useConversationWrite(id, leave);
   const change = useConversationWrite(id, hide);
+  const createTicket = useCreateTicketAction(conversation);
+  const sms = useSendSms(customerId);
 
   const isMine = assigneeId === me.id;
   const maySteer = state !== 'closed' && (!assigneeId || isMine || hasRole(me.role, 'supervisor'));
@@ -41,11 +45,13 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const items = [
     maySteer && { label: t('close'), icon: Check, onPress: close },
     maySteer && { label: t('transfer'), icon: ArrowRightLeft, onPress: () => setSheet('transfer') },
+    createTicket,
     {
       label: t('openCustomer'),
       icon: User,
       onPress: () => router.push(`/customers/${customerId}`),
     },
+    sms.action,
     { label: t('labelsAndPriority'), icon: Tag, onPress: () => setSheet('labels') },
     isHeld &&
       !snoozed && { label: t('snooze'), icon: AlarmClock, onPress: () => setSheet('snooze') },
@@ -77,6 +83,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
         <Button icon={Check} label={t('closeShort')} busy={giveUp.busy} onPress={close} />
       )}
       <Menu items={items} />
+      {sms.sheet}
       {sheet === 'transfer' && (
         <TransferSheet title={t('transfer')} conversationIds={[id]} onDone={leave} onClose={hide} />
       )}

@@ -16,6 +16,7 @@ import { PendingFiles } from '@/features/attachments/PendingFiles';
 import { ReplyWindowNotice, useReplyWindow } from '@/features/channels/writing/ReplyWindow';
 import { MentionPicker, SavedReplyPicker } from '@/features/compose/Completions';
 import { useT as useComposeT } from '@/features/compose/i18n';
+import { useEmailFields } from '@/features/email/useEmailFields';
 import { SuggestionBar } from '@/features/suggestions/SuggestionBar';
 import { changeDraft, useDraft, type Draft } from '@/sync/drafts';
 import { makeStyles, space } from '@/theme';
@@ -39,6 +40,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
   const draft = useDraft(id);
   const replyWindow = useReplyWindow(conversation);
   const signalTyping = useTypingSignal(id);
+  const email = useEmailFields(conversation);
   const sendDraft = useSendDraft(id);
 
   const imOff = !me.organization.imEnabled ? t('imOffForAll') : !me.imEnabled && t('imOffForYou');
@@ -56,7 +58,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
     change({ text });
     input.current?.focus();
   };
-  const send = () => void (maySend && sendDraft(isNote));
+  const send = () => void (maySend && sendDraft(isNote, email.options));
 
   if (!imOff && !mayWrite) {
     return (
@@ -82,6 +84,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
         />
       )}
       {isNote && <MentionPicker text={draft.text} onChange={fill} />}
+      {isReplying && email.element}
       {quote && (
         <Row>
           <Column grow>

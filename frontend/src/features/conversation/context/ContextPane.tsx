@@ -9,6 +9,7 @@ import { Pending } from '@/components/States';
 import { Text } from '@/components/Text';
 import { ConversationChips } from '@/features/inbox/ConversationChips';
 import { useInboxT } from '@/features/inbox/i18n';
+import { ConversationTickets } from '@/features/tickets/LinkedTickets';
 import { formatDate, formatTime } from '@/i18n/time';
 import { useT } from '../i18n';
 
@@ -27,11 +28,8 @@ function AboutConversation({ conversation }: { conversation: Conversation }) {
       <Row wrap gap="xs">
         <ConversationChips conversation={conversation} />
       </Row>
-      {handoff && (
-        <Fact label={t('handoff')}>
-          {[inboxT(handoff.reason), handoff.question].filter(Boolean).join(': ')}
-        </Fact>
-      )}
+      {handoff && <Fact label={t('handoff')}>{inboxT(handoff.reason)}</Fact>}
+      {handoff?.question ? <Fact label={t('question')}>{handoff.question}</Fact> : null}
       {Object.entries(handoff?.details ?? {}).map(([key, value]) => (
         <Fact key={key} label={isDetail(key) ? t(key) : key}>
           {value}
@@ -75,6 +73,7 @@ export function ContextPane({ conversation }: { conversation: Conversation }) {
     <Column gap="lg">
       <AboutConversation conversation={conversation} />
       <Divider />
+      <ConversationTickets conversation={conversation} />
       <OtherConversations conversation={conversation} />
     </Column>
   );

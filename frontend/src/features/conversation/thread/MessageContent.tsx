@@ -4,6 +4,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { AttachmentList } from '@/features/attachments/AttachmentList';
 import { LinkedText } from '@/features/compose/LinkedText';
+import { EmailBody } from '@/features/email/EmailBody';
 import { useT } from '../i18n';
 import { INKS, Quote, type Voice } from './Bubble';
 
@@ -24,8 +25,10 @@ export function MessageContent({ message, voice }: { message: Message; voice: Vo
   return (
     <>
       {quote?.excerpt ? <Quote text={quote.excerpt} ink={faint} /> : null}
-      <AttachmentList attachments={message.attachments} />
-      {message.body ? <LinkedText tone={ink} text={message.body} /> : null}
+      <EmailBody key={message.id} email={message.email} inks={INKS[voice]}>
+        <AttachmentList attachments={message.attachments} />
+        {message.body ? <LinkedText tone={ink} text={message.body} /> : null}
+      </EmailBody>
       {location && (
         <LinkedText
           tone={ink}

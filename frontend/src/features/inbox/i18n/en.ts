@@ -7,7 +7,7 @@ export const en = {
   team: 'Team',
   snoozed: 'Snoozed',
   snoozedCount: 'Snoozed ({{count}})',
-  search: 'Search messages and customers',
+  search: 'Search conversations',
   filters: 'Filters',
   filtersOn: 'Filters, {{count}} on',
   clearFilters: 'Clear filters',
