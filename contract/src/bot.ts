@@ -1,8 +1,9 @@
 import type { Timestamp } from './api';
 import type { HandoffReason } from './conversations';
-import { Nested, Nullable, OneOf, Optional, Text, Uuid } from './fields';
+import { Nested, Nullable, OneOf, Optional, Rule, Text, Uuid } from './fields';
 import { CUSTOMER_LANGUAGES, type CustomerLanguage } from './languages';
 import type { QuickReply } from './messages';
+import { BLANK } from './suggestions';
 
 export const MAX_ANSWERS = 1000;
 export const MAX_QUESTIONS = 20_000;
@@ -11,6 +12,12 @@ export const MAX_QUESTION_LENGTH = 1000;
 export const MAX_ANSWER_LENGTH = 4000;
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_FOLLOW_UPS = 3;
+
+/** An answer made from an agent's reply must not reach customers with its blanks unfilled. */
+const AnswerText = (): PropertyDecorator => (target, key) => {
+  Text({ max: MAX_ANSWER_LENGTH })(target, key);
+  Rule<string>('has_blanks', `Replace each ${BLANK}`, (text) => !String(text).includes(BLANK))(target, key);
+};
 
 export const DETAIL_KINDS = ['name', 'email', 'phone', 'orderNumber'] as const;
 export type DetailKind = (typeof DETAIL_KINDS)[number];
@@ -29,7 +36,7 @@ export class AnswerTranslation {
   @OneOf(CUSTOMER_LANGUAGES) language!: CustomerLanguage;
   /** Labels the answer's button in this language. */
   @Nullable() @Text({ max: MAX_TITLE_LENGTH }) title?: string | null;
-  @Text({ max: MAX_ANSWER_LENGTH }) answer!: string;
+  @AnswerText() answer!: string;
 }
 
 const Questions = () =>
@@ -47,13 +54,13 @@ class AnswerExtras {
 export class NewBotAnswer extends AnswerExtras {
   @Text({ max: MAX_TITLE_LENGTH }) title!: string;
   @Questions() questions!: string[];
-  @Text({ max: MAX_ANSWER_LENGTH }) answer!: string;
+  @AnswerText() answer!: string;
 }
 
 export class BotAnswerChanges extends AnswerExtras {
   @Optional() @Text({ max: MAX_TITLE_LENGTH }) title?: string;
   @Optional() @Questions() questions?: string[];
-  @Optional() @Text({ max: MAX_ANSWER_LENGTH }) answer?: string;
+  @Optional() @AnswerText() answer?: string;
 }
 
 export interface BotAnswer {
@@ -124,7 +131,7 @@ export class BotLesson {
   @OneOf(LESSON_KINDS) kind!: LessonKind;
   @Optional() @Uuid() answerId?: string;
   @Optional() @Text({ max: MAX_TITLE_LENGTH }) title?: string;
-  @Optional() @Text({ max: MAX_ANSWER_LENGTH }) answer?: string;
+  @Optional() @AnswerText() answer?: string;
 }
 
 /** A question that the bot was taught to hand off. */

@@ -1,0 +1,1 @@
+export { BotScreen as default } from '@/features/bot/BotScreen';
