@@ -16,7 +16,11 @@ export const MAX_FOLLOW_UPS = 3;
 /** An answer made from an agent's reply must not reach customers with its blanks unfilled. */
 const AnswerText = (): PropertyDecorator => (target, key) => {
   Text({ max: MAX_ANSWER_LENGTH })(target, key);
-  Rule<string>('has_blanks', `Replace each ${BLANK}`, (text) => !String(text).includes(BLANK))(target, key);
+  Rule<string>(
+    'has_blanks',
+    `Replace each ${BLANK}`,
+    (text) => !String(text).includes(BLANK),
+  )(target, key);
 };
 
 export const DETAIL_KINDS = ['name', 'email', 'phone', 'orderNumber'] as const;

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { ConversationsModule } from '../conversations/conversations.module';
 import { ImportsModule } from '../imports/imports.module';
+import { LeadsModule } from '../leads/leads.module';
 import { OrganizationModule } from '../organization/organization.module';
 import { provideSettings } from '../platform/config/settings';
 import { TicketsModule } from '../tickets/tickets.module';
@@ -10,6 +11,7 @@ import { Matcher } from './matcher';
 import { Outcomes } from './outcomes';
 import { OwnModel } from './own-model/own-model';
 import { OwnModelSettings } from './own-model/own-model.settings';
+import { Records } from './records';
 import { Responder } from './responder';
 import { AnswersCsv } from './teaching/answers-csv';
 import { Answers } from './teaching/answers.service';
@@ -23,12 +25,13 @@ const shared = [Brains, Matcher, OwnModel, Transcripts];
 const teaching = [Answers, AnswersCsv, BotConsole, Lessons, Missed];
 
 @Module({
-  imports: [ConversationsModule, ImportsModule, OrganizationModule, TicketsModule],
+  imports: [ConversationsModule, ImportsModule, LeadsModule, OrganizationModule, TicketsModule],
   controllers: [BotController],
   providers: [
     ...shared,
     ...teaching,
     Outcomes,
+    Records,
     Responder,
     Trainer,
     provideSettings(OwnModelSettings),

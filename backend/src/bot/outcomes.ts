@@ -1,4 +1,4 @@
-import { DETAIL_KINDS, MAX_QUESTION_LENGTH } from '@contact-center/contract/bot';
+import { MAX_QUESTION_LENGTH } from '@contact-center/contract/bot';
 import type { Handoff } from '@contact-center/contract/conversations';
 import { excerpt } from '@contact-center/contract/text';
 import { Injectable } from '@nestjs/common';
@@ -9,13 +9,11 @@ import { departments } from '../organization/organization.tables';
 import { ownRecord } from '../platform/access/policy';
 import { Clock } from '../platform/clock';
 import type { Tx } from '../platform/database/database';
-import { TicketsService } from '../tickets/tickets.service';
 import { botAnswers, missedQuestions } from './bot.tables';
 import { questionOf } from './dialogue/decide';
 import { LINES } from './dialogue/lines';
-import type { Decision, Memory, RecordRequest, Reply, Turn } from './dialogue/turn';
-
-const DETAIL_LABELS = { name: 'Name', email: 'E-mail', phone: 'Phone', orderNumber: 'Order' };
+import type { Decision, Memory, Reply, Turn } from './dialogue/turn';
+import { Records } from './records';
 
 const shortened = (question: string) => excerpt(question, MAX_QUESTION_LENGTH);
 
@@ -25,7 +23,7 @@ export class Outcomes {
   constructor(
     private readonly log: MessageLog,
     private readonly lifecycle: Lifecycle,
-    private readonly tickets: TicketsService,
+    private readonly records: Records,
     private readonly clock: Clock,
   ) {}
 
@@ -36,7 +34,15 @@ export class Outcomes {
     for (const reply of replies) await say(reply);
     if (missed) await this.recordMissed(tx, conversation, missed);
     if (outcome.kind === 'resolve') await this.lifecycle.close(tx, conversation, null);
-    if (outcome.kind === 'record') await this.openTicket(tx, conversation, outcome);
+    if (outcome.kind === 'record') {
+      const { action, question, details } = outcome;
+      const departmentId = await this.existing(tx, conversation, action.departmentId);
+      if (!(await this.records.create(tx, conversation, outcome, departmentId))) {
+        await say({ body: lines.whatNext });
+        const handoff = { reason: 'details_collected', question, details } as const;
+        await this.handOff(tx, conversation, handoff, departmentId);
+      } else if (action.type === 'lead') await say({ body: lines.leadCreated });
+    }
     if (outcome.kind === 'handoff') {
       await this.handOff(tx, conversation, outcome.handoff, outcome.departmentId);
     }
@@ -51,27 +57,6 @@ export class Outcomes {
       question: memory.collecting?.question ?? questionOf(turn.texts),
       details: memory.details,
     });
-  }
-
-  /** Tickets itself tells the customer the number. */
-  private async openTicket(tx: Tx, conversation: ConversationRow, request: RecordRequest) {
-    const { action, title, question, details } = request;
-    const facts = DETAIL_KINDS.flatMap((kind) =>
-      details[kind] ? `${DETAIL_LABELS[kind]}: ${details[kind]}` : [],
-    );
-    await this.tickets.create(
-      tx,
-      conversation.orgId,
-      { kind: 'bot' },
-      {
-        title,
-        description: [shortened(question), ...facts].join('\n'),
-        conversationId: conversation.id,
-        departmentId:
-          (await this.existing(tx, conversation, action.departmentId)) ?? conversation.departmentId,
-        source: 'bot',
-      },
-    );
   }
 
   private say(tx: Tx, { id }: ConversationRow, { body, buttons }: Reply, authorName: string) {

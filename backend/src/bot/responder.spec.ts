@@ -48,11 +48,15 @@ it('gives messages that come during its turn one answer', async () => {
   expect(await bodiesOf(talk)).toEqual([shop.answers.Passwords.answer]);
 });
 
-it('closes when the answer helped', async () => {
+it('closes when the answer helped, and reopens for more than thanks', async () => {
   const talk = await chat(server, shop, 'When are you open?');
   const [helped] = (await talk.botSaid())[0].buttons;
   await talk.say(helped.label, { buttonId: helped.id });
   expect((await talk.conversation()).state).toBe('closed');
+  await talk.say('thank you!');
+  expect((await talk.conversation()).state).toBe('closed');
+  await talk.say('One more thing');
+  expect((await talk.conversation()).state).toBe('queued');
 });
 
 it('never talks over an agent who accepted while it was thinking', async () => {
@@ -114,6 +118,23 @@ it('opens one ticket with the details that it collected', async () => {
     description: 'please repair my tent\nE-mail: ana@example.com',
     conversationId: talk.id,
   });
+});
+
+it('creates a lead, or hands off with the details if they make none', async () => {
+  const action = { type: 'lead', collect: ['name', 'phone'] };
+  const trade = { title: 'Trade', questions: ['Do you sell wholesale?'], answer: 'We do.', action };
+  await shop.admin.post('/bot/answers', trade);
+  const talk = await chat(server, shop, 'wholesale?', 'Ana Silva', '(415) 555-0123');
+  expect((await bodiesOf(talk)).at(-1)).toBe(LINES.en.leadCreated);
+
+  const other = await chat(server, shop, 'wholesale?', 'Bo', '+999 1234567');
+  expect((await other.conversation()).handoff.details).toEqual({
+    name: 'Bo',
+    phone: '+9991234567',
+  });
+  expect(await shop.admin.list('/leads')).toMatchObject([
+    { name: 'Ana Silva', phone: '+14155550123', source: 'Chat' },
+  ]);
 });
 
 it('uses its name and greeting, and stays out where it is off or knows nothing', async () => {

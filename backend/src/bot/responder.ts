@@ -4,7 +4,11 @@ import { Injectable, Logger } from '@nestjs/common';
 import { and, desc, eq, gt, gte } from 'drizzle-orm';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ConversationStore } from '../conversations/conversation-store';
-import { ConversationOpening, CustomerWrote } from '../conversations/conversations.events';
+import {
+  ConversationOpening,
+  ConversationReopening,
+  CustomerWrote,
+} from '../conversations/conversations.events';
 import {
   type ConversationRow,
   type MessageRow,
@@ -19,6 +23,7 @@ import { Job, Jobs, OnJob } from '../platform/jobs/jobs';
 import { botAnswers, botMemories } from './bot.tables';
 import { Brains } from './brains';
 import { decide } from './dialogue/decide';
+import { smallTalkOf } from './dialogue/small-talk';
 import type { Turn } from './dialogue/turn';
 import { Matcher } from './matcher';
 import { Outcomes } from './outcomes';
@@ -58,6 +63,18 @@ export class Responder {
       .where(eq(botAnswers.orgId, opening.orgId))
       .limit(1);
     opening.botAnswers = any.length > 0;
+  }
+
+  /** A "thanks" after the bot's goodbye needs no agent. */
+  @OnEvent(ConversationReopening)
+  async keepResolved(tx: Tx, reopening: ConversationReopening): Promise<void> {
+    const { conversation, inbound } = reopening;
+    if (!conversation.startedWithBot || conversation.firstQueuedAt || inbound.attachments?.length)
+      return;
+    if (!inbound.body || !['thanks', 'bye', 'okay'].includes(smallTalkOf(inbound.body)?.kind ?? ''))
+      return;
+    if ((await this.stateOf(tx, conversation)).remembered?.memory.resolved)
+      reopening.staysClosed = true;
   }
 
   @OnEvent(CustomerWrote)

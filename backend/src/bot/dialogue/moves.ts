@@ -50,7 +50,10 @@ export class Moves {
   }
 
   resolve(): Decision {
-    return { ...this.say([{ body: this.lines.resolved }]), outcome: { kind: 'resolve' } };
+    return {
+      ...this.say([{ body: this.lines.resolved }], { resolved: true }),
+      outcome: { kind: 'resolve' },
+    };
   }
 
   handOff(reason: HandoffReason, question?: string, missed?: Decision['missed']): Decision {

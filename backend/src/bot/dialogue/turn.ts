@@ -17,6 +17,8 @@ export interface Memory {
   choiceFor?: string;
   collecting?: { answerId: string; question: string; failures: number };
   details?: Details;
+  /** The customer said that an answer helped, which closed the conversation. */
+  resolved?: boolean;
 }
 
 /** All that the customer sent since the bot last spoke. */

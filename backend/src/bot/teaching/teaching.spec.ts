@@ -62,7 +62,9 @@ it("groups missed questions, and makes an answer of the agent's reply", async ()
   expect([gifts.count, founder.count]).toEqual([2, 1]);
   expect(gifts.agentReply).toBe('Hi […], wrapping is free.');
   const lesson = { ids: gifts.ids, kind: 'create', title: 'Gifts', answer: 'Wrapping is free.' };
-  await shop.admin.request('post', '/bot/lessons', { ...lesson, answer: gifts.agentReply }).expect(422);
+  await shop.admin
+    .request('post', '/bot/lessons', { ...lesson, answer: gifts.agentReply })
+    .expect(422);
   await shop.admin.post('/bot/lessons', lesson);
   await shop.admin.request('post', '/bot/lessons', lesson).expect(409);
   await shop.admin.post('/bot/lessons', { ids: founder.ids, kind: 'dismiss' });

@@ -1,4 +1,10 @@
-import { BOT_ACTION_TYPES, type BotAction, type BotActionType, DETAIL_KINDS, type NewBotAnswer } from '@contact-center/contract/bot';
+import {
+  BOT_ACTION_TYPES,
+  type BotAction,
+  type BotActionType,
+  DETAIL_KINDS,
+  type NewBotAnswer,
+} from '@contact-center/contract/bot';
 import { asOptions, useDepartments } from '@/api/directory';
 import { useField } from '@/components/form/Fields';
 import { MultiSelect, Select } from '@/components/form/Select';
@@ -8,7 +14,11 @@ import { useT } from './i18n';
 export function ActionFields({ form }: { form: Form<NewBotAnswer> }) {
   const t = useT();
   const departments = useDepartments();
-  const { value: action, onChange, error } = useField<BotAction | null, NewBotAnswer>({ form, name: 'action' });
+  const {
+    value: action,
+    onChange,
+    error,
+  } = useField<BotAction | null, NewBotAnswer>({ form, name: 'action' });
   const choose = (type: BotActionType | null) =>
     onChange(type && { collect: type === 'lead' ? ['name', 'email'] : [], ...action, type });
   return (
@@ -28,7 +38,9 @@ export function ActionFields({ form }: { form: Form<NewBotAnswer> }) {
           error={error}
           value={action.collect}
           options={DETAIL_KINDS.map((value) => ({ value, label: t(`detail_${value}`) }))}
-          onChange={(kinds) => onChange({ ...action, collect: DETAIL_KINDS.filter((kind) => kinds.includes(kind)) })}
+          onChange={(kinds) =>
+            onChange({ ...action, collect: DETAIL_KINDS.filter((kind) => kinds.includes(kind)) })
+          }
         />
       )}
       {action && action.type !== 'lead' && (

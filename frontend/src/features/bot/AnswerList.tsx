@@ -1,4 +1,8 @@
-import { ADVISED_QUESTIONS, type AnswerOverlap, type BotAnswer } from '@contact-center/contract/bot';
+import {
+  ADVISED_QUESTIONS,
+  type AnswerOverlap,
+  type BotAnswer,
+} from '@contact-center/contract/bot';
 import BotIcon from 'lucide-react-native/icons/bot';
 import { useState } from 'react';
 import { useList } from '@/api/queries';
@@ -29,10 +33,16 @@ export function AnswerList({ onEdit }: { onEdit: (answer?: BotAnswer) => void })
       <RowCard title={title} subtitle={answer.answer} onPress={() => onEdit(answer)}>
         <Row wrap gap="xs">
           <Chip label={t('examples', { count: questions.length })} />
-          {translations.length > 0 && <Chip label={translations.map(({ language }) => language.toUpperCase()).join(' ')} />}
+          {translations.length > 0 && (
+            <Chip label={translations.map(({ language }) => language.toUpperCase()).join(' ')} />
+          )}
           {action && <Chip tone="bot" label={t(`action_${action.type}`)} />}
-          {questions.length < ADVISED_QUESTIONS && <Chip tone="attention" label={t('fewExamples')} />}
-          {overlap && <Chip tone="attention" label={t('overlapsWith', { title: overlap.otherTitle })} />}
+          {questions.length < ADVISED_QUESTIONS && (
+            <Chip tone="attention" label={t('fewExamples')} />
+          )}
+          {overlap && (
+            <Chip tone="attention" label={t('overlapsWith', { title: overlap.otherTitle })} />
+          )}
         </Row>
       </RowCard>
     );

@@ -13,7 +13,14 @@ import { useT } from './i18n';
 import { TranslationFields } from './TranslationFields';
 
 const PATH = '/bot/answers';
-const EMPTY = { title: '', questions: [], answer: '', translations: [], followUpIds: [], action: null };
+const EMPTY = {
+  title: '',
+  questions: [],
+  answer: '',
+  translations: [],
+  followUpIds: [],
+  action: null,
+};
 
 export function AnswerSheet({ answer, onClose }: { answer?: BotAnswer; onClose: () => void }) {
   const t = useT();
@@ -26,13 +33,20 @@ export function AnswerSheet({ answer, onClose }: { answer?: BotAnswer; onClose: 
     void refresh('/bot');
     onClose();
   });
-  const remove = useAction(() => api.delete(`${PATH}/${answer?.id}`), { refresh: ['/bot'], onDone: onClose });
+  const remove = useAction(() => api.delete(`${PATH}/${answer?.id}`), {
+    refresh: ['/bot'],
+    onDone: onClose,
+  });
   return (
     <FormSheet
       form={form}
       title={t(answer ? 'editAnswer' : 'addAnswer')}
       onClose={onClose}
-      actions={answer && <Button kind="danger" label={common('delete')} onPress={() => setDeleting(true)} />}
+      actions={
+        answer && (
+          <Button kind="danger" label={common('delete')} onPress={() => setDeleting(true)} />
+        )
+      }
     >
       {overlaps
         .filter(({ answerId }) => answerId === answer?.id)
@@ -40,7 +54,13 @@ export function AnswerSheet({ answer, onClose }: { answer?: BotAnswer; onClose: 
           <Notice key={otherId} text={t('overlapDetail', { question, title: otherTitle })} />
         ))}
       <TextField form={form} name="title" label={t('answerTitle')} hint={t('answerTitleHint')} />
-      <ListField form={form} name="questions" multiline label={t('questions')} hint={t('questionsHint')} />
+      <ListField
+        form={form}
+        name="questions"
+        multiline
+        label={t('questions')}
+        hint={t('questionsHint')}
+      />
       <TextField form={form} name="answer" multiline label={t('answer')} />
       <TranslationFields form={form} />
       <ActionFields form={form} />

@@ -19,7 +19,13 @@ import { SuggestionRate } from './SuggestionRate';
 import { TestConsole } from './TestConsole';
 
 const TABS = ['answers', 'missed', 'test', 'suggestions', 'settings'] as const;
-const PAGES = { answers: null, missed: null, test: TestConsole, suggestions: SuggestionRate, settings: BotSettingsTab };
+const PAGES = {
+  answers: null,
+  missed: null,
+  test: TestConsole,
+  suggestions: SuggestionRate,
+  settings: BotSettingsTab,
+};
 
 function Bot() {
   const t = useT();
@@ -35,13 +41,22 @@ function Bot() {
   const actions = (
     <>
       <Menu items={csv} />
-      <IconButton kind="primary" icon={Plus} label={t('addAnswer')} onPress={() => setEditing({})} />
+      <IconButton
+        kind="primary"
+        icon={Plus}
+        label={t('addAnswer')}
+        onPress={() => setEditing({})}
+      />
     </>
   );
   return (
     <Screen title={t('title')} back="/me" scroll={false} actions={actions}>
       <Tabs
-        tabs={TABS.map((value) => ({ value, label: t(value), count: value === 'missed' ? missed.items?.length : undefined }))}
+        tabs={TABS.map((value) => ({
+          value,
+          label: t(value),
+          count: value === 'missed' ? missed.items?.length : undefined,
+        }))}
         value={tab}
         onChange={(next) => {
           router.setParams({ tab: next });
@@ -51,7 +66,11 @@ function Bot() {
       {tab === 'answers' && <AnswerList onEdit={(answer) => setEditing({ answer })} />}
       {tab === 'missed' && <MissedList list={missed} />}
       {Page && (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: space.lg, paddingBottom: space.xl }}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ gap: space.lg, paddingBottom: space.xl }}
+        >
           <Page />
         </ScrollView>
       )}

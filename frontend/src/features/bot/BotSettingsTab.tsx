@@ -1,4 +1,8 @@
-import { type BotSettings, BotSettingsChanges, type UnanswerableQuestion } from '@contact-center/contract/bot';
+import {
+  type BotSettings,
+  BotSettingsChanges,
+  type UnanswerableQuestion,
+} from '@contact-center/contract/bot';
 import { api } from '@/api/client';
 import { useChannels } from '@/api/directory';
 import { showDone } from '@/api/errors';
@@ -26,7 +30,13 @@ function Voice({ settings }: { settings: BotSettings }) {
   return (
     <Card>
       <TextField form={form} name="name" label={t('name')} hint={t('builtInHint')} />
-      <TextField form={form} name="greeting" multiline label={t('greeting')} hint={t('builtInHint')} />
+      <TextField
+        form={form}
+        name="greeting"
+        multiline
+        label={t('greeting')}
+        hint={t('builtInHint')}
+      />
       <Submit form={form} />
     </Card>
   );
@@ -37,14 +47,21 @@ function Channels() {
   const typeName = useChannelName();
   const channels = useChannels().filter(({ type }) => type !== 'voice');
   const { run } = useAction(
-    ({ id, botEnabled }: { id: string; botEnabled: boolean }) => api.patch(`/channels/${id}`, { botEnabled }),
+    ({ id, botEnabled }: { id: string; botEnabled: boolean }) =>
+      api.patch(`/channels/${id}`, { botEnabled }),
     { refresh: ['/channels'] },
   );
   return (
     <Section title={t('channels')} hint={t('channelsHint')}>
       <Card gap="xs">
         {channels.map(({ id, name, type, botEnabled }) => (
-          <Toggle key={id} label={name} hint={typeName(type)} value={botEnabled} onChange={(on) => run({ id, botEnabled: on })} />
+          <Toggle
+            key={id}
+            label={name}
+            hint={typeName(type)}
+            value={botEnabled}
+            onChange={(on) => run({ id, botEnabled: on })}
+          />
         ))}
       </Card>
     </Section>
@@ -54,14 +71,18 @@ function Channels() {
 function Unanswerable() {
   const t = useT();
   const { items } = useWholeList<UnanswerableQuestion>('/bot/unanswerable');
-  const undo = useAction((id: string) => api.delete(`/bot/unanswerable/${id}`), { refresh: ['/bot'] });
+  const undo = useAction((id: string) => api.delete(`/bot/unanswerable/${id}`), {
+    refresh: ['/bot'],
+  });
   if (!items?.length) return null;
   return (
     <Section title={t('unanswerable')} hint={t('unanswerableHint')}>
       <Card gap="xs">
         {items.map(({ id, text }) => (
           <Row key={id}>
-            <Text grow numberOfLines={2}>{text}</Text>
+            <Text grow numberOfLines={2}>
+              {text}
+            </Text>
             <Button label={t('undo')} disabled={undo.busy} onPress={() => undo.run(id)} />
           </Row>
         ))}

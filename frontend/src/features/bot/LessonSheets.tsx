@@ -17,7 +17,11 @@ import { useT } from './i18n';
 export function NewAnswerLesson({ group, onClose }: { group: MissedGroup; onClose: () => void }) {
   const t = useT();
   const questions = group.questions.slice(0, 10);
-  const start = { title: excerpt(questions[0] ?? '', 60), answer: group.agentReply ?? '', questions };
+  const start = {
+    title: excerpt(questions[0] ?? '', 60),
+    answer: group.agentReply ?? '',
+    questions,
+  };
   const form = useForm(NewBotAnswer, start, async ({ title, answer }) => {
     await api.post('/bot/lessons', { ids: group.ids, kind: 'create', title, answer });
     void refresh('/bot');
@@ -33,7 +37,13 @@ export function NewAnswerLesson({ group, onClose }: { group: MissedGroup; onClos
   );
 }
 
-export function AnswerPicker({ onPick, onClose }: { onPick: (id: string) => void; onClose: () => void }) {
+export function AnswerPicker({
+  onPick,
+  onClose,
+}: {
+  onPick: (id: string) => void;
+  onClose: () => void;
+}) {
   const t = useT();
   const common = useCommonT();
   const [search, setSearch] = useState('');

@@ -37,20 +37,33 @@ export function MissedList({ list }: { list: ReturnType<typeof useList<MissedGro
       <Card testID="missed-group">
         <Row align="flex-start">
           <Column grow gap="xs">
-            <Text variant="name" numberOfLines={4}>{commonest}</Text>
+            <Text variant="name" numberOfLines={4}>
+              {commonest}
+            </Text>
             {others.map((question) => (
-              <Text key={question} variant="small" numberOfLines={2}>{question}</Text>
+              <Text key={question} variant="small" numberOfLines={2}>
+                {question}
+              </Text>
             ))}
             {questions.length > WORDINGS_SHOWN && (
-              <Text variant="small">{t('moreWordings', { count: questions.length - WORDINGS_SHOWN })}</Text>
+              <Text variant="small">
+                {t('moreWordings', { count: questions.length - WORDINGS_SHOWN })}
+              </Text>
             )}
             <Row wrap gap="xs">
               <Chip label={t('asked', { count })} />
-              {unhelpful > 0 && <Chip tone="attention" label={t('unhelpful', { count: unhelpful })} />}
+              {unhelpful > 0 && (
+                <Chip tone="attention" label={t('unhelpful', { count: unhelpful })} />
+              )}
               <Text variant="tiny">{formatTime(group.lastAskedAt)}</Text>
             </Row>
           </Column>
-          <IconButton icon={X} label={t('dismiss')} disabled={busy} onPress={() => dismiss.run({ ids, kind: 'dismiss' })} />
+          <IconButton
+            icon={X}
+            label={t('dismiss')}
+            disabled={busy}
+            onPress={() => dismiss.run({ ids, kind: 'dismiss' })}
+          />
         </Row>
         {agentReply && <Fact label={t('agentReplied')}>{agentReply}</Fact>}
         <Row wrap>
@@ -62,9 +75,17 @@ export function MissedList({ list }: { list: ReturnType<typeof useList<MissedGro
               onPress={() => teach.run({ ids, kind: 'add', answerId: closestAnswer.id })}
             />
           )}
-          <Button kind={closestAnswer ? 'secondary' : 'primary'} label={t('newAnswer')} onPress={() => setTeaching({ group, kind: 'create' })} />
+          <Button
+            kind={closestAnswer ? 'secondary' : 'primary'}
+            label={t('newAnswer')}
+            onPress={() => setTeaching({ group, kind: 'create' })}
+          />
           <Button label={t('addToAnswer')} onPress={() => setTeaching({ group, kind: 'add' })} />
-          <Button label={t('noAnswer')} disabled={busy} onPress={() => teach.run({ ids, kind: 'no_answer' })} />
+          <Button
+            label={t('noAnswer')}
+            disabled={busy}
+            onPress={() => teach.run({ ids, kind: 'no_answer' })}
+          />
         </Row>
       </Card>
     );
@@ -76,11 +97,16 @@ export function MissedList({ list }: { list: ReturnType<typeof useList<MissedGro
         keyOf={({ ids }) => ids[0] ?? ''}
         renderItem={renderGroup}
         extraData={busy}
-        empty={<Empty icon={CircleCheck} title={t('nothingMissed')} hint={t('nothingMissedHint')} />}
+        empty={
+          <Empty icon={CircleCheck} title={t('nothingMissed')} hint={t('nothingMissedHint')} />
+        }
       />
       {teaching?.kind === 'create' && <NewAnswerLesson group={teaching.group} onClose={close} />}
       {teaching?.kind === 'add' && (
-        <AnswerPicker onPick={(answerId) => teach.run({ ids: teaching.group.ids, kind: 'add', answerId })} onClose={close} />
+        <AnswerPicker
+          onPick={(answerId) => teach.run({ ids: teaching.group.ids, kind: 'add', answerId })}
+          onClose={close}
+        />
       )}
     </>
   );

@@ -1,4 +1,8 @@
-import { SUGGESTION_OUTCOMES, SUGGESTION_SOURCES, type SuggestionStats } from '@contact-center/contract/suggestions';
+import {
+  SUGGESTION_OUTCOMES,
+  SUGGESTION_SOURCES,
+  type SuggestionStats,
+} from '@contact-center/contract/suggestions';
 import { useState } from 'react';
 import { useRecord } from '@/api/queries';
 import { Bars } from '@/components/Bars';
@@ -18,7 +22,12 @@ export function SuggestionRate() {
     <>
       <Row>
         {[7, 30, 90].map((count) => (
-          <ToggleChip key={count} label={t('days', { count })} selected={count === days} onPress={() => setDays(count)} />
+          <ToggleChip
+            key={count}
+            label={t('days', { count })}
+            selected={count === days}
+            onPress={() => setDays(count)}
+          />
         ))}
       </Row>
       {!stats ? (
@@ -27,14 +36,27 @@ export function SuggestionRate() {
         <Empty title={t('noRate')} hint={t('rateHint')} />
       ) : (
         <>
-          <Section title={t('rate', { rate: `${Math.round(stats.rate * 100)}%` })} hint={t('rateHint')}>
+          <Section
+            title={t('rate', { rate: `${Math.round(stats.rate * 100)}%` })}
+            hint={t('rateHint')}
+          >
             <Card>
-              <Bars bars={SUGGESTION_OUTCOMES.map((outcome) => ({ label: t(outcome), value: stats[outcome] }))} />
+              <Bars
+                bars={SUGGESTION_OUTCOMES.map((outcome) => ({
+                  label: t(outcome),
+                  value: stats[outcome],
+                }))}
+              />
             </Card>
           </Section>
           <Section title={t('bySource')}>
             <Card>
-              <Bars bars={SUGGESTION_SOURCES.map((source) => ({ label: sourceName(source), value: stats.takenBySource[source] }))} />
+              <Bars
+                bars={SUGGESTION_SOURCES.map((source) => ({
+                  label: sourceName(source),
+                  value: stats.takenBySource[source],
+                }))}
+              />
             </Card>
           </Section>
         </>

@@ -30,16 +30,23 @@ export function TestConsole() {
         <>
           <Section title={t('wouldSay')}>
             {result.replies.map(({ body, buttons }) => (
-              <Card key={body} style={{ backgroundColor: colors.botFill, borderColor: colors.botBorder }}>
+              <Card
+                key={body}
+                style={{ backgroundColor: colors.botFill, borderColor: colors.botBorder }}
+              >
                 <Text selectable>{body}</Text>
                 {buttons && (
                   <Row wrap gap="xs">
-                    {buttons.map(({ id, label }) => <Chip key={id} label={label} />)}
+                    {buttons.map(({ id, label }) => (
+                      <Chip key={id} label={label} />
+                    ))}
                   </Row>
                 )}
               </Card>
             ))}
-            {result.handoffReason && <Notice text={t('handsOff', { reason: inbox(result.handoffReason) })} />}
+            {result.handoffReason && (
+              <Notice text={t('handsOff', { reason: inbox(result.handoffReason) })} />
+            )}
           </Section>
           {result.matches.length > 0 && (
             <Section title={t('matches')} hint={t('matchesHint')}>

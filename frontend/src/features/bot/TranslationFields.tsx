@@ -10,22 +10,42 @@ import { useCommonT } from '@/i18n/common';
 import { useT } from './i18n';
 
 const LANGUAGE_NAMES: Record<CustomerLanguage, string> = {
-  en: 'English', zh: '中文', ja: '日本語', ko: '한국어', es: 'Español', pt: 'Português', fr: 'Français', de: 'Deutsch', id: 'Bahasa Indonesia', ar: 'العربية',
+  en: 'English',
+  zh: '中文',
+  ja: '日本語',
+  ko: '한국어',
+  es: 'Español',
+  pt: 'Português',
+  fr: 'Français',
+  de: 'Deutsch',
+  id: 'Bahasa Indonesia',
+  ar: 'العربية',
 };
 
 export function TranslationFields({ form }: { form: Form<NewBotAnswer> }) {
   const t = useT();
   const common = useCommonT();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'translations' });
-  const unused = CUSTOMER_LANGUAGES.filter((code) => !fields.some(({ language }) => language === code));
+  const unused = CUSTOMER_LANGUAGES.filter(
+    (code) => !fields.some(({ language }) => language === code),
+  );
   return (
     <>
       {fields.map(({ id, language: code }, at) => {
         const language = LANGUAGE_NAMES[code];
         return (
           <Card key={id}>
-            <TextField form={form} name={`translations.${at}.title`} label={t('titleIn', { language })} />
-            <TextField form={form} name={`translations.${at}.answer`} multiline label={t('answerIn', { language })} />
+            <TextField
+              form={form}
+              name={`translations.${at}.title`}
+              label={t('titleIn', { language })}
+            />
+            <TextField
+              form={form}
+              name={`translations.${at}.answer`}
+              multiline
+              label={t('answerIn', { language })}
+            />
             <Button label={common('remove', { name: language })} onPress={() => remove(at)} />
           </Card>
         );
@@ -35,7 +55,9 @@ export function TranslationFields({ form }: { form: Form<NewBotAnswer> }) {
           label={t('addLanguage')}
           value={undefined}
           options={unused.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
-          onChange={(language) => append({ language, title: null, answer: '' }, { shouldFocus: false })}
+          onChange={(language) =>
+            append({ language, title: null, answer: '' }, { shouldFocus: false })
+          }
         />
       )}
     </>
