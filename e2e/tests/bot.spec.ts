@@ -52,30 +52,45 @@ test('an admin teaches the bot, tries it out and sets its name', async ({ compan
   await page.getByRole('switch').click();
   await expect(page.getByRole('switch')).not.toBeChecked();
   await checkScreen(page, 'bot-settings');
-  await expect.poll(() => company.admin.get('/bot/settings')).toEqual({ name: 'Pip', greeting: null });
+  await expect
+    .poll(() => company.admin.get('/bot/settings'))
+    .toEqual({ name: 'Pip', greeting: null });
 });
 
 test('missed questions become answers', async ({ company, open }) => {
   const { admin } = company;
   await admin.post('/bot/answers', REFUNDS);
-  const questions = ['Do you offer gift wrapping?', 'is gift wrapping possible', 'Who owns the firm?', 'I paid in error'];
-  const [first] = await Promise.all(questions.map(async (text) => (await company.visitor()).say(text)));
+  const questions = [
+    'Do you offer gift wrapping?',
+    'is gift wrapping possible',
+    'Who owns the firm?',
+    'I paid in error',
+  ];
+  const [first] = await Promise.all(
+    questions.map(async (text) => (await company.visitor()).say(text)),
+  );
   await queued(admin, questions.length);
   await admin.post(`/conversations/${first.conversationId}/accept`);
   await admin.reply(first.conversationId, 'Yes, wrapping is free.');
 
   const page = await open(admin, '/bot?tab=missed');
-  const group = (text: string) => page.getByTestId('missed-group').filter({ hasText: text, visible: true });
+  const group = (text: string) =>
+    page.getByTestId('missed-group').filter({ hasText: text, visible: true });
   await expect(group('gift')).toContainText('Asked 2 times');
   await checkScreen(page, 'bot-missed');
   await group('gift').getByRole('button', { name: 'New answer' }).click();
-  await expect(page.getByRole('textbox', { name: 'Answer', exact: true })).toHaveValue('Yes, wrapping is free.');
+  await expect(page.getByRole('textbox', { name: 'Answer', exact: true })).toHaveValue(
+    'Yes, wrapping is free.',
+  );
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(group('gift')).toHaveCount(0);
   await group('owns').getByRole('button', { name: 'No answer' }).click();
   await expect(group('owns')).toHaveCount(0);
   await group('error').getByRole('button', { name: 'Add to an answer' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Refunds/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Refunds/ })
+    .click();
   await expect(page.getByText('Nothing to teach')).toBeVisible();
 
   const says = async (text: string) => (await admin.post('/bot/test', { text })).replies[0].body;

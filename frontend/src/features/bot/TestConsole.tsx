@@ -8,7 +8,7 @@ import { useForm } from '@/components/form/useForm';
 import { Card, Row, Section } from '@/components/Layout';
 import { Notice } from '@/components/States';
 import { Text } from '@/components/Text';
-import { useT as useInboxT } from '@/features/inbox/i18n';
+import { useInboxT } from '@/features/inbox/i18n';
 import { useColors } from '@/theme';
 import { useT } from './i18n';
 

@@ -94,7 +94,7 @@ const useStyles = makeStyles((colors) => ({
   cards: { flexGrow: 1, gap: space.sm },
   card: {
     flexGrow: 1,
-    width: 180,
+    width: 156,
     gap: 2,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
