@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { api } from '@/api/client';
 import { useAction } from '@/api/queries';
@@ -15,6 +16,7 @@ import { LANGUAGES, useLanguage, type Language } from '@/i18n';
 import { useCommonT } from '@/i18n/common';
 import { space } from '@/theme';
 import { useT } from './i18n';
+import { VerificationCard } from './VerificationCard';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, label]) => ({
   value: value as Language,
@@ -40,10 +42,12 @@ export function MeScreen() {
           </Column>
         </Row>
       </Card>
+      <VerificationCard />
       <Card gap="none" style={{ paddingVertical: space.xs }}>
         {destinations.map(({ path, label, icon }) => (
           <LinkRow key={path} label={label} icon={icon} onPress={() => router.push(path)} />
         ))}
+        <LinkRow label={t('security')} icon={KeyRound} onPress={() => router.push('/security')} />
       </Card>
       <Card>
         <Select

@@ -1,7 +1,62 @@
-import { defineTexts } from '@/i18n';
+import { defineTexts, translateRefusals } from '@/i18n';
 
-export const { useT } = defineTexts(
-  'me',
-  { me: 'Me', language: 'Language', signOut: 'Sign out' },
-  { me: '我的', language: '语言', signOut: '退出登录' },
-);
+const en = {
+  me: 'Me',
+  language: 'Language',
+  signOut: 'Sign out',
+  verification: 'Verification',
+  unverified: 'Not verified',
+  pending: 'In review',
+  verified: 'Verified',
+  rejected: 'Rejected',
+  verify: 'Verify',
+  submit: 'Submit for review',
+  realName: 'Real name',
+  idNumber: 'ID number',
+  reviewedByAdmin: 'An admin reviews these details. The ID number is stored encrypted.',
+  reviewedByOperator:
+    'Whoever runs this server reviews an admin’s details, which also verifies the company. The ID number is stored encrypted.',
+  security: 'Passkeys and devices',
+  passkeys: 'Passkeys',
+  passkeysHint: 'Sign in with your fingerprint, face or screen lock instead of a code.',
+  passkeysUnavailable: 'Passkeys need an HTTPS address, and do not work in Expo Go.',
+  addPasskey: 'Add a passkey',
+  passkeyNotMade: 'No passkey was made. This device may already have one.',
+  removePasskey: 'Remove the passkey “{{name}}”?',
+  addedOn: 'Added {{time}}',
+  lastUsed: 'Last used {{time}}',
+  devices: 'Signed-in devices',
+  thisDevice: 'This device',
+  unknownDevice: 'Unknown device',
+};
+
+export const { useT } = defineTexts('me', en, {
+  me: '我的',
+  language: '语言',
+  signOut: '退出登录',
+  verification: '实名认证',
+  unverified: '未认证',
+  pending: '审核中',
+  verified: '已认证',
+  rejected: '已驳回',
+  verify: '去认证',
+  submit: '提交审核',
+  realName: '真实姓名',
+  idNumber: '证件号码',
+  reviewedByAdmin: '资料由管理员审核，证件号码加密保存。',
+  reviewedByOperator: '管理员的资料由服务器运维人员审核，通过后公司也随之认证。证件号码加密保存。',
+  security: '通行密钥与设备',
+  passkeys: '通行密钥',
+  passkeysHint: '用指纹、面容或屏幕锁代替验证码登录。',
+  passkeysUnavailable: '通行密钥需要 HTTPS 地址，且无法在 Expo Go 中使用。',
+  addPasskey: '添加通行密钥',
+  passkeyNotMade: '未创建通行密钥，此设备可能已有一个。',
+  removePasskey: '移除通行密钥“{{name}}”？',
+  addedOn: '添加于 {{time}}',
+  lastUsed: '上次使用 {{time}}',
+  devices: '已登录的设备',
+  thisDevice: '本设备',
+  unknownDevice: '未知设备',
+});
+
+translateRefusals({ idNumber: '请输入完整的证件号码', already_submitted: '你的资料已提交' });
