@@ -7,6 +7,9 @@ const PACKAGES = {
     'test -x "$CHROMIUM" || command -v chromium || command -v chromium-browser || command -v google-chrome',
   'dovecot-imapd': 'test -x /usr/lib/dovecot/imap',
   'libnet-smpp-perl': 'perl -MNet::SMPP -e1',
+  'kamailio-websocket-modules': 'ls /usr/lib/*/kamailio/modules/websocket.so',
+  'rtpengine-daemon': 'command -v rtpengine',
+  'sip-tester': 'command -v sipp',
 };
 
 export async function installSystemPackages() {

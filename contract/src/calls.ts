@@ -84,7 +84,7 @@ const sipText = (max: number, pattern: RegExp, message: string) =>
 export class Trunk {
   @sipText(200, /^[a-z0-9]([a-z0-9.-]*[a-z0-9])?$/i, 'Enter a host name or IPv4 address')
   host!: string;
-  @Optional() @Numeric({ min: 1, max: 65535 }) port?: number;
+  @Nullable() @Numeric({ min: 1, max: 65535 }) port?: number | null;
   @Nullable() @sipText(100, /^[\w.+@-]+$/, 'Use only letters, digits and . + @ -') username?:
     string | null;
   /** Left out, the stored one stays as long as the host does. */

@@ -1,0 +1,1 @@
+export { MonitorScreen as default } from '@/features/monitor/MonitorScreen';
