@@ -11,8 +11,17 @@ export const TRUNK = { host: '127.0.0.1', username: 'acme', password: 'secret' }
 
 const toLinear = (byte: number) => ((((~byte & 15) << 3) + 132) << ((~byte >> 4) & 7)) - 132;
 const MU_LAW = Array.from({ length: 256 }, (_, byte) => (byte & 128 ? 1 : -1) * toLinear(byte));
-const toMuLaw = (sample: number) => MU_LAW.reduce((best, value, byte) => (Math.abs(value - sample) < Math.abs(MU_LAW[best] - sample) ? byte : best), 0);
-const TONE = Buffer.from(Array.from({ length: 160 }, (_, n) => toMuLaw(8000 * Math.sin((2 * Math.PI * CUSTOMER_HZ * n) / 8000))));
+const toMuLaw = (sample: number) =>
+  MU_LAW.reduce(
+    (best, value, byte) =>
+      Math.abs(value - sample) < Math.abs(MU_LAW[best] - sample) ? byte : best,
+    0,
+  );
+const TONE = Buffer.from(
+  Array.from({ length: 160 }, (_, n) =>
+    toMuLaw(8000 * Math.sin((2 * Math.PI * CUSTOMER_HZ * n) / 8000)),
+  ),
+);
 
 /** Hums one tone, and tells what it hears. */
 export class CustomerPhone {
@@ -29,7 +38,10 @@ export class CustomerPhone {
       if (payloadType >= 96) this.keys.add(packet[12]);
       if (payloadType !== 0) return;
       this.peer = peer;
-      this.heard = [...this.heard.slice(-9), { at: Date.now(), samples: [...packet.subarray(12)].map((byte) => MU_LAW[byte]) }];
+      this.heard = [
+        ...this.heard.slice(-9),
+        { at: Date.now(), samples: [...packet.subarray(12)].map((byte) => MU_LAW[byte]) },
+      ];
     });
     await once(this.socket.bind(0, '127.0.0.1'), 'listening');
     this.timer = setInterval(() => this.hum(), 20);
@@ -38,9 +50,13 @@ export class CustomerPhone {
 
   /** The pitch of the last fifth of a second, to 50 Hz; 0 for silence. */
   pitch(): number {
-    const samples = this.heard.filter(({ at }) => at > Date.now() - 1000).flatMap(({ samples }) => samples);
+    const samples = this.heard
+      .filter(({ at }) => at > Date.now() - 1000)
+      .flatMap(({ samples }) => samples);
     if (samples.every((sample) => Math.abs(sample) < 300)) return 0;
-    const crossings = samples.filter((sample, n) => n > 0 && sample >= 0 && samples[n - 1] < 0).length;
+    const crossings = samples.filter(
+      (sample, n) => n > 0 && sample >= 0 && samples[n - 1] < 0,
+    ).length;
     return Math.round((crossings * 8000) / samples.length / 50) * 50;
   }
 
@@ -71,9 +87,13 @@ a=rtpmap:0 PCMU/8000
 a=rtpmap:101 telephone-event/8000`;
 
 const EMPTY = 'Content-Length: 0';
-const send = (message: string, attributes = '') => `<send ${attributes}><![CDATA[\n${message}\n]]></send>`;
+const send = (message: string, attributes = '') =>
+  `<send ${attributes}><![CDATA[\n${message}\n]]></send>`;
 const reply = (status: string, rest = EMPTY, tag = '', attributes = '') =>
-  send(`SIP/2.0 ${status}\n[last_Via:]\n[last_Record-Route:]\n[last_From:]\n[last_To:]${tag}\n[last_Call-ID:]\n[last_CSeq:]\nContact: <sip:carrier@[local_ip]:[local_port]>\n${rest}`, attributes);
+  send(
+    `SIP/2.0 ${status}\n[last_Via:]\n[last_Record-Route:]\n[last_From:]\n[last_To:]${tag}\n[last_Call-ID:]\n[last_CSeq:]\nContact: <sip:carrier@[local_ip]:[local_port]>\n${rest}`,
+    attributes,
+  );
 
 /** Takes any number of re-INVITEs, until the BYE. */
 const untilHangUp = (port: number | string) => `<label id="talking"/>
@@ -94,7 +114,10 @@ ${untilHangUp(port)}<label id="end"/>`;
 export const busy = `<recv request="INVITE"/>${reply('486 Busy Here', EMPTY, TAG)}<recv request="ACK"/>`;
 
 export function calling(from: string, to: string, port: number) {
-  const headers = (tag: string, sequence: string) => `Via: SIP/2.0/UDP [local_ip]:[local_port];branch=[branch]
+  const headers = (
+    tag: string,
+    sequence: string,
+  ) => `Via: SIP/2.0/UDP [local_ip]:[local_port];branch=[branch]
 From: <sip:${from}@[local_ip]>${TAG}\nTo: <sip:${to}@[remote_ip]>${tag}\nCall-ID: [call_id]\nCSeq: ${sequence}
 Contact: <sip:carrier@[local_ip]:[local_port]>\nMax-Forwards: 70`;
   return `${send(`INVITE sip:${to}@[remote_ip]:[remote_port] SIP/2.0\n${headers('', '1 INVITE')}\n${sdp(port)}`)}
@@ -106,7 +129,18 @@ ${send(`ACK [next_url] SIP/2.0\n${headers('[peer_tag_param]', '1 ACK')}\n[routes
 export function sipp(folder: string, scenario: string, ...args: (string | number)[]) {
   const file = join(folder, `scenario-${randomInt(1e9)}.xml`);
   writeFileSync(file, `<?xml version="1.0"?><scenario name="carrier">${scenario}</scenario>`);
-  const flags = ['-sf', file, '-i', '127.0.0.1', '-ci', '127.0.0.1', '-nostdin', '-m', '1', ...args.map(String)];
+  const flags = [
+    '-sf',
+    file,
+    '-i',
+    '127.0.0.1',
+    '-ci',
+    '127.0.0.1',
+    '-nostdin',
+    '-m',
+    '1',
+    ...args.map(String),
+  ];
   const child = spawn('sipp', flags, { cwd: folder, stdio: ['ignore', 'ignore', 'inherit'] });
   return { ended: once(child, 'exit').then(([code]) => code), stop: () => child.kill('SIGKILL') };
 }

@@ -2,7 +2,15 @@
 import type { Page } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { answering, busy, calling, CUSTOMER_HZ, CustomerPhone, sipp, TRUNK } from '../support/carrier';
+import {
+  answering,
+  busy,
+  calling,
+  CUSTOMER_HZ,
+  CustomerPhone,
+  sipp,
+  TRUNK,
+} from '../support/carrier';
 import { createCompany } from '../support/company';
 import { expect, test } from '../support/fixtures';
 import { BIN } from '../support/server';
@@ -14,7 +22,10 @@ const CUSTOMER = '+14155550123';
 function speakInTones(pitch: number) {
   navigator.mediaDevices.getUserMedia = async () => {
     const audio = new AudioContext();
-    const [tone, output] = [new OscillatorNode(audio, { frequency: pitch }), audio.createMediaStreamDestination()];
+    const [tone, output] = [
+      new OscillatorNode(audio, { frequency: pitch }),
+      audio.createMediaStreamDestination(),
+    ];
     tone.connect(new GainNode(audio, { gain: 0.3 })).connect(output);
     tone.start();
     return output.stream;
@@ -30,7 +41,9 @@ function speakInTones(pitch: number) {
           const levels = new Float32Array(analyser.frequencyBinCount);
           analyser.getFloatFrequencyData(levels);
           const loudest = Math.max(...levels);
-          return loudest < -50 ? 0 : Math.round((levels.indexOf(loudest) * audio.sampleRate) / 8192 / 50) * 50;
+          return loudest < -50
+            ? 0
+            : Math.round((levels.indexOf(loudest) * audio.sampleRate) / 8192 / 50) * 50;
         };
       });
     }
@@ -38,27 +51,50 @@ function speakInTones(pitch: number) {
 }
 
 const heardBy = (page: Page) => expect.poll(() => page.evaluate(() => (window as any).pitch?.()));
-const press = (page: Page, name: string) => page.getByRole('dialog').getByText(name, { exact: true }).click();
+const press = (page: Page, name: string) =>
+  page.getByRole('dialog').getByText(name, { exact: true }).click();
 
-test('real calls carry audio both ways, through mute, hold, transfer and a crash @desktop', async ({ ownServer, open }) => {
+test('real calls carry audio both ways, through mute, hold, transfer and a crash @desktop', async ({
+  ownServer,
+  open,
+}) => {
   test.setTimeout(240_000);
   const base = 20_000 + (process.pid % 100) * 100;
   const [sipPort, carrierPort, TELEPHONY_PORT] = [base, base + 2, String(base + 4)];
   const stack = spawn(
     process.execPath,
-    [BIN, 'telephony', '--address', '127.0.0.1', '--carrier', '127.0.0.1', '--sip-port', `${sipPort}`, '--audio-ports', `${base + 10}-${base + 99}`],
-    { env: { PATH: process.env.PATH, DATA_DIR: ownServer.dataDir, TELEPHONY_PORT }, stdio: ['ignore', 'ignore', 'inherit'] },
+    [
+      BIN,
+      'telephony',
+      '--address',
+      '127.0.0.1',
+      '--carrier',
+      '127.0.0.1',
+      '--sip-port',
+      `${sipPort}`,
+      '--audio-ports',
+      `${base + 10}-${base + 99}`,
+    ],
+    {
+      env: { PATH: process.env.PATH, DATA_DIR: ownServer.dataDir, TELEPHONY_PORT },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
   );
   const stackEnded = once(stack, 'exit');
   const phone = new CustomerPhone();
   const audioPort = await phone.open();
   const heardByCustomer = () => expect.poll(() => phone.pitch());
   let carrier: ReturnType<typeof sipp>;
-  const playCarrier = (scenario: string, ...args: string[]) => (carrier = sipp(ownServer.dataDir, scenario, '-p', carrierPort, ...args));
+  const playCarrier = (scenario: string, ...args: string[]) =>
+    (carrier = sipp(ownServer.dataDir, scenario, '-p', carrierPort, ...args));
 
   try {
     const company = await createCompany(await ownServer.start({ TELEPHONY_PORT }));
-    await company.admin.post('/lines', { label: 'Main', number: LINE, trunk: { ...TRUNK, port: carrierPort } });
+    await company.admin.post('/lines', {
+      label: 'Main',
+      number: LINE,
+      trunk: { ...TRUNK, port: carrierPort },
+    });
     const openAgent = async (name: string, pitch: number) => {
       const agent = await company.hire({ name });
       await agent.put('/me/status', { status: 'available' });
@@ -67,7 +103,10 @@ test('real calls carry audio both ways, through mute, hold, transfer and a crash
       await page.reload();
       return { agent, page };
     };
-    const [{ page: ana }, { page: bo, agent: boAgent }] = [await openAgent('Ana', 400), await openAgent('Bo', 1500)];
+    const [{ page: ana }, { page: bo, agent: boAgent }] = [
+      await openAgent('Ana', 400),
+      await openAgent('Bo', 1500),
+    ];
     const dial = async () => {
       await ana.getByLabel('Number', { exact: true }).fill(CUSTOMER);
       await ana.getByRole('button', { name: 'Call', exact: true }).click();
@@ -130,7 +169,10 @@ test('real calls carry audio both ways, through mute, hold, transfer and a crash
       await ownServer.stop('SIGKILL');
       await ownServer.start({ TELEPHONY_PORT });
       await expect(ana.getByRole('dialog', { name: 'Wrap-up' })).toBeVisible({ timeout: 40_000 });
-      expect((await company.admin.list('/calls'))[0]).toMatchObject({ state: 'ended', failure: 'server_stopped' });
+      expect((await company.admin.list('/calls'))[0]).toMatchObject({
+        state: 'ended',
+        failure: 'server_stopped',
+      });
     });
   } finally {
     if (process.env.SCREENSHOTS) console.log(ownServer.output);

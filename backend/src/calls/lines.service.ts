@@ -140,7 +140,10 @@ export class LinesService {
   /** A stored password is never sent to a host other than the one it was entered for. */
   private seal(trunk: Trunk | null | undefined, stored?: Trunk): string | null | undefined {
     if (!trunk) return trunk;
-    const kept = stored?.host === trunk.host && (stored.port ?? null) === (trunk.port ?? null) ? stored.password : null;
+    const kept =
+      stored?.host === trunk.host && (stored.port ?? null) === (trunk.port ?? null)
+        ? stored.password
+        : null;
     return this.secrets.seal(JSON.stringify({ ...trunk, password: trunk.password ?? kept }));
   }
 

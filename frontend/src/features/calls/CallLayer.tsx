@@ -44,5 +44,14 @@ function MicrophonePrompt() {
     close();
     void openAppSettings?.();
   };
-  return <Confirm kind="primary" title={t('microphoneTitle')} message={t('microphoneSettings')} action={t('openSettings')} onConfirm={open} onClose={close} />;
+  return (
+    <Confirm
+      kind="primary"
+      title={t('microphoneTitle')}
+      message={t('microphoneSettings')}
+      action={t('openSettings')}
+      onConfirm={open}
+      onClose={close}
+    />
+  );
 }

@@ -21,21 +21,45 @@ export function CallRow({ call, opensCustomer }: { call: Call; opensCustomer?: b
   const common = useCommonT();
   const { state, direction, remoteNumber, customerId, failure } = call;
   const wentWrong = state === 'missed' || state === 'failed';
-  const facts = [formatTime(call.startedAt), state === 'ended' && formatClock(call.durationSec), call.employeeName];
+  const facts = [
+    formatTime(call.startedAt),
+    state === 'ended' && formatClock(call.durationSec),
+    call.employeeName,
+  ];
   return (
     <RowCard
       title={partyOf(call)}
       subtitle={facts.filter(Boolean).join(' · ')}
-      leading={<Icon icon={state === 'missed' ? Missed : direction === 'in' ? Incoming : Outgoing} tone={wentWrong ? 'danger' : 'muted'} label={t(direction)} />}
-      onPress={opensCustomer && customerId ? () => router.push(`/customers/${customerId}`) : undefined}
-      actions={remoteNumber && <IconButton icon={Phone} label={t('callBack', { name: partyOf(call) })} onPress={() => openDialer(remoteNumber, customerId)} />}
+      leading={
+        <Icon
+          icon={state === 'missed' ? Missed : direction === 'in' ? Incoming : Outgoing}
+          tone={wentWrong ? 'danger' : 'muted'}
+          label={t(direction)}
+        />
+      }
+      onPress={
+        opensCustomer && customerId ? () => router.push(`/customers/${customerId}`) : undefined
+      }
+      actions={
+        remoteNumber && (
+          <IconButton
+            icon={Phone}
+            label={t('callBack', { name: partyOf(call) })}
+            onPress={() => openDialer(remoteNumber, customerId)}
+          />
+        )
+      }
     >
       <Row wrap gap="xs">
         {state !== 'ended' && <Chip tone={wentWrong ? 'danger' : 'success'} label={t(state)} />}
         {failure && <Chip label={t(failure)} />}
         {call.simulated && <Chip tone="attention" label={common('simulated')} />}
       </Row>
-      {call.wrapUpNote ? <Text variant="small" tone="text">{call.wrapUpNote}</Text> : null}
+      {call.wrapUpNote ? (
+        <Text variant="small" tone="text">
+          {call.wrapUpNote}
+        </Text>
+      ) : null}
     </RowCard>
   );
 }

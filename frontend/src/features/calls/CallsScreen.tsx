@@ -32,21 +32,32 @@ function Calls() {
   const isAdmin = useMe().role === 'admin';
   const [tab, setTab] = useState<'dialer' | 'history'>('dialer');
   const [isSimulating, setSimulating] = useState(false);
-  const simulatedLines = useLines().items?.filter(({ active, simulated }) => active && simulated) ?? [];
+  const simulatedLines =
+    useLines().items?.filter(({ active, simulated }) => active && simulated) ?? [];
   const calls = useList<Call>('/calls');
   useServerEvent('call.ended', () => void refresh('/calls'));
 
   const dialer = (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: space.lg }}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: space.lg }}
+    >
       <Dialer />
     </ScrollView>
   );
   const history = (
-    <PagedList list={calls} renderItem={(call) => <CallRow call={call} opensCustomer />} empty={<Empty icon={Phone} title={t('noCalls')} hint={t('noCallsHint')} />} />
+    <PagedList
+      list={calls}
+      renderItem={(call) => <CallRow call={call} opensCustomer />}
+      empty={<Empty icon={Phone} title={t('noCalls')} hint={t('noCallsHint')} />}
+    />
   );
   const actions = (
     <>
-      {isAdmin && simulatedLines.length > 0 && <IconButton icon={Incoming} label={t('simulateCall')} onPress={() => setSimulating(true)} />}
+      {isAdmin && simulatedLines.length > 0 && (
+        <IconButton icon={Incoming} label={t('simulateCall')} onPress={() => setSimulating(true)} />
+      )}
       <AvailabilityControl />
     </>
   );
@@ -59,11 +70,20 @@ function Calls() {
         </Row>
       ) : (
         <>
-          <Tabs value={tab} onChange={setTab} tabs={[{ value: 'dialer', label: t('dialer') }, { value: 'history', label: t('history') }]} />
+          <Tabs
+            value={tab}
+            onChange={setTab}
+            tabs={[
+              { value: 'dialer', label: t('dialer') },
+              { value: 'history', label: t('history') },
+            ]}
+          />
           {tab === 'dialer' ? dialer : history}
         </>
       )}
-      {isSimulating && <SimulateSheet lines={simulatedLines} onClose={() => setSimulating(false)} />}
+      {isSimulating && (
+        <SimulateSheet lines={simulatedLines} onClose={() => setSimulating(false)} />
+      )}
     </Screen>
   );
 }

@@ -8,5 +8,11 @@ export function CustomerCalls({ customerId }: { customerId: string }) {
   const t = useT();
   const { items = [] } = useList<Call>('/calls', { customerId });
   if (items.length === 0) return null;
-  return <Section title={t('calls')}>{items.map((call) => <CallRow key={call.id} call={call} />)}</Section>;
+  return (
+    <Section title={t('calls')}>
+      {items.map((call) => (
+        <CallRow key={call.id} call={call} />
+      ))}
+    </Section>
+  );
 }

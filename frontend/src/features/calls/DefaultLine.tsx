@@ -10,7 +10,16 @@ export function DefaultLine() {
   const t = useT();
   const common = useCommonT();
   const lines = useOwnLines() ?? [];
-  const choose = useAction((lineId: string | null) => api.put('/me/default-line', { lineId }), { refresh: ['/me'] });
+  const choose = useAction((lineId: string | null) => api.put('/me/default-line', { lineId }), {
+    refresh: ['/me'],
+  });
   const options = [{ value: null, label: common('none') }, ...lineOptions(lines)];
-  return <Select label={t('defaultLine')} options={options} value={useMe().defaultLineId} onChange={choose.run} />;
+  return (
+    <Select
+      label={t('defaultLine')}
+      options={options}
+      value={useMe().defaultLineId}
+      onChange={choose.run}
+    />
+  );
 }

@@ -31,22 +31,51 @@ export function Dialer() {
     (!isOnline && t('callsOffline')) ||
     (lines?.length === 0 && t('noLine'));
   const disabled = Boolean(obstacle) || !line;
-  const call = useAction(async () => line && dial(line, number, number === given.number ? given.customerId : undefined));
+  const call = useAction(
+    async () => line && dial(line, number, number === given.number ? given.customerId : undefined),
+  );
 
   return (
     <Card>
       {obstacle ? <Notice text={obstacle} /> : null}
       {lines && line && (
-        <Select label={t('line')} hint={line.simulated ? t('simulatedHint') : line.number} options={lineOptions(lines)} value={line.id} onChange={setLineId} disabled={disabled} />
+        <Select
+          label={t('line')}
+          hint={line.simulated ? t('simulatedHint') : line.number}
+          options={lineOptions(lines)}
+          value={line.id}
+          onChange={setLineId}
+          disabled={disabled}
+        />
       )}
       <Row align="flex-end">
         <Column grow>
-          <Input label={t('number')} kind="phone" maxLength={40} editable={!disabled} value={number} onChangeText={setNumber} onSubmitEditing={() => call.run()} />
+          <Input
+            label={t('number')}
+            kind="phone"
+            maxLength={40}
+            editable={!disabled}
+            value={number}
+            onChangeText={setNumber}
+            onSubmitEditing={() => call.run()}
+          />
         </Column>
-        <IconButton icon={Delete} label={t('erase')} disabled={disabled || !number} onPress={() => setNumber(number.slice(0, -1))} />
+        <IconButton
+          icon={Delete}
+          label={t('erase')}
+          disabled={disabled || !number}
+          onPress={() => setNumber(number.slice(0, -1))}
+        />
       </Row>
       <Keypad disabled={disabled} onPress={(key) => setNumber(number + key)} />
-      <Button kind="primary" icon={Phone} label={t('call')} disabled={disabled || !number.trim()} busy={call.busy} onPress={call.run} />
+      <Button
+        kind="primary"
+        icon={Phone}
+        label={t('call')}
+        disabled={disabled || !number.trim()}
+        busy={call.busy}
+        onPress={call.run}
+      />
     </Card>
   );
 }

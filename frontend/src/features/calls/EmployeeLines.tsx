@@ -8,8 +8,21 @@ import { lineOptions, useLines } from './lines/useLines';
 export function EmployeeLines({ employeeId }: { employeeId: string }) {
   const t = useT();
   const { items: lines = [] } = useLines();
-  const assign = useAction((lineIds: string[]) => api.put(`/employees/${employeeId}/lines`, { lineIds }), { refresh: ['/lines'] });
+  const assign = useAction(
+    (lineIds: string[]) => api.put(`/employees/${employeeId}/lines`, { lineIds }),
+    { refresh: ['/lines'] },
+  );
   if (lines.length === 0) return null;
-  const named = lines.filter(({ employeeIds }) => employeeIds.includes(employeeId)).map(({ id }) => id);
-  return <MultiSelect label={t('lines')} hint={t('agentsHint')} options={lineOptions(lines)} value={named} onChange={assign.run} />;
+  const named = lines
+    .filter(({ employeeIds }) => employeeIds.includes(employeeId))
+    .map(({ id }) => id);
+  return (
+    <MultiSelect
+      label={t('lines')}
+      hint={t('agentsHint')}
+      options={lineOptions(lines)}
+      value={named}
+      onChange={assign.run}
+    />
+  );
 }

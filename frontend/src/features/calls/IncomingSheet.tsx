@@ -19,10 +19,27 @@ export function IncomingSheet({ call }: { call: OwnCall }) {
   useEffect(startRingtone, []);
   return (
     <Sheet title={t('incoming')}>
-      <Party call={call} state={call.transferToId ? t('transferFrom', { name: call.employeeName }) : undefined} />
+      <Party
+        call={call}
+        state={call.transferToId ? t('transferFrom', { name: call.employeeName }) : undefined}
+      />
       <Row>
-        <Button kind="danger" icon={PhoneOff} label={t('decline')} busy={decline.busy} onPress={decline.run} style={{ flex: 1 }} />
-        <Button kind="primary" icon={Phone} label={t('answer')} busy={take.busy} onPress={take.run} style={{ flex: 1 }} />
+        <Button
+          kind="danger"
+          icon={PhoneOff}
+          label={t('decline')}
+          busy={decline.busy}
+          onPress={decline.run}
+          style={{ flex: 1 }}
+        />
+        <Button
+          kind="primary"
+          icon={Phone}
+          label={t('answer')}
+          busy={take.busy}
+          onPress={take.run}
+          style={{ flex: 1 }}
+        />
       </Row>
     </Sheet>
   );

@@ -5,13 +5,27 @@ import { Touchable } from '@/components/Touchable';
 import { makeStyles, radius } from '@/theme';
 
 /** A long press on 0 gives the plus. */
-export function Keypad({ onPress, disabled }: { onPress: (key: string) => void; disabled?: boolean }) {
+export function Keypad({
+  onPress,
+  disabled,
+}: {
+  onPress: (key: string) => void;
+  disabled?: boolean;
+}) {
   const styles = useStyles();
   return (
     <Row wrap>
       {KEYPAD.map((key) => (
-        <Touchable key={key} disabled={disabled} onPress={() => onPress(key)} onLongPress={() => onPress(key === '0' ? '+' : key)} style={styles.key}>
-          <Text variant="name" style={styles.digit}>{key}</Text>
+        <Touchable
+          key={key}
+          disabled={disabled}
+          onPress={() => onPress(key)}
+          onLongPress={() => onPress(key === '0' ? '+' : key)}
+          style={styles.key}
+        >
+          <Text variant="name" style={styles.digit}>
+            {key}
+          </Text>
         </Touchable>
       ))}
     </Row>
@@ -19,6 +33,14 @@ export function Keypad({ onPress, disabled }: { onPress: (key: string) => void; 
 }
 
 const useStyles = makeStyles((colors) => ({
-  key: { flexBasis: '30%', flexGrow: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control, backgroundColor: colors.fill },
+  key: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.fill,
+  },
   digit: { fontSize: 22, lineHeight: 28 },
 }));

@@ -28,16 +28,37 @@ export function LineList() {
   const [open, setOpen] = useState<Line | 'new' | 'countries'>();
   const close = () => setOpen(undefined);
   const stateOf = (line: Line) =>
-    !line.active ? <Chip label={t('inactive')} /> : line.simulated && <Chip tone="attention" label={common('simulated')} />;
+    !line.active ? (
+      <Chip label={t('inactive')} />
+    ) : (
+      line.simulated && <Chip tone="attention" label={common('simulated')} />
+    );
   return (
-    <Section title={t('lines')} action={<Button icon={Plus} label={t('addLine')} onPress={() => setOpen('new')} />}>
+    <Section
+      title={t('lines')}
+      action={<Button icon={Plus} label={t('addLine')} onPress={() => setOpen('new')} />}
+    >
       {!lines.items && <Pending query={lines} />}
       {lines.items?.length === 0 && <Text tone="muted">{t('noLines')}</Text>}
       {lines.items?.map((line) => (
-        <RowCard key={line.id} title={line.label} subtitle={[line.number, line.region].filter(Boolean).join(' · ')} trailing={stateOf(line)} onPress={() => setOpen(line)} />
+        <RowCard
+          key={line.id}
+          title={line.label}
+          subtitle={[line.number, line.region].filter(Boolean).join(' · ')}
+          trailing={stateOf(line)}
+          onPress={() => setOpen(line)}
+        />
       ))}
-      {settings && <LinkRow label={t('countries')} hint={[country, ...settings.dialCountries].join(', ')} onPress={() => setOpen('countries')} />}
-      {open === 'countries' ? settings && <CountriesSheet settings={settings} onClose={close} /> : open && <LineSheet line={open === 'new' ? undefined : open} onClose={close} />}
+      {settings && (
+        <LinkRow
+          label={t('countries')}
+          hint={[country, ...settings.dialCountries].join(', ')}
+          onPress={() => setOpen('countries')}
+        />
+      )}
+      {open === 'countries'
+        ? settings && <CountriesSheet settings={settings} onClose={close} />
+        : open && <LineSheet line={open === 'new' ? undefined : open} onClose={close} />}
     </Section>
   );
 }
@@ -54,7 +75,12 @@ function CountriesSheet({ settings, onClose }: { settings: CallSettings; onClose
   });
   return (
     <FormSheet form={form} title={t('countries')} onClose={onClose}>
-      <MultiSelectField form={form} name="dialCountries" label={t('countriesHint', { country: home?.label ?? country })} options={options.filter((option) => option !== home)} />
+      <MultiSelectField
+        form={form}
+        name="dialCountries"
+        label={t('countriesHint', { country: home?.label ?? country })}
+        options={options.filter((option) => option !== home)}
+      />
     </FormSheet>
   );
 }

@@ -28,11 +28,15 @@ export function LiveCall({ call }: { call: OwnCall }) {
   const now = useNow(1000);
   const [isOpen, setOpen] = useState(true);
   const end = useAction(() => hangUp(call));
-  const clock = call.connectedAt ? formatClock((now - Date.parse(call.connectedAt)) / 1000) : t('calling');
+  const clock = call.connectedAt
+    ? formatClock((now - Date.parse(call.connectedAt)) / 1000)
+    : t('calling');
   const state = call.held ? `${t('onHold')} · ${clock}` : clock;
   if (!isOpen) {
     const show = <Button kind="plain" label={t('showCall')} onPress={() => setOpen(true)} />;
-    return <Notice tone="success" icon={PhoneCall} text={`${partyOf(call)} · ${state}`} action={show} />;
+    return (
+      <Notice tone="success" icon={PhoneCall} text={`${partyOf(call)} · ${state}`} action={show} />
+    );
   }
   return (
     <Sheet title={t('inCall')} onClose={() => setOpen(false)}>
@@ -47,8 +51,13 @@ function Controls({ call }: { call: OwnCall }) {
   const t = useT();
   const [panel, setPanel] = useState<'keypad' | 'transfer'>();
   const hasAudio = usePhone(({ audio }) => audio?.callId === call.id);
-  const control = useAction((controls: CallControls) => api.patch<OwnCall>(`/calls/${call.id}`, controls), { onDone: learn });
-  const press = useAction((key: string) => api.post(`/calls/${call.id}/keys`, { key: key === '+' ? '0' : key }));
+  const control = useAction(
+    (controls: CallControls) => api.patch<OwnCall>(`/calls/${call.id}`, controls),
+    { onDone: learn },
+  );
+  const press = useAction((key: string) =>
+    api.post(`/calls/${call.id}/keys`, { key: key === '+' ? '0' : key }),
+  );
   const takeHere = useAction(() => rejoin(call));
   const toggle = (name: typeof panel) => {
     if (name === 'transfer') void refresh('/employees');
@@ -57,14 +66,37 @@ function Controls({ call }: { call: OwnCall }) {
   return (
     <>
       {!hasAudio && !call.simulated && (
-        <Notice text={t('audioElsewhere')} action={<Button label={t('rejoin')} busy={takeHere.busy} onPress={takeHere.run} />} />
+        <Notice
+          text={t('audioElsewhere')}
+          action={<Button label={t('rejoin')} busy={takeHere.busy} onPress={takeHere.run} />}
+        />
       )}
       {call.transferToId ? <Notice text={t('transferring')} /> : null}
       <Row wrap justify="center">
-        <ToggleChip icon={MicOff} label={t('mute')} selected={call.muted} onPress={() => control.run({ muted: !call.muted })} />
-        <ToggleChip icon={Pause} label={t('hold')} selected={call.held} onPress={() => control.run({ held: !call.held })} />
-        <ToggleChip icon={Grid} label={t('keypad')} selected={panel === 'keypad'} onPress={() => toggle('keypad')} />
-        <ToggleChip icon={Forward} label={t('transfer')} selected={panel === 'transfer'} onPress={() => toggle('transfer')} />
+        <ToggleChip
+          icon={MicOff}
+          label={t('mute')}
+          selected={call.muted}
+          onPress={() => control.run({ muted: !call.muted })}
+        />
+        <ToggleChip
+          icon={Pause}
+          label={t('hold')}
+          selected={call.held}
+          onPress={() => control.run({ held: !call.held })}
+        />
+        <ToggleChip
+          icon={Grid}
+          label={t('keypad')}
+          selected={panel === 'keypad'}
+          onPress={() => toggle('keypad')}
+        />
+        <ToggleChip
+          icon={Forward}
+          label={t('transfer')}
+          selected={panel === 'transfer'}
+          onPress={() => toggle('transfer')}
+        />
       </Row>
       {panel === 'keypad' && <Keypad onPress={press.run} />}
       {panel === 'transfer' && !call.transferToId && <Colleagues call={call} />}
@@ -75,8 +107,14 @@ function Controls({ call }: { call: OwnCall }) {
 function Colleagues({ call }: { call: OwnCall }) {
   const t = useT();
   const employees = useWholeList<Employee>('/employees');
-  const transfer = useAction((employeeId: string) => api.post<OwnCall>(`/calls/${call.id}/transfer`, { employeeId }), { onDone: learn });
-  const free = employees.items?.filter(({ id, agentStatus, voiceEnabled }) => id !== call.employeeId && agentStatus === 'available' && voiceEnabled);
+  const transfer = useAction(
+    (employeeId: string) => api.post<OwnCall>(`/calls/${call.id}/transfer`, { employeeId }),
+    { onDone: learn },
+  );
+  const free = employees.items?.filter(
+    ({ id, agentStatus, voiceEnabled }) =>
+      id !== call.employeeId && agentStatus === 'available' && voiceEnabled,
+  );
   if (!free) return <Pending query={employees} />;
   return (
     <Column gap="none">

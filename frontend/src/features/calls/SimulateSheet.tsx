@@ -16,7 +16,13 @@ export function SimulateSheet({ lines, onClose }: { lines: Line[]; onClose: () =
   return (
     <FormSheet form={form} title={t('simulateCall')} submitLabel={t('ring')} onClose={onClose}>
       <SelectField form={form} name="lineId" label={t('line')} options={lineOptions(lines)} />
-      <TextField form={form} name="number" label={t('callerNumber')} hint={t('callerHint')} kind="phone" />
+      <TextField
+        form={form}
+        name="number"
+        label={t('callerNumber')}
+        hint={t('callerHint')}
+        kind="phone"
+      />
     </FormSheet>
   );
 }

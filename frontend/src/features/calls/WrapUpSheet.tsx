@@ -26,7 +26,8 @@ export function WrapUpSheet({ call }: { call: OwnCall }) {
   const type = (text: string) => {
     setNote(text);
     clearTimeout(draftTimer.current);
-    const keep = () => api.put<OwnCall>(path, { note: text, draft: true }).then(learn, () => undefined);
+    const keep = () =>
+      api.put<OwnCall>(path, { note: text, draft: true }).then(learn, () => undefined);
     draftTimer.current = setTimeout(() => void keep(), DRAFT_PAUSE_MS);
   };
 
@@ -37,21 +38,46 @@ export function WrapUpSheet({ call }: { call: OwnCall }) {
       usePhone.setState({ wrappingUpId: undefined });
       if (!thenOpenTicket) return;
       const title = t('ticketTitle', { name: partyOf(call) });
-      router.push({ pathname: '/tickets/new', params: { title, description: note, ...(call.customerId && { customerId: call.customerId }) } });
+      router.push({
+        pathname: '/tickets/new',
+        params: {
+          title,
+          description: note,
+          ...(call.customerId && { customerId: call.customerId }),
+        },
+      });
     },
     { refresh: ['/calls'] },
   );
   const footer = (
     <>
       <Button label={t('openTicket')} disabled={save.busy} onPress={() => save.run(true)} />
-      <Button kind="primary" label={common('save')} busy={save.busy} onPress={() => save.run(false)} />
+      <Button
+        kind="primary"
+        label={common('save')}
+        busy={save.busy}
+        onPress={() => save.run(false)}
+      />
     </>
   );
-  const hint = call.wrapUpUntil ? t('wrapUpLeft', { time: formatClock((Date.parse(call.wrapUpUntil) - now) / 1000) }) : t('wrapUpOver');
+  const hint = call.wrapUpUntil
+    ? t('wrapUpLeft', { time: formatClock((Date.parse(call.wrapUpUntil) - now) / 1000) })
+    : t('wrapUpOver');
   return (
-    <Sheet title={t('wrapUp')} footer={footer} onClose={() => usePhone.setState({ wrappingUpId: undefined })}>
+    <Sheet
+      title={t('wrapUp')}
+      footer={footer}
+      onClose={() => usePhone.setState({ wrappingUpId: undefined })}
+    >
       <Party call={call} state={formatClock(call.durationSec)} />
-      <Input label={t('note')} hint={hint} multiline maxLength={5000} value={note} onChangeText={type} />
+      <Input
+        label={t('note')}
+        hint={hint}
+        multiline
+        maxLength={5000}
+        value={note}
+        onChangeText={type}
+      />
     </Sheet>
   );
 }

@@ -31,7 +31,8 @@ export async function openAudio(simulated: boolean): Promise<CallAudio> {
       return description.sdp;
     },
     async accept(sdp) {
-      if (peer.signalingState === 'have-local-offer') await peer.setRemoteDescription({ type: 'answer', sdp });
+      if (peer.signalingState === 'have-local-offer')
+        await peer.setRemoteDescription({ type: 'answer', sdp });
     },
     setMuted: (muted) => tracks.forEach((track) => (track.enabled = !muted)),
     close() {

@@ -24,14 +24,17 @@ export const usePhone = create<Phone>(() => ({ calls: {}, isMicrophoneDenied: fa
 const myId = () => useSession.getState().me?.id;
 
 export const isRingingMe = (call: OwnCall) =>
-  call.transferToId === myId() || (call.state === 'ringing' && call.direction === 'in' && call.employeeId === myId());
+  call.transferToId === myId() ||
+  (call.state === 'ringing' && call.direction === 'in' && call.employeeId === myId());
 
-export const isMine = (call: OwnCall) => isLive(call) && call.employeeId === myId() && !isRingingMe(call);
+export const isMine = (call: OwnCall) =>
+  isLive(call) && call.employeeId === myId() && !isRingingMe(call);
 
 export const partyOf = (call: Pick<OwnCall, 'customerName' | 'remoteNumber'>) =>
   call.customerName ?? (call.remoteNumber || t('withheld'));
 
-export const buzz = () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning).catch(() => undefined);
+export const buzz = () =>
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning).catch(() => undefined);
 
 function dropAudio(): void {
   usePhone.getState().audio?.link.close();
@@ -44,7 +47,8 @@ function followAudio(): void {
   const call = calls[audio.callId];
   if (!call || !isMine(call)) return dropAudio();
   audio.link.setMuted(call.muted);
-  if (call.media?.type === 'answer') audio.link.accept(call.media.sdp).catch(() => showError(t('audioFailed')));
+  if (call.media?.type === 'answer')
+    audio.link.accept(call.media.sdp).catch(() => showError(t('audioFailed')));
 }
 
 /** Takes in a call from the socket or from an answer, whichever is newer. */
@@ -53,7 +57,8 @@ export function learn(call: OwnCall): void {
   const known = calls[call.id];
   if (known && known.version >= call.version) return;
   usePhone.setState({ calls: { ...calls, [call.id]: call } });
-  if (call.wrapUpUntil && !known?.wrapUpUntil && call.employeeId === myId()) usePhone.setState({ wrappingUpId: call.id });
+  if (call.wrapUpUntil && !known?.wrapUpUntil && call.employeeId === myId())
+    usePhone.setState({ wrappingUpId: call.id });
   if (known && isMine(known) && !isLive(call)) {
     buzz();
     if (call.failure) showError(t(call.failure));
@@ -66,7 +71,10 @@ export async function catchUp(): Promise<void> {
   const before = usePhone.getState().calls;
   const { items } = await api.get<Page<OwnCall>>('/calls/current');
   usePhone.setState(({ calls, wrappingUpId }) => {
-    const stays = (call: OwnCall) => call !== before[call.id] || call.id === wrappingUpId || items.some(({ id }) => id === call.id);
+    const stays = (call: OwnCall) =>
+      call !== before[call.id] ||
+      call.id === wrappingUpId ||
+      items.some(({ id }) => id === call.id);
     return { calls: Object.fromEntries(Object.entries(calls).filter(([, call]) => stays(call))) };
   });
   items.forEach(learn);
@@ -79,7 +87,11 @@ export function forgetCalls(): void {
 }
 
 /** Asks for the microphone, opens the audio, and keeps it only if the server takes the call. */
-async function withAudio(simulated: boolean, offer: string | undefined, send: (sdp?: string) => Promise<OwnCall>) {
+async function withAudio(
+  simulated: boolean,
+  offer: string | undefined,
+  send: (sdp?: string) => Promise<OwnCall>,
+) {
   if (!(await askForMicrophone())) return usePhone.setState({ isMicrophoneDenied: true });
   const link = await openAudio(simulated).catch(() => {
     throw new ApiError(0, { code: 'audio_failed', message: t('audioFailed') });
@@ -97,11 +109,14 @@ async function withAudio(simulated: boolean, offer: string | undefined, send: (s
 }
 
 export const dial = (line: Line, number: string, customerId?: string) =>
-  withAudio(line.simulated, undefined, (sdp) => api.post('/calls', { clientId: newId(), lineId: line.id, number, customerId, sdp }));
+  withAudio(line.simulated, undefined, (sdp) =>
+    api.post('/calls', { clientId: newId(), lineId: line.id, number, customerId, sdp }),
+  );
 
 export const answer = ({ id, simulated, media }: OwnCall) =>
   withAudio(simulated, media?.sdp, (sdp) => api.post(`/calls/${id}/answer`, { sdp }));
 
-export const rejoin = ({ id, simulated }: OwnCall) => withAudio(simulated, undefined, (sdp) => api.post(`/calls/${id}/rejoin`, { sdp }));
+export const rejoin = ({ id, simulated }: OwnCall) =>
+  withAudio(simulated, undefined, (sdp) => api.post(`/calls/${id}/rejoin`, { sdp }));
 
 export const hangUp = ({ id }: OwnCall) => api.post<OwnCall>(`/calls/${id}/hangup`).then(learn);

@@ -1,21 +1,20 @@
 import type { MonitorTile } from '@contact-center/contract/calls';
-import type { AgentStatus } from '@contact-center/contract/organization';
 import { memo, useState } from 'react';
 import { asOptions, useDepartments } from '@/api/directory';
 import { Avatar } from '@/components/Avatar';
-import { Chip, type Tone } from '@/components/Chip';
+import { Chip } from '@/components/Chip';
 import { Select } from '@/components/form/Select';
 import { Card, Column, Row } from '@/components/Layout';
 import { RoleGate, Screen } from '@/components/Screen';
 import { Empty, Pending } from '@/components/States';
 import { Text } from '@/components/Text';
+import { STATUS_LOOKS } from '@/features/routing/AvailabilityControl';
+import { useT as useRoutingT } from '@/features/routing/i18n';
 import { useCommonT } from '@/i18n/common';
 import { formatClock, useNow } from '@/i18n/time';
 import { space, useIsWide } from '@/theme';
 import { useT } from './i18n';
 import { useTiles } from './useTiles';
-
-const TONES: Record<AgentStatus, Tone> = { offline: 'neutral', away: 'neutral', available: 'success', busy: 'attention', wrap_up: 'attention', on_call: 'danger' };
 
 export function MonitorScreen() {
   return (
@@ -32,32 +31,50 @@ function Grid() {
   const grid = useTiles();
   const [departmentId, setDepartmentId] = useState<string | null>(null);
   const options = [{ value: null, label: common('all') }, ...asOptions(useDepartments())];
-  const tiles = grid.data?.items.filter((tile) => !departmentId || tile.departmentId === departmentId);
+  const tiles = grid.data?.items.filter(
+    (tile) => !departmentId || tile.departmentId === departmentId,
+  );
   return (
     <Screen title={t('monitor')} back={isWide ? undefined : '/me'} wide>
       <Column style={{ maxWidth: 360 }}>
-        <Select label={t('department')} options={options} value={departmentId} onChange={setDepartmentId} />
+        <Select
+          label={t('department')}
+          options={options}
+          value={departmentId}
+          onChange={setDepartmentId}
+        />
       </Column>
       {!tiles && <Pending query={grid} />}
       {tiles?.length === 0 && <Empty title={t('nobody')} hint={t('nobodyHint')} />}
       <Row wrap align="stretch">
-        {tiles?.map((tile) => <Tile key={tile.employeeId} tile={tile} width={isWide ? 236 : '48%'} />)}
+        {tiles?.map((tile) => (
+          <Tile key={tile.employeeId} tile={tile} width={isWide ? 236 : '48%'} />
+        ))}
       </Row>
     </Screen>
   );
 }
 
-const Tile = memo(function Tile({ tile, width }: { tile: MonitorTile; width: number | `${number}%` }) {
+const Tile = memo(function Tile({
+  tile,
+  width,
+}: {
+  tile: MonitorTile;
+  width: number | `${number}%`;
+}) {
   const t = useT();
   const common = useCommonT();
+  const statusName = useRoutingT();
   return (
     <Card role="group" aria-label={tile.name} gap="sm" style={{ width, padding: space.md }}>
       <Row>
         <Avatar name={tile.name} size={32} />
-        <Text variant="name" numberOfLines={2}>{tile.name}</Text>
+        <Text variant="name" numberOfLines={2}>
+          {tile.name}
+        </Text>
       </Row>
       <Row wrap gap="xs">
-        <Chip tone={TONES[tile.status]} label={t(tile.status)} />
+        <Chip {...STATUS_LOOKS[tile.status]} label={statusName(tile.status)} />
         {tile.callConnectedAt ? <Duration since={tile.callConnectedAt} /> : null}
         {tile.callIsSimulated && <Chip tone="attention" label={common('simulated')} />}
       </Row>

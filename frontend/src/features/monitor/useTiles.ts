@@ -15,7 +15,11 @@ export function useTiles() {
     const isSame = ({ employeeId }: MonitorTile) => employeeId === tile.employeeId;
     const key = [PATH, {}];
     const page = queryClient.getQueryData<Page<MonitorTile>>(key);
-    if (page) queryClient.setQueryData(key, { ...page, items: page.items.map((old) => (isSame(old) ? tile : old)) });
+    if (page)
+      queryClient.setQueryData(key, {
+        ...page,
+        items: page.items.map((old) => (isSame(old) ? tile : old)),
+      });
     // An answer that is on its way may be older than this tile.
     if (!page?.items.some(isSame) || queryClient.isFetching({ queryKey: key })) void reload();
   });

@@ -15,7 +15,8 @@ export const en = {
   callsOffline: 'Calls need a connection.',
   microphoneTitle: 'Calls need the microphone',
   microphoneSettings: 'Allow the microphone for this app in Settings, then try again.',
-  microphoneBrowser: 'Allow the microphone in this site’s settings, by the address bar, then try again.',
+  microphoneBrowser:
+    'Allow the microphone in this site’s settings, by the address bar, then try again.',
   openSettings: 'Open settings',
   audioFailed: 'The call’s audio could not be started on this device.',
   noCalls: 'No calls yet',

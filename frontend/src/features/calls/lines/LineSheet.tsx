@@ -24,17 +24,46 @@ export function LineSheet({ line, onClose }: { line?: Line; onClose: () => void 
   return (
     <FormSheet form={form} title={t(line ? 'editLine' : 'addLine')} onClose={onClose}>
       <TextField form={form} name="label" label={t('label')} />
-      <TextField form={form} name="number" label={t('number')} kind="phone" placeholder="+14155550123" />
+      <TextField
+        form={form}
+        name="number"
+        label={t('number')}
+        kind="phone"
+        placeholder="+14155550123"
+      />
       <TextField form={form} name="region" label={t('region')} />
       <ToggleField form={form} name="active" label={t('active')} />
-      <MultiSelectField form={form} name="employeeIds" label={t('agents')} hint={t('agentsHint')} options={asOptions(employees)} />
-      <Toggle label={t('useTrunk')} hint={t(hasTrunk ? 'trunkHint' : 'simulatedHint')} value={hasTrunk} onChange={switchTrunk} />
+      <MultiSelectField
+        form={form}
+        name="employeeIds"
+        label={t('agents')}
+        hint={t('agentsHint')}
+        options={asOptions(employees)}
+      />
+      <Toggle
+        label={t('useTrunk')}
+        hint={t(hasTrunk ? 'trunkHint' : 'simulatedHint')}
+        value={hasTrunk}
+        onChange={switchTrunk}
+      />
       {hasTrunk && (
         <>
           <TextField form={form} name="trunk.host" label={t('trunkHost')} kind="literal" />
-          <TextField form={form} name="trunk.port" label={t('trunkPort')} kind="number" placeholder="5060" />
+          <TextField
+            form={form}
+            name="trunk.port"
+            label={t('trunkPort')}
+            kind="number"
+            placeholder="5060"
+          />
           <TextField form={form} name="trunk.username" label={t('trunkUser')} kind="literal" />
-          <TextField form={form} name="trunk.password" label={t('trunkPassword')} kind="secret" hint={line?.trunk ? t('passwordKept') : undefined} />
+          <TextField
+            form={form}
+            name="trunk.password"
+            label={t('trunkPassword')}
+            kind="secret"
+            hint={line?.trunk ? t('passwordKept') : undefined}
+          />
         </>
       )}
     </FormSheet>

@@ -8,8 +8,13 @@ export const useLines = () => useWholeList<Line>('/lines');
 /** The active lines that the user may call from; undefined until they are known. */
 export function useOwnLines(): Line[] | undefined {
   const { id } = useMe();
-  return useLines().items?.filter(({ active, employeeIds }) => active && (employeeIds.length === 0 || employeeIds.includes(id)));
+  return useLines().items?.filter(
+    ({ active, employeeIds }) => active && (employeeIds.length === 0 || employeeIds.includes(id)),
+  );
 }
 
 export const lineOptions = (lines: Line[]) =>
-  lines.map(({ id, label, simulated }) => ({ value: id, label: simulated ? t('simulatedLine', { label }) : label }));
+  lines.map(({ id, label, simulated }) => ({
+    value: id,
+    label: simulated ? t('simulatedLine', { label }) : label,
+  }));
