@@ -12,9 +12,12 @@ import { useOpenRecord } from '@/components/Screen';
 import { SearchField, useSettled } from '@/components/SearchField';
 import { Empty } from '@/components/States';
 import { Tabs } from '@/components/Tabs';
+import { Text } from '@/components/Text';
+import { AvailabilityControl } from '@/features/routing/AvailabilityControl';
 import { useCommonT } from '@/i18n/common';
 import { filterKey, listKey } from '@/sync/conversations/inbox-rules';
 import { useCached } from '@/sync/useLiveSync';
+import { useIsWide } from '@/theme';
 import { ConversationRow } from './ConversationRow';
 import { EmptyInbox } from './EmptyInbox';
 import { FilterSheet } from './FilterSheet';
@@ -29,6 +32,7 @@ const choose = useInboxChoice.setState;
 export function InboxPane({ openId }: { openId?: string }) {
   const t = useInboxT();
   const common = useCommonT();
+  const isWide = useIsWide();
   const open = useOpenRecord('/inbox');
   const { view, filter, search } = useInboxChoice();
   const [isFiltering, setFiltering] = useState(false);
@@ -47,6 +51,14 @@ export function InboxPane({ openId }: { openId?: string }) {
   );
   return (
     <Column grow gap="sm">
+      {isWide && (
+        <Row>
+          <Text variant="title" grow>
+            {t('inbox')}
+          </Text>
+          <AvailabilityControl />
+        </Row>
+      )}
       <Row>
         <Column grow>
           <SearchField

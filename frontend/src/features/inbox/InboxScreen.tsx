@@ -6,6 +6,7 @@ import { Column } from '@/components/Layout';
 import { Panes, Screen } from '@/components/Screen';
 import { Empty } from '@/components/States';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
+import { AvailabilityControl } from '@/features/routing/AvailabilityControl';
 import { useIsWide } from '@/theme';
 import { useInboxT } from './i18n';
 import { useInboxChoice } from './inbox-choice';
@@ -35,7 +36,16 @@ export function InboxScreen() {
     );
   }
   return (
-    <Screen title={t('inbox')} scroll={false} actions={<NotificationBell />}>
+    <Screen
+      title={t('inbox')}
+      scroll={false}
+      actions={
+        <>
+          <AvailabilityControl />
+          <NotificationBell />
+        </>
+      }
+    >
       <InboxPane />
     </Screen>
   );

@@ -7,8 +7,10 @@ import { RowCard } from '@/components/RowCard';
 import { useOpenRecord } from '@/components/Screen';
 import { Pending } from '@/components/States';
 import { Text } from '@/components/Text';
+import { CustomerSummary } from '@/features/customers/CustomerSummary';
 import { ConversationChips } from '@/features/inbox/ConversationChips';
 import { useInboxT } from '@/features/inbox/i18n';
+import { RatingSection } from '@/features/routing/RatingSection';
 import { ConversationTickets } from '@/features/tickets/LinkedTickets';
 import { formatDate, formatTime } from '@/i18n/time';
 import { useT } from '../i18n';
@@ -71,7 +73,10 @@ function OtherConversations({ conversation }: { conversation: Conversation }) {
 export function ContextPane({ conversation }: { conversation: Conversation }) {
   return (
     <Column gap="lg">
+      <CustomerSummary customerId={conversation.customerId} />
+      <Divider />
       <AboutConversation conversation={conversation} />
+      <RatingSection conversation={conversation} />
       <Divider />
       <ConversationTickets conversation={conversation} />
       <OtherConversations conversation={conversation} />
