@@ -101,3 +101,24 @@ test('sending is blocked offline @phone', async ({ company, open }) => {
   await expect(page.getByText('SMS cannot be sent while you are offline.')).toBeVisible();
   await expect(button(page, 'Send to 1 recipient')).toBeDisabled();
 });
+
+test('an SMS sent from a conversation shows on the customer’s page @phone', async ({ company, open }) => {
+  const { conversationId } = await (await company.visitor()).say('Text me');
+  const { customerId } = await company.admin.get(`/conversations/${conversationId}`);
+  const page = await open(company.admin, `/inbox/${conversationId}`);
+  await button(page, 'More actions').first().click();
+  await button(page, 'Send SMS').click();
+  await page.getByLabel('Phone number').fill('12');
+  await page.getByLabel('Text', { exact: true }).fill('Your parcel is here');
+  const send = page.getByRole('dialog').getByRole('button', { name: 'Send', exact: true });
+  await send.click();
+  await expect(page.getByText('This is not a valid phone number')).toBeVisible();
+  await checkScreen(page, 'sms-single');
+  await page.getByLabel('Phone number').fill('+1 415 555 0123');
+  await send.click();
+  await expect(page.getByText('1 message queued')).toBeVisible();
+
+  await page.goto(`/customers/${customerId}`);
+  await expect(page.getByText('Your parcel is here')).toBeVisible();
+  await checkScreen(page, 'sms-customer');
+});

@@ -107,4 +107,17 @@ it('does not repeat an SMS that a lost link or a dead server left in doubt', asy
   expect(await ended(await send(numbers(1)))).toMatchObject([{ status: 'delivered' }]);
   expect(await ended(batchId)).toMatchObject([inDoubt]);
   expect(peer.submits()).toHaveLength(2);
+
+  await admin.post(`/sms/batches/${batchId}/retry`);
+  expect(await ended(batchId)).toMatchObject([{ status: 'delivered', error: null }]);
+});
+
+it('fails what still waits when the channel is switched off', async () => {
+  await admin.patch(`/channels/${channelId}`, { password: 'wrong' });
+  await eventually(() => expect(peer.binds().at(-1).status).not.toBe(0));
+  const batchId = await send(numbers(1));
+  await admin.patch(`/channels/${channelId}`, { enabled: false });
+  await server.advance(60_000);
+  expect(await ended(batchId)).toMatchObject([{ error: 'This channel is switched off' }]);
+  await admin.request('post', `/sms/batches/${batchId}/retry`).expect(409);
 });

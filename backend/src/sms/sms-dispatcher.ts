@@ -1,8 +1,8 @@
 import { describeDelivery } from '@contact-center/contract/delivery-reasons';
 import { storableText } from '@contact-center/contract/text';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
-import { and, arrayContains, eq, isNotNull, isNull, lt, notInArray, or, sql } from 'drizzle-orm';
-import { filter, firstValueFrom, of, timeout } from 'rxjs';
+import { and, arrayContains, eq, isNotNull, isNull, lt, lte, notInArray, or, sql } from 'drizzle-orm';
+import { filter, firstValueFrom, merge, timer } from 'rxjs';
 import { ChannelError } from '../channels/adapter/channel-error';
 import { channels } from '../channels/channels.tables';
 import type { CarrierLink } from '../channels/sms/carrier-link';
@@ -63,7 +63,7 @@ export class SmsDispatcher implements OnModuleInit {
     const enabled = db.select({ id: channels.id }).from(channels).where(eq(channels.enabled, true));
     const isOff = and(isNotNull(sms.channelId), notInArray(sms.channelId, enabled));
     await this.statuses.failQueued(db, isOff, describeDelivery('channelOff'));
-    const isStale = lt(sms.createdAt, this.clock.ago(DAY));
+    const isStale = lt(sql`coalesce(${sms.notBefore}, ${sms.createdAt})`, this.clock.ago(DAY));
     await this.statuses.failQueued(db, isStale, describeDelivery('unavailable'));
   }
 
@@ -72,7 +72,7 @@ export class SmsDispatcher implements OnModuleInit {
       .on(SmsQueued)
       .pipe(filter(({ channelId }) => channelId === link.channelId));
     while (link.isOpen) {
-      const woken = firstValueFrom(wakes.pipe(timeout({ first: POLL_MS, with: () => of(null) })));
+      const woken = firstValueFrom(merge(wakes, link.closed, timer(POLL_MS)));
       const count = await this.sendSome(link).catch((error: unknown) => {
         this.logger.error(describeError(error));
       });
@@ -83,7 +83,7 @@ export class SmsDispatcher implements OnModuleInit {
   /** Single and after-hangup SMS go ahead of a batch. */
   private async sendSome(link: CarrierLink): Promise<number> {
     const { db } = this.database;
-    const isDue = or(isNull(sms.notBefore), lt(sms.notBefore, this.clock.now()));
+    const isDue = or(isNull(sms.notBefore), lte(sms.notBefore, this.clock.now()));
     const due = await db
       .select()
       .from(sms)

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
+import { SMS_REASONS } from '@contact-center/contract/sms';
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, notInArray, sql } from 'drizzle-orm';
 import { ChannelDirectory } from '../channels/channel-directory';
 import { Clock } from '../platform/clock';
 import { newId } from '../platform/database/columns';
@@ -57,6 +58,24 @@ export class SmsOutbox {
       throw conflict('sms_already_sent', 'This request already sent a different SMS; see History');
     }
     return batch;
+  }
+
+  /** Queues a batch's failed SMS again, except those that were never meant to go. */
+  async requeueFailed(tx: Tx, orgId: string, batchId: string): Promise<void> {
+    const channelId = (await this.channelOf(tx, orgId))?.id;
+    if (!channelId) throw conflict('no_sms_channel', 'No SMS channel is switched on');
+    const mayGo = and(
+      eq(smsMessages.orgId, orgId),
+      eq(smsMessages.batchId, batchId),
+      eq(smsMessages.status, 'failed'),
+      isNotNull(smsMessages.channelId),
+      notInArray(smsMessages.error, [SMS_REASONS.empty, SMS_REASONS.dailyCap]),
+    );
+    await this.statuses.set(tx, mayGo, {
+      ...{ status: 'queued', error: null, channelId, notBefore: this.clock.now() },
+      ...{ attempts: 0, submittedAt: null, sentAt: null },
+    });
+    tx.afterCommit(() => this.bus.publish(SmsQueued, { channelId }));
   }
 
   async add(tx: Tx, request: SmsRequest, values: BatchValues, planned: PlannedSms[]) {

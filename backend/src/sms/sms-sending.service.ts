@@ -39,6 +39,10 @@ export class SmsSending {
     });
   }
 
+  retryFailed({ orgId }: Actor, batchId: string): Promise<void> {
+    return this.database.transaction((tx) => this.outbox.requeueFailed(tx, orgId, batchId));
+  }
+
   /** Gives the id of its batch of one. */
   sendOne(actor: Actor, { clientId, ...content }: NewSms): Promise<string> {
     const { orgId, name: senderName } = actor;

@@ -1,7 +1,7 @@
 import { PageQuery } from '@contact-center/contract/api';
 import { HangupSmsChanges, NewSms, NewSmsBatch } from '@contact-center/contract/sms';
 import { SmsMessageQuery, type SmsCarrier } from '@contact-center/contract/sms';
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
 import { AtLeast, CurrentActor, Id } from '../platform/access/decorators';
 import type { Actor } from '../platform/access/policy';
 import { Database, only } from '../platform/database/database';
@@ -39,6 +39,12 @@ export class SmsController {
   @Get('batches/:id')
   batch(@CurrentActor() actor: Actor, @Id() id: string) {
     return this.history.batch(actor.orgId, id);
+  }
+
+  @Post('batches/:id/retry')
+  @HttpCode(204)
+  async retry(@CurrentActor() actor: Actor, @Id() id: string) {
+    await this.sending.retryFailed(actor, (await this.history.batch(actor.orgId, id)).id);
   }
 
   @Post('messages')

@@ -57,11 +57,12 @@ export class EmailAdapter implements ChannelAdapter<EmailSettings>, OnModuleInit
   }
 
   async connect(context: Context, listener: ConnectionListener): Promise<Connection> {
-    return MailboxReader.start(await openFolder(context, guardedHosts(this.guard)), context, {
-      mail: async (source, isCutShort) => {
-        const channel = found(await this.directory.find(context.channelId), 'Channel');
-        await this.intake.receive(channel, await fitMail(source, isCutShort));
-      },
+    const channel = async () => found(await this.directory.find(context.channelId), 'Channel');
+    const { createdAt } = await channel();
+    const folder = await openFolder(context, guardedHosts(this.guard));
+    return MailboxReader.start(folder, context, createdAt, {
+      mail: async (source, isCutShort) =>
+        this.intake.receive(await channel(), await fitMail(source, isCutShort)),
       lost: (error) => listener.lost(error),
     });
   }

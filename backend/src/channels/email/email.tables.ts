@@ -31,7 +31,7 @@ export const mails = pgTable(
     index('mails_thread').on(table.threadId, table.id),
     index('mails_correspondent').on(table.orgId, table.correspondent, table.createdAt),
     uniqueIndex('mails_fingerprint')
-      .on(table.channelId, table.fingerprint)
+      .on(table.orgId, table.fingerprint)
       .where(sql`fingerprint is not null`),
     uniqueIndex('mails_ref').on(table.ref),
   ],

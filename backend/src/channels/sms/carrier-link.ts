@@ -1,3 +1,4 @@
+import { ReplaySubject } from 'rxjs';
 import type { SmppLink } from './smpp/smpp-link';
 
 export interface Dispatch {
@@ -14,6 +15,7 @@ export interface Dispatch {
 export class CarrierLink {
   private readonly unrecorded = new Set<Promise<unknown>>();
   private closing = false;
+  readonly closed = new ReplaySubject<void>(1);
 
   constructor(
     readonly channelId: string,
@@ -48,6 +50,7 @@ export class CarrierLink {
 
   async close(): Promise<void> {
     this.closing = true;
+    this.closed.next();
     await this.settled();
     await this.link.close();
   }

@@ -2,7 +2,7 @@ import { describeDelivery } from '@contact-center/contract/delivery-reasons';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { Subject } from 'rxjs';
-import { readPhone } from '../../customers/phone-numbers';
+import { readPhone, spellingsOf } from '../../customers/phone-numbers';
 import { organizations } from '../../organization/organization.tables';
 import { Database, only } from '../../platform/database/database';
 import { describeError } from '../../platform/errors';
@@ -26,7 +26,7 @@ import { smsSetup } from './sms-setup';
 
 function messageEvent({ id, from, text }: InboundText, country: string): ChannelEvent {
   // Short codes and names stay as they are.
-  const sender = readPhone(from, country) ?? (from || 'unknown');
+  const [sender = from] = spellingsOf(readPhone(from, country) ?? (from || 'unknown'));
   return {
     ...about(sender, text),
     kind: 'message',
@@ -72,6 +72,10 @@ export class SmsAdapter implements ChannelAdapter<SmsSettings>, OnModuleInit {
 
   onModuleInit(): void {
     this.registry.register(this);
+  }
+
+  idsOf(phone: string): string[] {
+    return spellingsOf(phone);
   }
 
   async test({ channelId, settings }: ChannelContext<SmsSettings>): Promise<string> {

@@ -99,8 +99,8 @@ export class MailIntake {
       ? `${mail.text}\n\n[A file was empty or too large; see the mailbox.]`
       : mail.text;
     await this.database.transaction(async (tx) => {
-      await lockName(tx, `mail ${channelId} ${fingerprint}`);
-      const isCopy = and(eq(mails.channelId, channelId), eq(mails.fingerprint, fingerprint));
+      await lockName(tx, `mail ${orgId} ${fingerprint}`);
+      const isCopy = and(eq(mails.orgId, orgId), eq(mails.fingerprint, fingerprint));
       if (await tx.$count(mails, isCopy)) return;
       const contact = {
         externalId: from.address,

@@ -1,9 +1,10 @@
+import { DAY, SECOND } from '../../../platform/clock';
 import { ChannelError } from '../../adapter/channel-error';
 import { explainImapError, type OpenFolder } from './imap-client';
 import type { MailContext } from './mail-login';
 
 /** Above what mail providers carry. Of a larger mail, only this much is read. */
-export const MAX_MAIL_BYTES = 50 * 1024 * 1024;
+const MAX_MAIL_BYTES = 50 * 1024 * 1024;
 const POLL_MS = 60_000;
 const MEMORY_KEY = 'position';
 
@@ -12,7 +13,7 @@ interface Position {
   mailbox: string;
   uidValidity: string;
   lastUid: number;
-  /** When the last mail read had arrived, or else when we first looked. */
+  /** When the last mail read had arrived, or else where reading began. */
   arrivedAt: number;
 }
 
@@ -42,10 +43,10 @@ export class MailboxReader {
     this.read();
   }
 
-  static async start(open: OpenFolder, context: MailContext, listener: MailboxListener) {
+  /** On its first start, it reads the mail that has arrived `since`. */
+  static async start(open: OpenFolder, context: MailContext, since: Date, listener: MailboxListener) {
     try {
-      const known = await context.memory.read<Position>(MEMORY_KEY);
-      const position = await resume(open, context, known);
+      const position = await resume(open, context, since);
       await context.memory.update(MEMORY_KEY, () => position);
       return new MailboxReader(open, context, listener, position);
     } catch (error) {
@@ -107,30 +108,25 @@ export class MailboxReader {
 
 const timeOf = (date: Date | string | undefined) => new Date(date ?? 0).getTime() || 0;
 
-async function resume(
-  { client, folder }: OpenFolder,
-  context: MailContext,
-  known: Position | undefined,
-): Promise<Position> {
-  const { address, folder: folderName } = context.settings;
-  const fresh = {
-    mailbox: `${address} ${folderName}`,
-    uidValidity: String(folder.uidValidity),
-    // Some servers leave UIDNEXT out.
-    lastUid: folder.uidNext ? folder.uidNext - 1 : await newestUid({ client, folder }),
-    arrivedAt: Math.floor(context.now().getTime() / 1000) * 1000,
-  };
-  if (known?.mailbox !== fresh.mailbox) return fresh;
-  if (known.uidValidity === fresh.uidValidity) return known;
-
-  // The server has renumbered the folder. Go by arrival time; copies are dropped when stored.
-  const all = folder.exists > 0 ? await client.fetchAll('1:*', { internalDate: true }) : [];
-  const firstUnread = all.find(({ internalDate }) => timeOf(internalDate) >= known.arrivedAt);
-  const lastUid = firstUnread ? firstUnread.uid - 1 : fresh.lastUid;
-  return { ...fresh, lastUid, arrivedAt: known.arrivedAt };
+/** The UID just below the first mail that arrived at this time or later. */
+async function uidBefore({ client, folder }: OpenFolder, time: number): Promise<number> {
+  if (folder.exists === 0) return 0;
+  // A search goes by whole days, in the server's own time zone.
+  const recent = await client.search({ since: new Date(time - DAY) }, { uid: true });
+  if (!recent) throw new ChannelError('retry', 'unavailable', 'IMAP: the search failed');
+  const listed = await client.fetchAll(`${recent[0] ?? '*'}:*`, { internalDate: true }, { uid: true });
+  const first = listed.find(({ internalDate }) => timeOf(internalDate) >= time);
+  return first ? first.uid - 1 : (listed.at(-1)?.uid ?? 0);
 }
 
-async function newestUid({ client, folder }: OpenFolder): Promise<number> {
-  const newest = folder.exists > 0 && (await client.fetchOne('*', { uid: true }));
-  return newest ? newest.uid : 0;
+async function resume(open: OpenFolder, context: MailContext, since: Date): Promise<Position> {
+  const mailbox = `${context.settings.address} ${context.settings.folder}`;
+  const uidValidity = String(open.folder.uidValidity);
+  const known = await context.memory.read<Position>(MEMORY_KEY);
+  if (known?.mailbox === mailbox && known.uidValidity === uidValidity) return known;
+
+  // The folder is new to us, or the server has renumbered it. Copies are dropped when stored.
+  const start = Math.floor((known ? context.now() : since).getTime() / SECOND) * SECOND;
+  const arrivedAt = known?.mailbox === mailbox ? known.arrivedAt : start;
+  return { mailbox, uidValidity, arrivedAt, lastUid: await uidBefore(open, arrivedAt) };
 }

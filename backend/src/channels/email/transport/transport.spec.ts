@@ -4,8 +4,10 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { fetch } from 'undici';
 import { eventually } from '../../../testing/eventually';
+import { contextFor } from '../../testing/adapter-fixtures';
+import { emailSetup } from '../email-setup';
 import { MAIL_PASSWORD, startDovecot, type Dovecot } from '../testing/dovecot';
-import { mailContext, mailSettings } from '../testing/mail-context';
+import { mailSettings } from '../testing/mail-settings';
 import { mailOf } from '../testing/mails';
 import { startSmtp, type SmtpStandIn } from '../testing/smtp-stand-in';
 import { openFolder } from './imap-client';
@@ -18,6 +20,7 @@ beforeAll(async () => ([dovecot, smtp] = await Promise.all([startDovecot(), star
 afterAll(() => Promise.all([dovecot.stop(), smtp.stop()]));
 
 const asGiven = async (host: string) => host;
+const mailContext = (settings: object): any => contextFor({ setup: emailSetup } as any, { settings } as any);
 const newContext = (changes = {}) =>
   mailContext({
     ...mailSettings(`${randomUUID()}@example.com`, dovecot.port, smtp.port),
@@ -27,7 +30,7 @@ const newContext = (changes = {}) =>
 describe('reading a mailbox', () => {
   async function read(context, store = async (_body: string) => {}) {
     const seen = { bodies: [] as string[], losses: [] as unknown[] };
-    const reader = await MailboxReader.start(await openFolder(context, asGiven), context, {
+    const reader = await MailboxReader.start(await openFolder(context, asGiven), context, new Date(), {
       async mail(source) {
         const body = source.toString().split('\r\n\r\n')[1];
         await store(body);
@@ -42,7 +45,8 @@ describe('reading a mailbox', () => {
 
   it('leaves old mail, takes new mail in order, and goes on where it stopped', async () => {
     const context = newContext();
-    await deliver(context, 'old');
+    await dovecot.as(context.settings.address, (imap) =>
+ imap.append('INBOX', mailOf({}, 'old'), [], new Date(Date.now() - 60_000)));
     const first = await read(context);
     await deliver(context, 'one', 'two');
     await eventually(() => expect(first.bodies).toEqual(['one', 'two']));

@@ -42,15 +42,20 @@ export function Preview({ body, recipients }: { body: string; recipients: SmsRec
         <Text>{text}</Text>
         <Text variant="small">{lengthOf(text)}</Text>
       </Card>
-      {SMS_VARIABLES.map((name) => {
-        const count = texts.filter(({ missing }) => missing.includes(name)).length;
-        return (
-          count > 0 && <Notice key={name} text={t('missing', { count, variable: `{${name}}` })} />
-        );
-      })}
       {recipients.length > 1 && (
         <Text variant="small">{t('allSegments', { count: segments })}</Text>
       )}
     </Section>
   );
+}
+
+/** Stays in view above the Send button. */
+export function MissingVariables({ body, recipients }: { body: string; recipients: SmsRecipient[] }) {
+  const t = useT();
+  const missing = recipients.flatMap((recipient) => renderSms(body, recipient).missing);
+  const warnings = SMS_VARIABLES.flatMap((name) => {
+    const count = missing.filter((one) => one === name).length;
+    return count > 0 ? [t('missing', { count, variable: `{${name}}` })] : [];
+  });
+  return warnings.length > 0 && <Notice text={warnings.join('\n')} />;
 }

@@ -14,7 +14,7 @@ import { Empty, Notice, Pending } from '@/components/States';
 import { space } from '@/theme';
 import { useT } from '../i18n';
 import { OfflineNotice, ScrollingTab, SimulatedNotice } from '../parts';
-import { Preview } from './Preview';
+import { MissingVariables, Preview } from './Preview';
 import { RecipientsCard } from './RecipientsCard';
 import { ResultSheet } from './ResultSheet';
 import type { BatchDraft } from './useBatchDraft';
@@ -76,6 +76,7 @@ export function SendTab({ draft, onShow }: SendTabProps) {
         {count > MAX_BATCH_RECIPIENTS && (
           <Notice text={t('tooMany', { max: MAX_BATCH_RECIPIENTS })} />
         )}
+        {template && <MissingVariables body={template.body} recipients={recipients} />}
         <OfflineNotice />
         <Button
           kind="primary"

@@ -1,5 +1,3 @@
-import { contextFor } from '../../testing/adapter-fixtures';
-import { emailSetup } from '../email-setup';
 import { MAIL_PASSWORD } from './dovecot';
 
 export const mailSettings = (address: string, imapPort: number, smtpPort: number) => ({
@@ -13,5 +11,3 @@ export const mailSettings = (address: string, imapPort: number, smtpPort: number
   smtpSecurity: 'none',
 });
 
-export const mailContext = (settings: any) =>
-  contextFor({ setup: emailSetup } as any, { settings, url: '', endpoints: () => ({}) }) as any;
