@@ -819,7 +819,7 @@ CREATE INDEX "channels_org" ON "channels" USING btree ("org_id");--> statement-b
 CREATE INDEX "mails_message_id" ON "mails" USING btree ("org_id","message_id");--> statement-breakpoint
 CREATE INDEX "mails_thread" ON "mails" USING btree ("thread_id","id");--> statement-breakpoint
 CREATE INDEX "mails_correspondent" ON "mails" USING btree ("org_id","correspondent","created_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "mails_fingerprint" ON "mails" USING btree ("channel_id","fingerprint") WHERE fingerprint is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "mails_fingerprint" ON "mails" USING btree ("org_id","fingerprint") WHERE fingerprint is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "mails_ref" ON "mails" USING btree ("ref");--> statement-breakpoint
 CREATE UNIQUE INDEX "message_parts_position" ON "message_parts" USING btree ("message_id","position");--> statement-breakpoint
 CREATE INDEX "message_receipts_part" ON "message_receipts" USING btree ("part_id");--> statement-breakpoint

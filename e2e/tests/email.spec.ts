@@ -38,7 +38,9 @@ test('an agent reads an e-mail, changes the Cc and answers it', async ({ company
     await press('Send');
     await expect
       .poll(() => smtp.received)
-      .toMatchObject([{ subject: 'Re: My order', envelopeTo: ['ana@example.org', 'cy@example.org'] }]);
+      .toMatchObject([
+        { subject: 'Re: My order', envelopeTo: ['ana@example.org', 'cy@example.org'] },
+      ]);
     await checkScreen(page, 'email-thread');
   } finally {
     await admin.patch(`/channels/${channel.id}`, { enabled: false });

@@ -18,9 +18,16 @@ async function paste(page: Page, text: string) {
   await page.getByRole('button', { name: /^Add \d/ }).click();
 }
 
-test('acceptance check 6: a bulk SMS reports an invalid number and sends the rest', async ({ company, open }) => {
+test('acceptance check 6: a bulk SMS reports an invalid number and sends the rest', async ({
+  company,
+  open,
+}) => {
   await template(company.admin);
-  await company.admin.post('/customers', { name: 'Ana Lima', phone: '+14155550123', company: 'Acme' });
+  await company.admin.post('/customers', {
+    name: 'Ana Lima',
+    phone: '+14155550123',
+    company: 'Acme',
+  });
   await company.admin.post('/leads', { name: 'Bo Chen', phone: '+14155550124' });
   const page = await open(await company.hire(), '/sms');
   await page.getByLabel('Template', { exact: true }).selectOption({ label: 'Order ready' });
@@ -44,7 +51,9 @@ test('acceptance check 6: a bulk SMS reports an invalid number and sends the res
   await checkScreen(page, 'sms-result');
 
   await button(page, 'View history').click();
-  const batch = page.getByRole('button', { name: /Order ready.*2 messages.*Delivered 2.*Simulated/ });
+  const batch = page.getByRole('button', {
+    name: /Order ready.*2 messages.*Delivered 2.*Simulated/,
+  });
   await expect(batch).toBeVisible();
   await checkScreen(page, 'sms-history');
   await batch.click();
@@ -52,7 +61,10 @@ test('acceptance check 6: a bulk SMS reports an invalid number and sends the res
   await checkScreen(page, 'sms-batch');
 });
 
-test('acceptance check 7: an unapproved template cannot be sent in bulk @phone', async ({ company, open }) => {
+test('acceptance check 7: an unapproved template cannot be sent in bulk @phone', async ({
+  company,
+  open,
+}) => {
   const agent = await company.hire();
   const page = await open(agent, '/sms');
   await button(page, 'Go to templates').click();
@@ -102,7 +114,10 @@ test('sending is blocked offline @phone', async ({ company, open }) => {
   await expect(button(page, 'Send to 1 recipient')).toBeDisabled();
 });
 
-test('an SMS sent from a conversation shows on the customer’s page @phone', async ({ company, open }) => {
+test('an SMS sent from a conversation shows on the customer’s page @phone', async ({
+  company,
+  open,
+}) => {
   const { conversationId } = await (await company.visitor()).say('Text me');
   const { customerId } = await company.admin.get(`/conversations/${conversationId}`);
   const page = await open(company.admin, `/inbox/${conversationId}`);

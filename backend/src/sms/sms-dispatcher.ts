@@ -1,7 +1,18 @@
 import { describeDelivery } from '@contact-center/contract/delivery-reasons';
 import { storableText } from '@contact-center/contract/text';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
-import { and, arrayContains, eq, isNotNull, isNull, lt, lte, notInArray, or, sql } from 'drizzle-orm';
+import {
+  and,
+  arrayContains,
+  eq,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  notInArray,
+  or,
+  sql,
+} from 'drizzle-orm';
 import { filter, firstValueFrom, merge, timer } from 'rxjs';
 import { ChannelError } from '../channels/adapter/channel-error';
 import { channels } from '../channels/channels.tables';

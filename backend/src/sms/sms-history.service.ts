@@ -30,7 +30,7 @@ export class SmsHistory {
   constructor(private readonly database: Database) {}
 
   async batches(orgId: string, query: PageQuery) {
-    const { after, orderBy, limit, page } = paging(query, {
+    const pages = paging(query, {
       by: [smsBatches.id],
       direction: 'desc',
       of: idOf,
@@ -38,10 +38,10 @@ export class SmsHistory {
     const rows = await this.database.db
       .select()
       .from(smsBatches)
-      .where(and(eq(smsBatches.orgId, orgId), after))
-      .orderBy(...orderBy)
-      .limit(limit);
-    return page(await this.withCounts(rows), (batch) => batch);
+      .where(and(eq(smsBatches.orgId, orgId), pages.after))
+      .orderBy(...pages.orderBy)
+      .limit(pages.limit);
+    return pages.page(await this.withCounts(rows), (batch) => batch);
   }
 
   async batch(orgId: string, id: string): Promise<SmsBatch> {
@@ -57,20 +57,20 @@ export class SmsHistory {
     const { db } = this.database;
     const { batchId, customerId, status } = query;
     const direction = batchId ? 'asc' : 'desc';
-    const { after, orderBy, limit, page } = paging(query, { by: [sms.id], direction, of: idOf });
+    const pages = paging(query, { by: [sms.id], direction, of: idOf });
     const matches = and(
       customerId ? await this.sentTo(db, orgId, customerId) : eq(sms.orgId, orgId),
       batchId ? eq(sms.batchId, batchId) : undefined,
       status && eq(sms.status, status),
-      after,
+      pages.after,
     );
     const rows = await db
       .select()
       .from(sms)
       .where(matches)
-      .orderBy(...orderBy)
-      .limit(limit);
-    return page(rows, toMessage);
+      .orderBy(...pages.orderBy)
+      .limit(pages.limit);
+    return pages.page(rows, toMessage);
   }
 
   @OnEvent(CustomersMerged)

@@ -22,7 +22,7 @@ export class SmsTemplates {
   ) {}
 
   async list({ orgId }: Actor, query: PageQuery) {
-    const { after, orderBy, limit, page } = paging<SmsTemplateRow>(query, {
+    const pages = paging<SmsTemplateRow>(query, {
       by: [smsTemplates.id],
       direction: 'desc',
       of: ({ id }) => [id],
@@ -30,10 +30,10 @@ export class SmsTemplates {
     const rows = await this.database.db
       .select()
       .from(smsTemplates)
-      .where(and(eq(smsTemplates.orgId, orgId), after))
-      .orderBy(...orderBy)
-      .limit(limit);
-    return page(rows, toTemplate);
+      .where(and(eq(smsTemplates.orgId, orgId), pages.after))
+      .orderBy(...pages.orderBy)
+      .limit(pages.limit);
+    return pages.page(rows, toTemplate);
   }
 
   async create({ orgId }: Actor, input: NewSmsTemplate): Promise<SmsTemplate> {

@@ -19,7 +19,11 @@ On 4 January at 09:12, Help <help@example.com> wrote:
 export const sample: Sample = {
   order: 46,
   async add({ as, app }) {
-    const { id } = await as.admin('POST', '/channels', { type: 'email', name: 'Support mailbox', simulated: true });
+    const { id } = await as.admin('POST', '/channels', {
+      type: 'email',
+      name: 'Support mailbox',
+      simulated: true,
+    });
     const channel = found(await app.get(ChannelDirectory).find(id), 'Channel');
     const arrival = arrivalOf(await fitMail(Buffer.from(MAIL), false), 'help@example.com');
     await app.get(ChannelIntake).receive(channel, [messageOf(arrival, arrival.writer.address)]);

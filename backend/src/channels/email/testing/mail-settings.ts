@@ -10,4 +10,3 @@ export const mailSettings = (address: string, imapPort: number, smtpPort: number
   smtpPort,
   smtpSecurity: 'none',
 });
-

@@ -44,7 +44,12 @@ export class MailboxReader {
   }
 
   /** On its first start, it reads the mail that has arrived `since`. */
-  static async start(open: OpenFolder, context: MailContext, since: Date, listener: MailboxListener) {
+  static async start(
+    open: OpenFolder,
+    context: MailContext,
+    since: Date,
+    listener: MailboxListener,
+  ) {
     try {
       const position = await resume(open, context, since);
       await context.memory.update(MEMORY_KEY, () => position);
@@ -114,7 +119,11 @@ async function uidBefore({ client, folder }: OpenFolder, time: number): Promise<
   // A search goes by whole days, in the server's own time zone.
   const recent = await client.search({ since: new Date(time - DAY) }, { uid: true });
   if (!recent) throw new ChannelError('retry', 'unavailable', 'IMAP: the search failed');
-  const listed = await client.fetchAll(`${recent[0] ?? '*'}:*`, { internalDate: true }, { uid: true });
+  const listed = await client.fetchAll(
+    `${recent[0] ?? '*'}:*`,
+    { internalDate: true },
+    { uid: true },
+  );
   const first = listed.find(({ internalDate }) => timeOf(internalDate) >= time);
   return first ? first.uid - 1 : (listed.at(-1)?.uid ?? 0);
 }

@@ -20,7 +20,8 @@ beforeAll(async () => ([dovecot, smtp] = await Promise.all([startDovecot(), star
 afterAll(() => Promise.all([dovecot.stop(), smtp.stop()]));
 
 const asGiven = async (host: string) => host;
-const mailContext = (settings: object): any => contextFor({ setup: emailSetup } as any, { settings } as any);
+const mailContext = (settings: object): any =>
+  contextFor({ setup: emailSetup } as any, { settings } as any);
 const newContext = (changes = {}) =>
   mailContext({
     ...mailSettings(`${randomUUID()}@example.com`, dovecot.port, smtp.port),
@@ -30,14 +31,19 @@ const newContext = (changes = {}) =>
 describe('reading a mailbox', () => {
   async function read(context, store = async (_body: string) => {}) {
     const seen = { bodies: [] as string[], losses: [] as unknown[] };
-    const reader = await MailboxReader.start(await openFolder(context, asGiven), context, new Date(), {
-      async mail(source) {
-        const body = source.toString().split('\r\n\r\n')[1];
-        await store(body);
-        seen.bodies.push(body);
+    const reader = await MailboxReader.start(
+      await openFolder(context, asGiven),
+      context,
+      new Date(),
+      {
+        async mail(source) {
+          const body = source.toString().split('\r\n\r\n')[1];
+          await store(body);
+          seen.bodies.push(body);
+        },
+        lost: (error) => seen.losses.push(error),
       },
-      lost: (error) => seen.losses.push(error),
-    });
+    );
     return { ...seen, reader };
   }
   const deliver = (context, ...bodies: string[]) =>
@@ -46,7 +52,8 @@ describe('reading a mailbox', () => {
   it('leaves old mail, takes new mail in order, and goes on where it stopped', async () => {
     const context = newContext();
     await dovecot.as(context.settings.address, (imap) =>
- imap.append('INBOX', mailOf({}, 'old'), [], new Date(Date.now() - 60_000)));
+      imap.append('INBOX', mailOf({}, 'old'), [], new Date(Date.now() - 60_000)),
+    );
     const first = await read(context);
     await deliver(context, 'one', 'two');
     await eventually(() => expect(first.bodies).toEqual(['one', 'two']));

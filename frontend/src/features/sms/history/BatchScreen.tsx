@@ -21,12 +21,23 @@ function RetryButton({ batchId }: { batchId: string }) {
   const t = useT();
   const [isAsking, setAsking] = useState(false);
   const close = () => setAsking(false);
-  const retry = useAction(() => api.post(`/sms/batches/${batchId}/retry`), { refresh: ['/sms'], onDone: close });
+  const retry = useAction(() => api.post(`/sms/batches/${batchId}/retry`), {
+    refresh: ['/sms'],
+    onDone: close,
+  });
   return (
     <>
       <Button label={t('retry')} disabled={!useOnline()} onPress={() => setAsking(true)} />
       {isAsking && (
-        <Confirm kind="primary" title={t('retry')} message={t('retryHint')} action={t('send')} busy={retry.busy} onConfirm={retry.run} onClose={close} />
+        <Confirm
+          kind="primary"
+          title={t('retry')}
+          message={t('retryHint')}
+          action={t('send')}
+          busy={retry.busy}
+          onConfirm={retry.run}
+          onClose={close}
+        />
       )}
     </>
   );
@@ -48,7 +59,9 @@ export function BatchScreen() {
       subtitle={batch && `${batch.senderName ?? t('afterHangup')} · ${formatTime(batch.createdAt)}`}
       back="/sms?tab=history"
       scroll={false}
-      actions={batch?.simulated === false && batch.counts.failed > 0 && <RetryButton batchId={batchId} />}
+      actions={
+        batch?.simulated === false && batch.counts.failed > 0 && <RetryButton batchId={batchId} />
+      }
     >
       {batch ? (
         <Column grow>

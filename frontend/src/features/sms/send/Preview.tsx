@@ -50,7 +50,13 @@ export function Preview({ body, recipients }: { body: string; recipients: SmsRec
 }
 
 /** Stays in view above the Send button. */
-export function MissingVariables({ body, recipients }: { body: string; recipients: SmsRecipient[] }) {
+export function MissingVariables({
+  body,
+  recipients,
+}: {
+  body: string;
+  recipients: SmsRecipient[];
+}) {
   const t = useT();
   const missing = recipients.flatMap((recipient) => renderSms(body, recipient).missing);
   const warnings = SMS_VARIABLES.flatMap((name) => {
