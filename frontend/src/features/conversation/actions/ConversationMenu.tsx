@@ -15,6 +15,7 @@ import { Button } from '@/components/Button';
 import { Confirm } from '@/components/Confirm';
 import { Menu } from '@/components/Menu';
 import { goBack } from '@/components/Screen';
+import { useCallAction } from '@/features/calls/useCallAction';
 import { useSendSms } from '@/features/sms/SendSms';
 import { useCreateTicketAction } from '@/features/tickets/LinkedTickets';
 import { useIsWide } from '@/theme';
@@ -36,6 +37,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const giveUp = useConversationWrite(id, leave);
   const change = useConversationWrite(id, hide);
   const createTicket = useCreateTicketAction(conversation);
+  const call = useCallAction({ customerId });
   const sms = useSendSms(customerId);
 
   const isMine = assigneeId === me.id;
@@ -51,6 +53,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
       icon: User,
       onPress: () => router.push(`/customers/${customerId}`),
     },
+    call,
     sms.action,
     { label: t('labelsAndPriority'), icon: Tag, onPress: () => setSheet('labels') },
     isHeld &&
