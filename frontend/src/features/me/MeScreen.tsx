@@ -43,7 +43,7 @@ export function MeScreen() {
         </Row>
       </Card>
       <VerificationCard />
-      <Card gap="none" style={{ paddingVertical: space.xs }}>
+      <Card role="navigation" gap="none" style={{ paddingVertical: space.xs }}>
         {destinations.map(({ path, label, icon }) => (
           <LinkRow key={path} label={label} icon={icon} onPress={() => router.push(path)} />
         ))}
