@@ -21,15 +21,23 @@ test('acceptance check 3: a qualified lead is converted, once', async ({ company
   await convert.dblclick();
   await expect(page).toHaveURL(/\/customers\/[\w-]+$/);
   await expect(page.getByRole('heading', { name: 'Lena Berg' })).toBeVisible();
-  expect(await company.admin.list('/customers')).toMatchObject([{ name: 'Lena Berg', phone: PHONE }]);
+  expect(await company.admin.list('/customers')).toMatchObject([
+    { name: 'Lena Berg', phone: PHONE },
+  ]);
 
   await page.goBack();
-  await expect(page.getByText('Converted').filter({ visible: true })).toBeVisible();
+  await expect(
+    page.getByText('Converted', { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
+  await expect(page.getByText('This lead is already converted')).toBeHidden();
   await expect(page.getByRole('button', { name: 'Open the customer' })).toBeVisible();
   await expect(convert).toBeHidden();
 });
 
-test('acceptance check 4: converting needs a phone or an e-mail @phone', async ({ company, open }) => {
+test('acceptance check 4: converting needs a phone or an e-mail @phone', async ({
+  company,
+  open,
+}) => {
   const { id } = await company.admin.post('/leads', { name: 'Lena Berg' });
   const page = await open(company.admin, `/leads/${id}`);
   await page.getByRole('button', { name: 'Convert' }).click();
@@ -46,7 +54,9 @@ test('acceptance check 5: one of four leads converted is 25%', async ({ company,
   await expect(rate).toContainText('—');
 
   const leads = await Promise.all(
-    ['Website', 'Website', 'Referral', ''].map((source) => company.admin.post('/leads', { name: 'Lead', phone: PHONE, source })),
+    ['Website', 'Website', 'Referral', ''].map((source) =>
+      company.admin.post('/leads', { name: 'Lead', phone: PHONE, source }),
+    ),
   );
   await company.admin.post(`/leads/${leads[0].id}/convert`, {});
   await page.reload();
@@ -83,5 +93,7 @@ test('lead settings add a source and assign new leads @desktop', async ({ compan
   await page.getByLabel('Source', { exact: true }).selectOption('Trade fair');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByTestId('contact-row')).toBeVisible();
-  expect(await company.admin.list('/leads')).toMatchObject([{ source: 'Trade fair', ownerId: agent.id }]);
+  expect(await company.admin.list('/leads')).toMatchObject([
+    { source: 'Trade fair', ownerId: agent.id },
+  ]);
 });

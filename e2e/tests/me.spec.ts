@@ -1,6 +1,9 @@
 import { checkScreen, expect, test } from '../support/fixtures';
 
-test('a passkey is added, signs in, and stops working once removed @phone', async ({ company, open }) => {
+test('a passkey is added, signs in, and stops working once removed @phone', async ({
+  company,
+  open,
+}) => {
   const page = await open(company.admin, '/me');
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('WebAuthn.enable');

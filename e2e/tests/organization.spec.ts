@@ -35,7 +35,10 @@ test('an employee is edited, disabled and enabled @phone', async ({ company, ope
 
   await bruno.click();
   await page.getByRole('button', { name: 'Disable' }).click();
-  await page.getByRole('dialog', { name: 'Disable Bruno Lima?' }).getByRole('button', { name: 'Disable' }).click();
+  await page
+    .getByRole('dialog', { name: 'Disable Bruno Lima?' })
+    .getByRole('button', { name: 'Disable' })
+    .click();
   await expect(bruno).toContainText('Disabled');
   await bruno.click();
   await page.getByRole('button', { name: 'Enable' }).click();
@@ -49,7 +52,10 @@ test('the organisation’s own switches are saved @desktop', async ({ company, o
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('banner')).toContainText('Aurora');
   await checkScreen(page, 'organization-settings');
-  expect(await company.admin.get('/organization')).toMatchObject({ imEnabled: true, voiceEnabled: false });
+  expect(await company.admin.get('/organization')).toMatchObject({
+    imEnabled: true,
+    voiceEnabled: false,
+  });
 });
 
 test('an agent is not shown Organisation @phone', async ({ company, open }) => {
@@ -71,7 +77,10 @@ test('verification is rejected with a reason, then approved @phone', async ({ co
     await expect(me.getByText('X12345678')).toBeHidden();
 
     const admin = await open(company.admin, '/organization');
-    await admin.getByRole('button', { name: /Agent 1/ }).filter({ hasNotText: 'IM on' }).click();
+    await admin
+      .getByRole('button', { name: /Agent 1/ })
+      .filter({ hasNotText: 'IM on' })
+      .click();
     await expect(admin.getByText('X12345678')).toBeVisible();
     await admin.getByLabel('Reason').fill(reason);
     await checkScreen(admin, 'verification-review');

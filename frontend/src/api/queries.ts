@@ -1,6 +1,6 @@
 import type { Page } from '@contact-center/contract/api';
 import { QueryClient, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { api } from './client';
 import { ApiError, showDone, showError } from './errors';
 import { listCache, readCached, writeCached } from './list-cache';
@@ -118,8 +118,16 @@ export function useAction<Input = void, Result = unknown>(
   write: (input: Input) => Promise<Result>,
   options: ActionOptions<Result> = {},
 ) {
+  // `busy` changes only with the next render, which a second tap can beat.
+  const running = useRef(new Set<Input>()).current;
   const { mutate, isPending } = useMutation({
-    mutationFn: (input: Input) => write(input),
+    mutationFn: async (input: Input) => {
+      try {
+        return await write(input);
+      } finally {
+        running.delete(input);
+      }
+    },
     onError: showError,
     onSuccess: (result) => {
       if (options.done) showDone(options.done);
@@ -127,5 +135,10 @@ export function useAction<Input = void, Result = unknown>(
     },
     onSettled: () => options.refresh && refresh(...options.refresh),
   });
-  return { run: (input: Input) => mutate(input), busy: isPending };
+  const run = (input: Input) => {
+    if (running.has(input)) return;
+    running.add(input);
+    mutate(input);
+  };
+  return { run, busy: isPending };
 }

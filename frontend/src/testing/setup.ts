@@ -10,4 +10,7 @@ jest.mock(
 );
 jest.mock('@/platform/Root', () => require('@/platform/Root.web'));
 jest.mock('@/platform/token-store', () => require('@/platform/token-store.web'));
+jest.mock('@/platform/file-vault', () => ({
+  fileVault: { forget: async () => {}, preview: async () => undefined },
+}));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));

@@ -16,6 +16,8 @@ import { Row } from '@/components/Layout';
 import { Menu } from '@/components/Menu';
 import { Screen } from '@/components/Screen';
 import { Pending } from '@/components/States';
+import { CustomerCalls } from '@/features/calls/CustomerCalls';
+import { useCallAction } from '@/features/calls/useCallAction';
 import { WriteFirstButton } from '@/features/channels/writing/WriteFirst';
 import { CustomerSms } from '@/features/sms/history/CustomerSms';
 import { useSendSms } from '@/features/sms/SendSms';
@@ -84,6 +86,7 @@ function CustomerPage({ customer }: { customer: Customer }) {
   const t = useT();
   const { id: customerId, phone } = customer;
   const sms = useSendSms(customerId);
+  const call = useCallAction({ customerId });
   const newTicket = () => router.push({ pathname: '/tickets/new', params: { customerId } });
   return (
     <>
@@ -91,10 +94,12 @@ function CustomerPage({ customer }: { customer: Customer }) {
       <ContactFacts contact={customer} />
       <Row wrap>
         <WriteFirstButton customer={customer} />
+        {call && <Button {...call} />}
         {phone && <Button {...sms.action} />}
         <Button icon={Ticket} label={t('newTicket')} onPress={newTicket} />
       </Row>
       <CustomerHistory customerId={customerId} />
+      <CustomerCalls customerId={customerId} />
       <CustomerSms customerId={customerId} />
       {sms.sheet}
     </>

@@ -11,6 +11,7 @@ import { Card, Column, Row } from '@/components/Layout';
 import { LinkRow } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { DefaultLine } from '@/features/calls/DefaultLine';
 import { useDestinations } from '@/features/navigation/destinations';
 import { LANGUAGES, useLanguage, type Language } from '@/i18n';
 import { useCommonT } from '@/i18n/common';
@@ -50,6 +51,7 @@ export function MeScreen() {
         <LinkRow label={t('security')} icon={KeyRound} onPress={() => router.push('/security')} />
       </Card>
       <Card>
+        <DefaultLine />
         <Select
           label={t('language')}
           options={LANGUAGE_OPTIONS}

@@ -19,7 +19,7 @@ function switchTo(path: string): void {
 }
 
 function useTabs(...places: Parameters<typeof useDestinations>) {
-  const pathname = usePathname();
+  const pathname = usePathname().replace(/^\/leads\//, '/customers/');
   const badges = useBadges();
   return useDestinations(...places).map(({ path, label, icon }) => {
     const selected = `${pathname}/`.startsWith(`${path}/`);

@@ -1,7 +1,7 @@
 import type { Health } from '@contact-center/contract/api';
 import type { Me } from '@contact-center/contract/auth';
 import { Stack } from 'expo-router';
-import { useEffect } from 'react';
+import { lazy, Suspense, useEffect } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useOnline } from '@/api/online';
@@ -16,6 +16,10 @@ import { useLiveSync } from '@/sync/useLiveSync';
 import { makeStyles, space, useIsWide } from '@/theme';
 import { BottomTabs, TopBar } from './Bars';
 import { useT } from './i18n';
+
+const CallLayer = lazy(async () => ({
+  default: (await import('@/features/calls/CallLayer')).CallLayer,
+}));
 
 /** Keeps the signed-in employee, and everything on screen, as the server has it. */
 function useFreshData(): void {
@@ -51,6 +55,9 @@ export function SignedInLayout() {
           {common('offline')}
         </Text>
       )}
+      <Suspense>
+        <CallLayer />
+      </Suspense>
       <View role="main" style={styles.page}>
         <Stack screenOptions={{ headerShown: false, contentStyle: styles.page }}>
           <Stack.Screen name="(tabs)" />

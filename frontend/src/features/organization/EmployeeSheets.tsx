@@ -15,6 +15,7 @@ import { Confirm } from '@/components/Confirm';
 import { FormSheet, SelectField, TextField, ToggleField } from '@/components/form/Fields';
 import { editedFields, useForm } from '@/components/form/useForm';
 import { Text } from '@/components/Text';
+import { EmployeeLines } from '@/features/calls/EmployeeLines';
 import { useCommonT } from '@/i18n/common';
 import { departmentOptions } from './department-tree';
 import { useT } from './i18n';
@@ -75,6 +76,7 @@ export function EmployeeEditor({ employee, onClose }: { employee: Employee; onCl
       <SelectField form={form} name="departmentId" label={t('department')} options={departments} />
       <ToggleField form={form} name="imEnabled" label={t('im')} hint={t('imHint')} />
       <ToggleField form={form} name="voiceEnabled" label={t('voice')} />
+      <EmployeeLines employeeId={id} />
       {isDisabling && (
         <Confirm
           title={t('disableTitle', { name })}

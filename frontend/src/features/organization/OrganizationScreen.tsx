@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { RoleGate, Screen } from '@/components/Screen';
 import { Tabs } from '@/components/Tabs';
+import { LineList } from '@/features/calls/LineList';
 import { ChannelList } from '@/features/channels/ChannelList';
 import { AuditTab } from './AuditTab';
 import { useT } from './i18n';
@@ -22,6 +23,7 @@ export function OrganizationScreen() {
           onChange={(chosen) => router.setParams({ tab: chosen })}
         />
         {tab === 'people' && <PeopleTab />}
+        {tab === 'channels' && <LineList />}
         {tab === 'channels' && <ChannelList />}
         {tab === 'settings' && <SettingsTab />}
         {tab === 'audit' && <AuditTab />}
