@@ -97,7 +97,7 @@ test("acceptance check 10: the monitor's tile follows an agent who answers", asy
   await checkScreen(page, 'incoming-call');
   await page.getByRole('button', { name: 'Answer' }).click();
 
-  await expect(tile).toContainText('On call');
+  await expect(tile).toContainText('On a call');
   await expect(tile).toContainText('1 call today');
   await checkScreen(monitor, 'monitor');
   await page.goto('/monitor');

@@ -99,6 +99,7 @@ test('real calls carry audio both ways, through mute, hold, transfer and a crash
       const agent = await company.hire({ name });
       await agent.put('/me/status', { status: 'available' });
       const page = await open(agent, '/calls');
+      await page.context().grantPermissions(['microphone']);
       await page.addInitScript(speakInTones, pitch);
       await page.reload();
       return { agent, page };
@@ -175,7 +176,6 @@ test('real calls carry audio both ways, through mute, hold, transfer and a crash
       });
     });
   } finally {
-    if (process.env.SCREENSHOTS) console.log(ownServer.output);
     carrier?.stop();
     phone.close();
     stack.kill();

@@ -11,3 +11,20 @@ export function asNextVersion(previous: string, next: string): string {
   const [, session, version = '0', address] = origin;
   return next.replace(/^o=.*$/m, () => `o=${session} ${BigInt(version) + 1n} ${address}`);
 }
+
+/** The payload type that carries key presses. */
+export const keysType = (sdp: string) => /^a=rtpmap:(\d+) telephone-event\/8000/im.exec(sdp)?.[1];
+
+export function withKeysType(sdp: string, type: string | undefined): string {
+  const present = keysType(sdp);
+  if (!present || !type) return sdp;
+  return sdp
+    .replace(
+      new RegExp(`^(m=audio \\S+ \\S+.*? )${present}\\b`, 'm'),
+      (_, start: string) => start + type,
+    )
+    .replace(
+      new RegExp(`^(a=(?:rtpmap|fmtp):)${present} `, 'gm'),
+      (_, start: string) => `${start}${type} `,
+    );
+}

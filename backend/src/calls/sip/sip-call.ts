@@ -8,7 +8,7 @@ import {
 } from 'sip.js';
 import type { TelephonyReports } from '../telephony';
 import { MediaBridge, type Rtpengine, type Side } from './media-bridge';
-import { asNextVersion } from './sdp';
+import { asNextVersion, keysType, withKeysType } from './sdp';
 
 const FAILURES: Record<number, CallFailure> = {
   408: 'no_answer',
@@ -26,7 +26,8 @@ export class SipCall implements SessionDescriptionHandler {
   bridge: MediaBridge;
   session?: Session;
   private forCarrier = '';
-  private appAwaitsAnswer = false;
+  /** The app's offer, until the carrier has answered it. */
+  private appOffer?: string;
   private steps: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -53,8 +54,7 @@ export class SipCall implements SessionDescriptionHandler {
     let failure: CallFailure | undefined;
     // SIP.js ends the session just before it tells why.
     this.watch(inviter, () => setImmediate(() => onEnd(failure)));
-    this.forCarrier = await this.bridge.describe('agent', appOffer);
-    this.appAwaitsAnswer = true;
+    this.forCarrier = await this.passOnOffer(appOffer);
     await inviter.invite({
       requestDelegate: {
         onAccept: () => void this.reports.answered(this.id),
@@ -81,11 +81,7 @@ export class SipCall implements SessionDescriptionHandler {
     const [session, old] = [this.session, this.bridge];
     this.bridge = new MediaBridge(this.rtpengine, 'agent');
     try {
-      this.forCarrier = asNextVersion(
-        this.forCarrier,
-        await this.bridge.describe('agent', appOffer),
-      );
-      this.appAwaitsAnswer = true;
+      this.forCarrier = asNextVersion(this.forCarrier, await this.passOnOffer(appOffer));
       await new Promise((onAccept, onReject) => {
         session?.invite({ requestDelegate: { onAccept, onReject } }).catch(onReject);
       });
@@ -108,9 +104,11 @@ export class SipCall implements SessionDescriptionHandler {
   }
 
   async setDescription(sdp: string): Promise<void> {
-    if (!this.appAwaitsAnswer) return this.bridge.redirect(sdp);
-    this.appAwaitsAnswer = false;
-    await this.reports.described(this.id, await this.bridge.describe('carrier', sdp));
+    const { appOffer } = this;
+    if (!appOffer) return this.bridge.redirect(sdp);
+    this.appOffer = undefined;
+    const answer = await this.bridge.describe('carrier', sdp);
+    await this.reports.described(this.id, withKeysType(answer, keysType(appOffer)));
   }
 
   hasDescription(contentType: string): boolean {
@@ -122,6 +120,15 @@ export class SipCall implements SessionDescriptionHandler {
   }
 
   close(): void {}
+
+  /** Carriers expect key presses as payload type 101, and never a change in mid-call. */
+  private passOnOffer(appOffer: string): Promise<string> {
+    this.appOffer = appOffer;
+    return this.bridge.describe(
+      'agent',
+      withKeysType(appOffer, keysType(this.forCarrier) ?? '101'),
+    );
+  }
 
   private watch(session: Session, onEnd: () => void): void {
     this.session = session;

@@ -36,6 +36,7 @@ listen=tcp:127.0.0.1:${controlPort}
 ${MODULES.split(' ')
   .map((name) => `loadmodule "${name}.so"`)
   .join('\n')}
+modparam("nathelper|registrar", "received_avp", "$avp(received)")
 modparam("tm", "fr_timer", 8000)
 modparam("tm", "fr_inv_timer", 600000)
 
@@ -50,7 +51,7 @@ request_route {
   if (is_method("CANCEL")) { if (t_check_trans()) t_relay(); exit; }
   if (has_totag()) {
     if (loose_route()) {
-      if (!isdsturiset()) handle_ruri_alias();
+      if ($du == $null) handle_ruri_alias();
       t_relay();
     } else if (is_method("ACK")) t_check_trans();
     else sl_send_reply("404", "Not Here");

@@ -59,10 +59,10 @@ export function learn(call: OwnCall): void {
   usePhone.setState({ calls: { ...calls, [call.id]: call } });
   if (call.wrapUpUntil && !known?.wrapUpUntil && call.employeeId === myId())
     usePhone.setState({ wrappingUpId: call.id });
-  if (known && isMine(known) && !isLive(call)) {
-    buzz();
-    if (call.failure) showError(t(call.failure));
-  }
+  if (known && isMine(known) && !isLive(call)) buzz();
+  const { failure } = call;
+  // After the call's sheet has gone, which would take its toast with it.
+  if (failure && !known?.failure) setTimeout(() => showError(t(failure)), 200);
   followAudio();
 }
 
