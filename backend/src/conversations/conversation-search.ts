@@ -6,8 +6,8 @@ import { matchesSearch } from '../platform/search/tokens';
 import { excerptAround } from './conversation-rules';
 import { messages } from './conversations.tables';
 
-const SAMPLE_SIZE = 3000;
-const COMMON_FROM = 9;
+const SAMPLE_SIZE = 25_000;
+const COMMON_FROM = 50;
 
 /** Tests each row in turn; `is true` keeps the planner from using the GIN index for it. */
 const rowMatches = (column: SQLWrapper, text: string) =>

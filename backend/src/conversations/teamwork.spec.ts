@@ -203,10 +203,10 @@ describe('writing', () => {
 });
 
 describe('search', () => {
-  it.each([1, 12])('finds words of two characters and names the hit, among %i', async (count) => {
+  it.each([1, 50])('finds words of two characters and names the hit, among %i', async (count) => {
     const company = await server.company();
     const visitors = await Promise.all(Array.from({ length: count }, () => company.visitor()));
-    for (const visitor of visitors) await visitor.say('こんにちは');
+    await Promise.all(visitors.map((visitor) => visitor.say('こんにちは')));
     await Promise.all(
       visitors.map((visitor) => visitor.say(`${'很'.repeat(60)}我想申请退款，注文の件`)),
     );
@@ -217,7 +217,7 @@ describe('search', () => {
       expect(found).toHaveLength(count);
       expect(found[0].hit.excerpt).toMatch(new RegExp(`^….*${word}`));
     }
-    const byName = await company.admin.list('/conversations?q=visitor');
+    const byName = await company.admin.list('/conversations?q=visitor&limit=100');
     expect(byName.map(({ hit }) => hit)).toEqual(Array(count + 1).fill(undefined));
   });
 });
