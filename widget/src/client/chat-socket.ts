@@ -10,6 +10,8 @@ const PING_EVERY_MS = 25_000;
 
 /** Keeps one socket open, reopening it with back-off. It speeds things up; nothing relies on it. */
 export class ChatSocket {
+  /** True from the server's first frame until the socket is lost. */
+  isLive = false;
   private socket: WebSocket | null = null;
   private token = '';
   private failures = 0;
@@ -18,6 +20,7 @@ export class ChatSocket {
   constructor(
     private readonly server: string,
     private readonly onFrame: (frame: Frame<VisitorServerEvents>) => void,
+    private readonly onLost: () => void,
   ) {}
 
   open(token: string): void {
@@ -30,6 +33,7 @@ export class ChatSocket {
     socket.onclose = () => this.reopen();
     socket.onmessage = ({ data }) => {
       this.failures = 0;
+      this.isLive = true;
       this.watchSilence();
       this.onFrame(JSON.parse(String(data)) as Frame<VisitorServerEvents>);
     };
@@ -43,6 +47,7 @@ export class ChatSocket {
   }
 
   close(): void {
+    this.isLive = false;
     clearTimeout(this.timer);
     if (!this.socket) return;
     this.socket.onclose = this.socket.onmessage = null;
@@ -51,8 +56,12 @@ export class ChatSocket {
   }
 
   private reopen(): void {
+    const wasLive = this.isLive;
     this.close();
-    this.timer = setTimeout(() => this.open(this.token), backoffDelay(this.failures++));
+    this.timer = setTimeout(() => {
+      this.open(this.token);
+      if (wasLive) this.onLost();
+    }, backoffDelay(this.failures++));
   }
 
   // A phone that changed networks keeps a socket that looks open and carries nothing.

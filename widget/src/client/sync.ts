@@ -9,6 +9,8 @@ import type { VisitorApi } from './visitor-api';
 
 /** The place in the queue moves with other people's chats, of which the socket says nothing. */
 const QUEUED_REFRESH_MS = 10_000;
+/** Some proxies let no socket through. */
+const SOCKETLESS_REFRESH_MS = 3000;
 const IDLE_REFRESH_MS = 60_000;
 const TYPING_SHOWN_MS = 6000;
 
@@ -30,7 +32,7 @@ export class Sync {
     private readonly store: Store,
     private readonly thread: Thread,
   ) {
-    this.socket = new ChatSocket(server, (frame) => this.apply(frame));
+    this.socket = new ChatSocket(server, (frame) => this.apply(frame), () => void this.refresh());
   }
 
   async refresh(): Promise<void> {
@@ -66,15 +68,28 @@ export class Sync {
     const token = await this.api.knownToken();
     if (token !== this.token) this.thread.reset();
     this.token = token;
-    if (conversation) await this.thread.catchUp();
+    if (conversation) await this.thread.catchUp().catch((error) => this.startOver(error));
     this.store.set({ profile, conversation });
     if (token && !this.stopped) this.socket.open(token);
   }
 
+  /** The conversation that the thread had reached was erased, and the visitor has begun anew. */
+  private async startOver(error: unknown): Promise<void> {
+    if (!isRefusal(error) || error.status !== 404) throw error;
+    this.socket.close();
+    this.thread.reset();
+    this.store.set({ messages: [] });
+    await this.thread.catchUp();
+  }
+
   private succeeded(): number {
     this.failures = 0;
-    this.store.set({ loaded: true, online: true, unavailable: null });
-    return this.store.state.conversation?.state === 'queued' ? QUEUED_REFRESH_MS : IDLE_REFRESH_MS;
+    const { online, outgoing } = this.store.state;
+    // While messages wait, only the outbox can tell that they get through again.
+    this.store.set({ loaded: true, online: online || outgoing.length === 0, unavailable: null });
+    const state = this.store.state.conversation?.state ?? 'closed';
+    if (state !== 'closed' && !this.socket.isLive) return SOCKETLESS_REFRESH_MS;
+    return state === 'queued' ? QUEUED_REFRESH_MS : IDLE_REFRESH_MS;
   }
 
   private failed(error: unknown): number {

@@ -58,7 +58,7 @@ export function Popup({ isOpen, setOpen }: { isOpen: boolean; setOpen: (open: bo
         class="panel"
         style={area}
         aria-label={t('chat')}
-        onClose={({ currentTarget }) => setOpen(currentTarget.open)}
+        onCancel={({ target, currentTarget }) => target === currentTarget && setOpen(false)}
         onKeyDown={({ key, isComposing }) => key === 'Escape' && !isComposing && setOpen(false)}
       >
         {isOpen && <Panel onClose={() => setOpen(false)} />}

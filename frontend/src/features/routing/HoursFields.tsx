@@ -1,6 +1,5 @@
-import { Holiday, Shift, type BusinessHours } from '@contact-center/contract/calendars';
-import type { InputClass } from '@contact-center/contract/field-schema';
-import { validateInput } from '@contact-center/contract/validate';
+import { Holiday, type Shift, type BusinessHours } from '@contact-center/contract/calendars';
+import { validateInput, type Validated } from '@contact-center/contract/validate';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import moment from 'moment';
@@ -15,12 +14,12 @@ import { Text } from '@/components/Text';
 import { refusalText } from '@/i18n';
 import { useCommonT } from '@/i18n/common';
 import { useT } from './i18n';
-import { OFFICE_HOURS, toPatterns, toShifts, WEEKDAYS } from './shift-patterns';
+import { checkTimes, OFFICE_HOURS, runsOvernight, toPatterns, toShifts, WEEKDAYS } from './shift-patterns';
 
 interface EntriesProps<Entry> {
   entries: Entry[];
   onChange: (entries: Entry[]) => void;
-  input: InputClass;
+  check: (entry: Entry) => Validated<object>;
   /** The form's complaint about the list; each entry then shows its own faults. */
   error: string | undefined;
   titleOf: (number: number) => string;
@@ -33,13 +32,13 @@ interface EntriesProps<Entry> {
 }
 
 function Entries<Entry extends object>(props: EntriesProps<Entry>) {
-  const { entries, onChange, input, error, titleOf, add, children } = props;
+  const { entries, onChange, check, error, titleOf, add, children } = props;
   const common = useCommonT();
   return (
     <Column>
       {entries.map((entry, index) => {
         const title = titleOf(index + 1);
-        const problems = error ? validateInput(input, entry).problems : undefined;
+        const problems = error ? check(entry).problems : undefined;
         return (
           <Card key={index} role="group" aria-label={title} gap="sm">
             <Row>
@@ -61,7 +60,7 @@ function Entries<Entry extends object>(props: EntriesProps<Entry>) {
           </Card>
         );
       })}
-      {error ? (
+      {error && entries.every((entry) => check(entry).value) ? (
         <Text variant="small" tone="danger" role="alert">
           {error}
         </Text>
@@ -86,7 +85,7 @@ export function ShiftsField({ form }: { form: Form<BusinessHours> }) {
         setPatterns(changed);
         onChange(toShifts(changed));
       }}
-      input={Shift}
+      check={checkTimes}
       error={error}
       titleOf={(number) => t('shift', { number })}
       add={{ label: t('addShift'), entry: OFFICE_HOURS }}
@@ -114,7 +113,8 @@ export function ShiftsField({ form }: { form: Form<BusinessHours> }) {
                   kind="literal"
                   label={t(edge)}
                   value={times[edge]}
-                  error={errorOf(edge)}
+                  hint={edge === 'closes' && runsOvernight(times) ? t('nextDay') : undefined}
+ error={errorOf(edge)}
                   onChangeText={(text) => change({ [edge]: text })}
                 />
               </Column>
@@ -133,7 +133,7 @@ export function HolidaysField({ form }: { form: Form<BusinessHours> }) {
     <Entries<Holiday>
       {...field}
       entries={value}
-      input={Holiday}
+      check={(holiday) => validateInput(Holiday, holiday)}
       titleOf={(number) => t('holiday', { number })}
       add={{ label: t('addHoliday'), entry: { date: '' } }}
     >

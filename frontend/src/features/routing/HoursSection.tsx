@@ -15,7 +15,7 @@ import { formatDate } from '@/i18n/time';
 import { HolidaysField, ShiftsField } from './HoursFields';
 import { useT } from './i18n';
 import { Line, saveRouting, SettingsSection } from './SettingsSection';
-import { OFFICE_HOURS, toShifts, WEEKDAYS } from './shift-patterns';
+import { OFFICE_HOURS, runsOvernight, toShifts, WEEKDAYS } from './shift-patterns';
 
 function HoursSheet({ settings, onClose }: { settings: RoutingSettings; onClose: () => void }) {
   const t = useT();
@@ -53,7 +53,7 @@ function Week({ schedule: { shifts, holidays, timeZone } }: { schedule: Business
   const hoursOn = (day: number) =>
     shifts
       .filter(({ weekday }) => weekday === day)
-      .map(({ opens, closes }) => `${opens}–${closes}`)
+      .map((shift) => `${shift.opens}–${shift.closes}${runsOvernight(shift) ? ` (${t('nextDay')})` : ''}`)
       .sort()
       .join(', ');
   return (
@@ -92,7 +92,7 @@ export function HoursSection({ settings }: { settings: RoutingSettings }) {
         <Chip label={state} tone={closedUntil ? 'attention' : 'success'} />
       </Row>
       {schedule && <Week schedule={schedule} />}
-      <Text variant="small">{t('hoursHint')}</Text>
+      <Text variant="small">{t(schedule ? 'hoursHint' : 'alwaysOpenHint')}</Text>
       {isEditing && <HoursSheet settings={settings} onClose={() => setEditing(false)} />}
     </SettingsSection>
   );

@@ -1,9 +1,10 @@
-import type { Shift } from '@contact-center/contract/calendars';
+import { Shift } from '@contact-center/contract/calendars';
+import { validateInput } from '@contact-center/contract/validate';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** The same hours on several days, which is how people think of a week. */
-export interface ShiftPattern extends Omit<Shift, 'weekday'> {
+export interface ShiftPattern extends Times {
   weekdays: number[];
 }
 
@@ -12,6 +13,17 @@ export const OFFICE_HOURS: ShiftPattern = {
   opens: '09:00',
   closes: '17:00',
 };
+
+type Times = Omit<Shift, 'weekday'>;
+
+export const checkTimes = ({ opens, closes }: Times) =>
+  validateInput(Shift, { weekday: 1, opens, closes });
+
+/** Worth saying, since "9 to 5" typed without "pm" is such a shift. */
+export function runsOvernight(times: Times): boolean {
+  const { value } = checkTimes(times);
+  return value !== undefined && value.closes <= value.opens;
+}
 
 export function toPatterns(shifts: Shift[]): ShiftPattern[] {
   const patterns: ShiftPattern[] = [];

@@ -11,6 +11,8 @@ export const en = {
   editHours: 'Edit hours',
   hoursHint: 'Waiting limits and ticket targets count only these hours.',
   alwaysOpen: 'Always open',
+  alwaysOpenHint: 'Set hours, and customers who write outside them hear when you are back.',
+  nextDay: 'Next day',
   openNow: 'Open now',
   closedUntil: 'Closed until {{time}}',
   closed: 'Closed',

@@ -11,6 +11,8 @@ export const zh = {
   editHours: '编辑时间',
   hoursHint: '等待时限和工单时效只按工作时间计算。',
   alwaysOpen: '全天候服务',
+  alwaysOpenHint: '设置工作时间后，在休息时间来信的客户会得知您何时恢复服务。',
+  nextDay: '次日',
   openNow: '工作时间内',
   closedUntil: '休息中，{{time}} 恢复',
   closed: '休息',

@@ -1,0 +1,43 @@
+import { checkScreen, expect, test } from '../support/fixtures';
+
+test('an admin gives a department split hours and its own rules', async ({ company, open }) => {
+  const { admin } = company;
+  const { id } = await admin.post('/departments', { name: 'Sales' });
+  const page = await open(admin, '/routing');
+  const button = (name: string) => page.getByRole('button', { name, exact: true });
+  await expect(page.getByText('Always open')).toBeVisible();
+  await checkScreen(page, 'routing');
+
+  await page.getByLabel('Settings for').selectOption({ label: 'Sales' });
+  await button('Edit hours').click();
+  await page.getByRole('group', { name: 'Shift 1' }).getByLabel('Closes').fill('12');
+  await button('Add a shift').click();
+  const evening = page.getByRole('group', { name: 'Shift 2' });
+  await evening.getByRole('checkbox', { name: 'Fri' }).click();
+  await evening.getByLabel('Opens').fill('6pm');
+  await evening.getByLabel('Closes').fill('25:00');
+  await button('Add a holiday').click();
+  await page.getByLabel('Date').fill('2030/5/1');
+  await button('Save').click();
+  await expect(evening.getByText('Enter a time like 09:30')).toBeVisible();
+  await evening.getByLabel('Closes').focus();
+  await checkScreen(page, 'routing-hours');
+  await evening.getByLabel('Closes').fill('24:00');
+  await button('Save').click();
+  await expect(page.getByText('09:00–12:00, 18:00–24:00')).toHaveCount(4);
+
+  await button('Edit rules').click();
+  await page.getByRole('switch', { name: 'Assign automatically' }).click();
+  await page.getByLabel('Requeue an unanswered customer after').fill('');
+  await checkScreen(page, 'routing-rules');
+  await button('Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await checkScreen(page, 'routing-department');
+  expect(await admin.get(`/routing?departmentId=${id}`)).toMatchObject({
+    rules: { autoAssign: true, silentMinutes: null },
+    schedule: { holidays: [{ date: '2030-05-01' }] },
+  });
+
+  await button('Follow the level above').first().click();
+  await expect(page.getByText('Always open')).toBeVisible();
+});

@@ -1,0 +1,35 @@
+import { defineTexts, translateRefusals } from '@/i18n';
+
+export const { useT } = defineTexts(
+  'widgetSettings',
+  {
+    webTitle: 'Put the chat on your site',
+    embedCode: 'Embed code',
+    embedHint: 'Paste it into every page, before the closing body tag.',
+    chatPage: 'Chat page',
+    openPage: 'Open the chat page',
+    appTitle: 'Put the chat in your app',
+    appHint: 'Your developers give these to the chat client.',
+    server: 'Server address',
+    channelId: 'Channel ID',
+    client: 'Chat client',
+  },
+  {
+    webTitle: '把聊天放到您的网站上',
+    embedCode: '嵌入代码',
+    embedHint: '粘贴到每个页面的 body 结束标签之前。',
+    chatPage: '聊天页面',
+    openPage: '打开聊天页面',
+    appTitle: '把聊天放到您的应用中',
+    appHint: '请把以下信息交给开发人员，用于配置聊天客户端。',
+    server: '服务器地址',
+    channelId: '渠道 ID',
+    client: '聊天客户端',
+  },
+);
+
+translateRefusals({
+  color: '请输入类似 #3d4743 的颜色',
+  origin: '请输入类似 https://shop.example.com 的网站',
+  secretLength: '至少需要 32 个字符',
+});
