@@ -41,9 +41,7 @@ export class ChatSocket {
   }
 
   send(event: keyof VisitorClientEvents): void {
-    if (this.socket?.readyState === WebSocket.OPEN) {
-      this.socket.send(JSON.stringify({ event, data: {} }));
-    }
+    if (this.isLive) this.socket?.send(JSON.stringify({ event, data: {} }));
   }
 
   close(): void {
