@@ -31,7 +31,11 @@ async function acceptNext(admin) {
   return (await admin.post(`/conversations/${(await queue())[0].id}/accept`)).id;
 }
 
-test('a visitor on a foreign site goes from the bot to a person, and rates', async ({ company, open, site }) => {
+test('a visitor on a foreign site goes from the bot to a person, and rates', async ({
+  company,
+  open,
+  site,
+}) => {
   const { admin } = company;
   await admin.post('/bot/answers', {
     title: 'Delivery time',
@@ -41,7 +45,10 @@ test('a visitor on a foreign site goes from the bot to a person, and rates', asy
   const page = await open(null, site);
   await button(page, 'Open chat').click();
   await say(page, 'How long does delivery take?');
-  await expect(thread(page).getByRole('link')).toHaveAttribute('href', 'https://example.com/delivery');
+  await expect(thread(page).getByRole('link')).toHaveAttribute(
+    'href',
+    'https://example.com/delivery',
+  );
   await expect(composer(page)).toHaveCSS('letter-spacing', 'normal');
   await checkScreen(page, 'widget-bot');
 
@@ -55,7 +62,8 @@ test('a visitor on a foreign site goes from the bot to a person, and rates', asy
   await button(page, 'Open chat. Unread: 1').click();
   await expect(thread(page)).toContainText('Hello <img src=x onerror=alert(1)>');
   await expect(thread(page)).toContainText('Read');
-  const lastState = async () => (await admin.list(`/conversations/${id}/messages`)).at(-1).deliveryState;
+  const lastState = async () =>
+    (await admin.list(`/conversations/${id}/messages`)).at(-1).deliveryState;
   await expect.poll(lastState).toBe('read');
 
   await admin.post(`/conversations/${id}/close`);
@@ -65,7 +73,10 @@ test('a visitor on a foreign site goes from the bot to a person, and rates', asy
   await page.getByLabel('Add a comment').fill('Very kind');
   await button(page, 'Save').click();
   await expect(thread(page)).toContainText('Thank you for your comment.');
-  expect((await admin.get(`/conversations/${id}/rating`)).rating).toMatchObject({ score: 5, comment: 'Very kind' });
+  expect((await admin.get(`/conversations/${id}/rating`)).rating).toMatchObject({
+    score: 5,
+    comment: 'Very kind',
+  });
 });
 
 test('the widget works by keyboard alone @desktop', async ({ open, site }) => {
@@ -83,7 +94,10 @@ test('the widget works by keyboard alone @desktop', async ({ open, site }) => {
   await expect(button(page, 'Open chat')).toBeFocused();
 });
 
-test('nothing is lost or doubled by a lost answer, a lost connection or a reload @phone', async ({ company, open }) => {
+test('nothing is lost or doubled by a lost answer, a lost connection or a reload @phone', async ({
+  company,
+  open,
+}) => {
   const { admin } = company;
   const page = await open(null, 'about:blank');
   // The socket never carries anything, so all that follows rests on requests alone.
@@ -134,7 +148,10 @@ test('a refused message keeps its draft, and files travel @phone', async ({ comp
   await expect(thread(page)).toContainText('Sent');
 });
 
-test('in Arabic it runs right to left, in the colour and with the form that the admin chose', async ({ company, open }) => {
+test('in Arabic it runs right to left, in the colour and with the form that the admin chose', async ({
+  company,
+  open,
+}) => {
   const { admin, webChannelId } = company;
   await admin.patch(`/channels/${webChannelId}`, { color: '#ffd400', contactForm: true });
   const page = await open(null, `/chat/${webChannelId}?lang=ar`);
@@ -149,15 +166,21 @@ test('in Arabic it runs right to left, in the colour and with the form that the 
   await button(page, 'حفظ').click();
   await expect(page.getByLabel('الاسم')).toBeHidden();
   await button(page, 'التحدث إلى موظف').click();
-  await expect.poll(() => admin.list('/conversations?view=queue')).toMatchObject([{ customerName: 'ليلى', language: 'ar' }]);
+  await expect
+    .poll(() => admin.list('/conversations?view=queue'))
+    .toMatchObject([{ customerName: 'ليلى', language: 'ar' }]);
 });
 
 test("a signed-in customer's chat leaves with them @desktop", async ({ company, open, site }) => {
   const identitySecret = 'a-secret-of-at-least-32-characters';
-  await company.admin.patch(`/channels/${company.webChannelId}`, { identitySecret, allowedOrigins: [site] });
+  await company.admin.patch(`/channels/${company.webChannelId}`, {
+    identitySecret,
+    allowedOrigins: [site],
+  });
   const token = sign({ sub: '7', name: 'Ana' }, identitySecret, { expiresIn: '1h' });
   const page = await open(null, site);
-  const identify = (value: string | null) => page.evaluate((given) => (window as any).ContactCenterChat.identify(given), value);
+  const identify = (value: string | null) =>
+    page.evaluate((given) => (window as any).ContactCenterChat.identify(given), value);
   await button(page, 'Open chat').click();
   await identify(token);
   await say(page, 'About my account');
@@ -171,9 +194,16 @@ test("a signed-in customer's chat leaves with them @desktop", async ({ company, 
   await expect(thread(page)).toContainText('About my account');
 });
 
-test('out of hours a visitor leaves a message, which opens a ticket @phone', async ({ company, open }) => {
+test('out of hours a visitor leaves a message, which opens a ticket @phone', async ({
+  company,
+  open,
+}) => {
   const weekday = ((new Date().getUTCDay() + 2) % 7) + 1;
-  const schedule = { timeZone: 'UTC', shifts: [{ weekday, opens: '9', closes: '17' }], holidays: [] };
+  const schedule = {
+    timeZone: 'UTC',
+    shifts: [{ weekday, opens: '9', closes: '17' }],
+    holidays: [],
+  };
   await company.admin.patch('/routing', { hours: { schedule } });
   const page = await open(null, `/chat/${company.webChannelId}`);
   await expect(page.getByText('We are away until')).toBeVisible();

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, eq, max } from 'drizzle-orm';
+import { and, count, eq, max, sql } from 'drizzle-orm';
 import { ConversationStore } from '../conversations/conversation-store';
 import { ConversationChanged } from '../conversations/conversations.events';
 import { conversations, type ConversationRow } from '../conversations/conversations.tables';
@@ -7,7 +7,7 @@ import { Lifecycle } from '../conversations/lifecycle.service';
 import { AgentStatusChanged, EmployeeChanged } from '../organization/organization.events';
 import { employees, organizations } from '../organization/organization.tables';
 import { Clock, MINUTE } from '../platform/clock';
-import { Database, lockName, type Db, type Tx } from '../platform/database/database';
+import { Database, type Db, type Tx } from '../platform/database/database';
 import { OnEvent } from '../platform/events/events';
 import { Job, Jobs, OnJob } from '../platform/jobs/jobs';
 import { chooseSeat } from './assignment';
@@ -23,6 +23,7 @@ const Drain = new Job<{ orgId: string }>('routing.drain');
 /** How long a conversation is kept from the agent who gave it up. */
 const PASSED_OVER_FOR = 10 * MINUTE;
 const BATCH = 100;
+const RETRY_AFTER = 50;
 
 type Agent = Awaited<ReturnType<typeof availableAgents>>[number];
 
@@ -71,7 +72,11 @@ export class Assigner {
     if (!plan.assignsAnywhere) return;
     await this.database.transaction(async (tx) => {
       // One at a time, or two would each see the same free seat.
-      await lockName(tx, `drain ${orgId}`);
+      if (!(await tryLock(tx, `drain ${orgId}`))) {
+        // In a rush these fold into one job, rather than each holding a connection while it waits.
+        const again = { key: `drain ${orgId}`, runAt: this.clock.in(RETRY_AFTER) };
+        return this.jobs.enqueue(tx, Drain, { orgId }, again);
+      }
       const agents = await availableAgents(tx, orgId);
       for (const waiting of await this.waitingFor(tx, orgId, plan, agents)) {
         const { rules } = plan.of(waiting.departmentId);
@@ -137,6 +142,11 @@ function mayAllowAssignment(before: ConversationRow | null, after: ConversationR
   return (
     (after.state === 'queued' || before?.state === 'active') && placeOf(before) !== placeOf(after)
   );
+}
+
+async function tryLock(tx: Tx, name: string): Promise<boolean> {
+  const attempt = sql`select where pg_try_advisory_xact_lock(hashtextextended(${name}, 0))`;
+  return (await tx.execute(attempt)).rowCount === 1;
 }
 
 function availableAgents(db: Db, orgId: string) {

@@ -36,16 +36,25 @@ beforeAll(() => {
 });
 
 it('delivers every message once and in order, through losses and restarts', () => {
-  const fates = fc.array(fc.constantFrom('arrives', 'request lost', 'answer lost', 'server error'), {
-    maxLength: 30,
+  const fates = fc.array(
+    fc.constantFrom('arrives', 'request lost', 'answer lost', 'server error'),
+    {
+      maxLength: 30,
+      size: 'max',
+    },
+  );
+  const steps = fc.array(fc.constantFrom('send', 'send', 'wait', 'restart'), {
+    maxLength: 15,
     size: 'max',
   });
-  const steps = fc.array(fc.constantFrom('send', 'send', 'wait', 'restart'), { maxLength: 15, size: 'max' });
   return fc.assert(
     fc.asyncProperty(fates, steps, async (network: Fate[], script) => {
       const stored = standInServer([...network]);
       const kept = new Map();
-      const storage = { getItem: (key) => kept.get(key), setItem: (key, value) => void kept.set(key, value) };
+      const storage = {
+        getItem: (key) => kept.get(key),
+        setItem: (key, value) => void kept.set(key, value),
+      };
       const start = async () => {
         const started = new ChatClient({ server: 'http://stand-in', channelId: 'web', storage });
         await started.start();

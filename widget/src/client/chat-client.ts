@@ -156,6 +156,7 @@ export class ChatClient {
     });
     this.thread.add([stored]);
     const { conversation } = this.state;
-    if (conversation?.id !== stored.conversationId || !this.sync.socket.isLive) void this.sync.refresh();
+    if (conversation?.id !== stored.conversationId || !this.sync.socket.isLive)
+      void this.sync.refresh();
   }
 }

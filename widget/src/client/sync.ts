@@ -32,7 +32,11 @@ export class Sync {
     private readonly store: Store,
     private readonly thread: Thread,
   ) {
-    this.socket = new ChatSocket(server, (frame) => this.apply(frame), () => void this.refresh());
+    this.socket = new ChatSocket(
+      server,
+      (frame) => this.apply(frame),
+      () => void this.refresh(),
+    );
   }
 
   async refresh(): Promise<void> {

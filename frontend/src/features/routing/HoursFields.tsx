@@ -14,7 +14,14 @@ import { Text } from '@/components/Text';
 import { refusalText } from '@/i18n';
 import { useCommonT } from '@/i18n/common';
 import { useT } from './i18n';
-import { checkTimes, OFFICE_HOURS, runsOvernight, toPatterns, toShifts, WEEKDAYS } from './shift-patterns';
+import {
+  checkTimes,
+  OFFICE_HOURS,
+  runsOvernight,
+  toPatterns,
+  toShifts,
+  WEEKDAYS,
+} from './shift-patterns';
 
 interface EntriesProps<Entry> {
   entries: Entry[];
@@ -114,7 +121,7 @@ export function ShiftsField({ form }: { form: Form<BusinessHours> }) {
                   label={t(edge)}
                   value={times[edge]}
                   hint={edge === 'closes' && runsOvernight(times) ? t('nextDay') : undefined}
- error={errorOf(edge)}
+                  error={errorOf(edge)}
                   onChangeText={(text) => change({ [edge]: text })}
                 />
               </Column>

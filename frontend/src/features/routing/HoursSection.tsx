@@ -53,7 +53,10 @@ function Week({ schedule: { shifts, holidays, timeZone } }: { schedule: Business
   const hoursOn = (day: number) =>
     shifts
       .filter(({ weekday }) => weekday === day)
-      .map((shift) => `${shift.opens}–${shift.closes}${runsOvernight(shift) ? ` (${t('nextDay')})` : ''}`)
+      .map(
+        (shift) =>
+          `${shift.opens}–${shift.closes}${runsOvernight(shift) ? ` (${t('nextDay')})` : ''}`,
+      )
       .sort()
       .join(', ');
   return (

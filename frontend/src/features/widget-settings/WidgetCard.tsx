@@ -34,7 +34,11 @@ export function WidgetCard({ channel: { id, type } }: { channel: Channel }) {
         value={`<script async src="${serverLink('/widget.js')}" data-channel="${id}"></script>`}
       />
       <Copyable label={t('chatPage')} value={page} />
-      <Button icon={ExternalLink} label={t('openPage')} onPress={() => void openBrowserAsync(page).catch(showError)} />
+      <Button
+        icon={ExternalLink}
+        label={t('openPage')}
+        onPress={() => void openBrowserAsync(page).catch(showError)}
+      />
     </Card>
   );
 }
