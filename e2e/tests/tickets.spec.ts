@@ -144,7 +144,7 @@ test('the queue is filtered, saved, changed in bulk and merged', async ({ compan
   await button(page, 'Save filter').click();
   await field(page, 'Name').fill('Hot');
   await button(page, 'Save').click();
-  await expect(page.getByRole('tab', { name: 'Hot 2', selected: true })).toBeVisible();
+  await expect(shown(page, /^Hot\s*2$/)).toBeVisible();
   await expect(rows(page)).toHaveCount(2);
 
   await button(page, 'More actions').click();
@@ -195,7 +195,7 @@ test('offline, a ticket is read, and a note and a new ticket wait in the outbox 
     .toEqual(['', 'Swap the driver']);
 });
 
-test('an admin adds an SLA policy and a custom field', async ({ company, open }) => {
+test('an admin adds an SLA policy and a custom field @phone', async ({ company, open }) => {
   const page = await open(company.admin, '/ticket-settings');
   await button(page, 'Add policy').click();
   await field(page, 'Name').fill('Standard');

@@ -1,4 +1,5 @@
-import type { NewTicket, TicketSource } from '@contact-center/contract/tickets';
+import { storableText } from '@contact-center/contract/text';
+import { MAX_TICKET_TEXT, type NewTicket, type TicketSource } from '@contact-center/contract/tickets';
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { ConversationStore } from '../conversations/conversation-store';
@@ -59,7 +60,9 @@ export class TicketOpener {
       source = conversation ? 'conversation' : 'agent',
     } = input;
     const blank = { ...blankTicket(orgId, now), source };
-    const changes = { ...input, customerId: customerId ?? conversation?.customerId, departmentId };
+    // A long mail stays whole on the timeline; the description must remain editable.
+    const description = input.description && storableText(input.description.slice(0, MAX_TICKET_TEXT));
+    const changes = { ...input, description, customerId: customerId ?? conversation?.customerId, departmentId };
     return {
       ...(await this.editor.timed(
         db,
@@ -84,7 +87,7 @@ export class TicketOpener {
       kind: 'created',
       // An agent's description is internal; a customer's is their first message.
       public: byCustomer,
-      text: byCustomer ? ticket.description : '',
+      text: byCustomer ? input.description : '',
       details: automatic ? { automatic } : {},
       attachments:
         input.files ?? (await this.files.attach(tx, ticket.orgId, actor.id ?? '', attachmentIds)),

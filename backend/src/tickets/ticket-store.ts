@@ -7,7 +7,7 @@ import { only, type Db, type Tx } from '../platform/database/database';
 import { found } from '../platform/errors';
 import { Files } from '../platform/files/files.service';
 import { Realtime } from '../platform/realtime/realtime';
-import { eventWords, ticketWords } from './rules/search-words';
+import { addedWords, ticketWords } from './rules/search-words';
 import { union } from '@contact-center/contract/ticket-diff';
 import { newEvent, type EventDraft } from './rules/ticket-life';
 import { TicketSetups } from './setup/ticket-setup.cache';
@@ -100,7 +100,7 @@ export class TicketStore {
       : ticket.updatedAt;
     Object.assign(ticket, changes, { revision: ticket.revision + 1, updatedAt });
     const events = drafts.map((draft) => newEvent(ticket, actor, draft, now));
-    await this.write(tx, updateTicket, ticket, events, eventWords(events));
+    await this.write(tx, updateTicket, ticket, events, addedWords(ticket, events));
     this.announce(tx, ticket, events, scopeBefore);
     return events;
   }

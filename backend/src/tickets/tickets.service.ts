@@ -1,4 +1,4 @@
-import type { FieldChange, NewTicketComment } from '@contact-center/contract/ticket-events';
+import type { NewTicketComment } from '@contact-center/contract/ticket-events';
 import type { TicketChanges } from '@contact-center/contract/tickets';
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
@@ -9,6 +9,7 @@ import { Events } from '../platform/events/events';
 import { Files } from '../platform/files/files.service';
 import { PublicReplies } from './customer/public-replies';
 import { diffTickets, union } from '@contact-center/contract/ticket-diff';
+import { dropsWords } from './rules/search-words';
 import { eventsFor } from './rules/ticket-life';
 import { breachesAt } from './sla/sla-clocks';
 import { TicketEditor } from './ticket-editor';
@@ -18,9 +19,6 @@ import { TicketChanged, TicketCommented, type TicketActor } from './tickets.even
 import { ticketEvents, type TicketEventRow, type TicketRow } from './tickets.tables';
 
 export const CLOSED_IS_FINAL = 'This ticket is closed, and a closed ticket cannot change';
-
-const isIndexed = ({ field }: FieldChange) =>
-  ['title', 'description', 'customerId', 'tags'].includes(field) || field.startsWith('fields.');
 
 /**
  * What people, rules, macros and the bot do to tickets, within the caller's transaction. Callers
@@ -66,7 +64,7 @@ export class TicketsService {
     const after = await this.editor.timed(tx, ticket, edited, now);
     const version = ticket.version + 1;
     await this.store.save(tx, ticket, { ...after, version }, actor, eventsFor(changes));
-    if (changes.some(isIndexed)) await this.store.reindex(tx, ticket);
+    if (changes.some(dropsWords)) await this.store.reindex(tx, ticket);
     await this.events.emit(tx, new TicketChanged(ticket, actor, changes));
     return ticket;
   }

@@ -8,7 +8,7 @@ import { Database } from '../../platform/database/database';
 import { searchTokens } from '../../platform/search/tokens';
 import { tickets } from '../tickets.tables';
 import { referenceColumns } from '../tickets.views';
-import { hasWords } from './ticket-queries';
+import { firstWithWords } from './word-match';
 
 const STOP_WORDS = new Set([...eng, 'not', 'no', 'please', 're', 'fwd', 'fw']);
 const MAX_KEY_WORDS = 8;
@@ -42,23 +42,26 @@ export class SimilarTicketFinder {
   async find(actor: Actor, query: SimilarTicketsQuery): Promise<SimilarTickets> {
     const words = keyWords(query.title);
     if (words.length === 0) return { duplicates: [], resolved: [] };
+    const { db } = this.database;
+    const listing = {
+      where: and(
+        visibleTo(actor, tickets),
+        isNull(tickets.mergedIntoId),
+        query.exceptId ? ne(tickets.id, query.exceptId) : undefined,
+      ),
+      orderBy: [desc(tickets.createdAt), desc(tickets.number)],
+      limit: CANDIDATES,
+    };
     const newest = (where: SQL) =>
-      this.database.db
+      db
         .select({ ...referenceColumns, customerId: tickets.customerId })
         .from(tickets)
-        .where(
-          and(
-            visibleTo(actor, tickets),
-            isNull(tickets.mergedIntoId),
-            query.exceptId ? ne(tickets.id, query.exceptId) : undefined,
-            where,
-          ),
-        )
-        .orderBy(desc(tickets.createdAt), desc(tickets.number))
-        .limit(CANDIDATES);
+        .where(and(listing.where, where))
+        .orderBy(...listing.orderBy)
+        .limit(listing.limit);
     const candidates = [
       ...(query.customerId ? await newest(eq(tickets.customerId, query.customerId)) : []),
-      ...(await newest(hasWords(anyTwoOf(words)))),
+      ...(await newest(await firstWithWords(db, anyTwoOf(words), listing))),
     ];
     const ranked = [...new Map(candidates.map((row) => [row.id, row])).values()]
       .map(({ customerId, ...ticket }) => {

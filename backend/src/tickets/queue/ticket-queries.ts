@@ -10,7 +10,7 @@ import { customers } from '../../customers/customers.tables';
 import { visibleTo, type Actor } from '../../platform/access/policy';
 import { Clock, HOUR } from '../../platform/clock';
 import { Database } from '../../platform/database/database';
-import { paging, type Order } from '../../platform/database/paging';
+import { paging, wholeList, type Order } from '../../platform/database/paging';
 import { invalidField } from '../../platform/errors';
 import { matchesSearch, searchQuery } from '../../platform/search/tokens';
 import { customerWord } from '../rules/search-words';
@@ -19,6 +19,7 @@ import { TicketStore } from '../ticket-store';
 import { DEADLINE, HAS_FIELDS, HAS_TAGS, tickets, UNSETTLED } from '../tickets.tables';
 import type { TicketRow } from '../tickets.tables';
 import { toTicket } from '../tickets.views';
+import { firstWithWords, hasWords } from './word-match';
 
 /** A search covers the tickets of this many customers whose details match it, newest first. */
 const MAX_MATCHING_CUSTOMERS = 100;
@@ -51,9 +52,6 @@ function numberIn(q: string | undefined): number | undefined {
   return digits ? Number(digits) : undefined;
 }
 
-export const hasWords = (query: string) =>
-  sql`tickets.id in (select ticket_id from ticket_search where words @@ ${query}::tsquery)`;
-
 @Injectable()
 export class TicketQueries {
   constructor(
@@ -77,10 +75,13 @@ export class TicketQueries {
       { ...query, limit: Math.max(1, (query.limit ?? DEFAULT_PAGE_SIZE) - exact.length) },
       ORDERS[query.sort ?? (byDeadline ? 'deadline' : 'newest')],
     );
-    const matching = query.q ? await this.matching(actor, query.q) : undefined;
     const others = typed === undefined ? undefined : ne(number, typed);
+    const where = and(filtered, others, pages.after);
+    const words = query.q && (await this.wordsOf(actor, query.q));
+    if (query.q && !words) return wholeList(exact.map(toTicket));
+    const matching = words ? await firstWithWords(db, words, { ...pages, where }) : undefined;
     const rows = await this.store
-      .select(db, and(filtered, matching, others, pages.after))
+      .select(db, and(where, matching))
       .orderBy(...pages.orderBy)
       .limit(pages.limit);
     const { items, nextCursor } = pages.page(rows, toTicket);
@@ -93,7 +94,8 @@ export class TicketQueries {
     if (!filter.q) return filtered;
     const typed = numberIn(filter.q);
     const exact = typed === undefined ? undefined : eq(number, typed);
-    return and(filtered, or(exact, await this.matching(actor, filter.q)));
+    const words = await this.wordsOf(actor, filter.q);
+    return and(filtered, or(exact, words ? hasWords(words) : sql`false`));
   }
 
   private async filtered(actor: Actor, filter: TicketFilter): Promise<SQL | undefined> {
@@ -128,16 +130,17 @@ export class TicketQueries {
     }
   }
 
-  private async matching(actor: Actor, q: string): Promise<SQL> {
+  /** A tsquery for the typed words and for the customers that they name. */
+  private async wordsOf(actor: Actor, q: string): Promise<string | undefined> {
     const words = searchQuery(q);
-    if (!words || (/^[#＃]/.test(q) && numberIn(q) !== undefined)) return sql`false`;
+    if (!words || (/^[#＃]/.test(q) && numberIn(q) !== undefined)) return undefined;
     const named = await this.database.db
       .select({ id: customers.id })
       .from(customers)
       .where(and(eq(customers.orgId, actor.orgId), matchesSearch(customers.search, q)))
       .orderBy(desc(customers.id))
       .limit(MAX_MATCHING_CUSTOMERS);
-    return hasWords([`(${words})`, ...named.map(({ id }) => customerWord(id))].join(' | '));
+    return [`(${words})`, ...named.map(({ id }) => customerWord(id))].join(' | ');
   }
 }
 

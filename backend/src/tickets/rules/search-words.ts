@@ -1,3 +1,4 @@
+import type { FieldChange } from '@contact-center/contract/ticket-events';
 import { searchVector } from '../../platform/search/tokens';
 import type { TicketEventRow, TicketRow } from '../tickets.tables';
 
@@ -11,11 +12,27 @@ const textsOf = (events: Written[]) =>
     .filter(({ kind }) => kind === 'comment' || kind === 'created')
     .flatMap(({ text, attachments }) => [text, ...attachments.map(({ name }) => name)]);
 
-export const eventWords = (events: Written[]) => searchVector(textsOf(events).join(' '));
-
 export function ticketWords(ticket: TicketRow, events: Written[]): string {
   const { title, description, tags, fields, replyTo, externalId, customerId } = ticket;
   const values = Object.values(fields).filter((value) => value !== true);
   const texts = [title, replyTo, externalId, ...tags, ...values, description, ...textsOf(events)];
   return `${searchVector(texts.join(' '))} ${customerId ? customerWord(customerId) : ''}`;
+}
+
+const isIndexed = ({ field }: FieldChange) =>
+  ['title', 'description', 'customerId', 'tags'].includes(field) || field.startsWith('fields.');
+
+/** The words that these events bring to the ticket's index. */
+export function addedWords(ticket: TicketRow, events: TicketEventRow[]): string {
+  return events.some(({ details }) => details.changes?.some(isIndexed))
+    ? ticketWords(ticket, events)
+    : searchVector(textsOf(events).join(' '));
+}
+
+export function dropsWords(change: FieldChange): boolean {
+  const { from, to } = change;
+  if (!isIndexed(change)) return false;
+  return Array.isArray(from) && Array.isArray(to)
+    ? from.some((tag) => !to.includes(tag))
+    : from !== null && from !== '';
 }

@@ -1,3 +1,4 @@
+import { excerpt } from '@contact-center/contract/text';
 import type { SlaClock, Ticket, TicketContext } from '@contact-center/contract/tickets';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -19,6 +20,7 @@ import { ticketPath, useTicketFields } from '../ticket-data';
 import { Countdown } from '../TicketChips';
 import { Reference, Similar } from '../TicketReferences';
 
+const DESCRIPTION_SHOWN = 600;
 const CLOCK_TONES = {
   running: 'neutral',
   paused: 'neutral',
@@ -121,6 +123,7 @@ export function Details({ ticket }: { ticket: Ticket }) {
           {type === 'checkbox' ? t(ticket.fields[id] ? 'yes' : 'no') : ticket.fields[id]}
         </Fact>
       ))}
+      {ticket.description ? <Fact label={t('description')}>{excerpt(ticket.description, DESCRIPTION_SHOWN)}</Fact> : null}
       {rating !== null && <Fact label={t('rating')}>{t('rated', { rating })}</Fact>}
       <Fact label={t('createdAt')}>{formatTime(ticket.createdAt)}</Fact>
       <Links ticket={ticket} />

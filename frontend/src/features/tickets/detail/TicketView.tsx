@@ -5,18 +5,20 @@ import Copy from 'lucide-react-native/icons/copy';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { api } from '@/api/client';
 import { showDone, showError } from '@/api/errors';
 import { useAction } from '@/api/queries';
 import { useMe } from '@/api/session';
 import { Button, IconButton } from '@/components/Button';
-import { Column, Divider } from '@/components/Layout';
+import { Column, Divider, Row } from '@/components/Layout';
 import { Menu } from '@/components/Menu';
 import { Header, useOpenRecord } from '@/components/Screen';
 import { Notice } from '@/components/States';
 import { Tabs } from '@/components/Tabs';
 import { Text } from '@/components/Text';
+import { MacroButton } from '@/features/automation/MacroButton';
 import { useCommonT } from '@/i18n/common';
 import { space, useIsWide } from '@/theme';
 import { EditTicketSheet } from '../form/EditTicketSheet';
@@ -48,6 +50,7 @@ function Actions({ ticket }: { ticket: Ticket }) {
       {isOpen && (
         <IconButton icon={Pencil} label={t('editTicket')} onPress={() => setSheet('edit')} />
       )}
+      <MacroButton ticket={ticket} />
       <Menu
         label={t('ticketActions')}
         items={[
@@ -69,6 +72,18 @@ function Actions({ ticket }: { ticket: Ticket }) {
   );
 }
 
+function useIsKeyboardOpen(): boolean {
+  const [isOpen, setOpen] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return isOpen;
+}
+
 /** On a phone the details are a tab; a wide screen has them in its side pane. */
 export function TicketView({ ticket }: { ticket: Ticket }) {
   const t = useT();
@@ -77,6 +92,8 @@ export function TicketView({ ticket }: { ticket: Ticket }) {
   const [tab, setTab] = useState<'timeline' | 'details'>('timeline');
   const route = useTicketContext(ticket.id)?.replyRoute;
   const { mergedIntoId } = ticket;
+  // Hidden rather than removed, since a sheet that it opened may be what has the keyboard.
+  const summary = { display: useIsKeyboardOpen() ? 'none' : 'flex' } as const;
   return (
     <Column grow gap="none">
       <Column
@@ -87,21 +104,12 @@ export function TicketView({ ticket }: { ticket: Ticket }) {
           title={`#${ticket.number}`}
           subtitle={ticket.customerName ?? undefined}
           back={isWide ? undefined : '/tickets'}
-          actions={
-            <>
-              <DeadlineChip ticket={ticket} />
-              <Actions ticket={ticket} />
-            </>
-          }
+          actions={<Actions ticket={ticket} />}
         />
-        <Text
-          variant="heading"
-          selectable
-          numberOfLines={tab === 'details' || isWide ? undefined : 2}
-          style={{ marginBottom: space.xs }}
-        >
-          {ticket.title}
-        </Text>
+<Column gap="xs" style={summary}>
+        <Row wrap justify="space-between" style={{ marginBottom: space.xs }}>
+<Text variant="heading" selectable numberOfLines={tab === 'details' || isWide ? undefined : 2}>{ticket.title}</Text>
+<DeadlineChip ticket={ticket} /></Row>
         <QuickChanges ticket={ticket} />
         {mergedIntoId && (
           <Notice
@@ -117,6 +125,7 @@ export function TicketView({ ticket }: { ticket: Ticket }) {
             tabs={(['timeline', 'details'] as const).map((value) => ({ value, label: t(value) }))}
           />
         )}
+</Column>
       </Column>
       {isWide && <Divider />}
       {isWide || tab === 'timeline' ? (

@@ -1,7 +1,7 @@
 import type { Page } from '@contact-center/contract/api';
 import { hasRole } from '@contact-center/contract/organization';
 import { TICKET_VIEWS, ticketQueryString } from '@contact-center/contract/ticket-views';
-import type { SavedTicketFilter, TicketCounts } from '@contact-center/contract/ticket-views';
+import type { SavedTicketFilter } from '@contact-center/contract/ticket-views';
 import { MAX_BULK_TICKETS, type Ticket } from '@contact-center/contract/tickets';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -22,7 +22,6 @@ import { PagedList } from '@/components/PagedList';
 import { Header, useOpenRecord } from '@/components/Screen';
 import { SearchField, useSettled } from '@/components/SearchField';
 import { Empty } from '@/components/States';
-import { Tabs } from '@/components/Tabs';
 import { Text } from '@/components/Text';
 import { useCsvExport, useCsvImport } from '@/features/imports/ExportButton';
 import { useCommonT } from '@/i18n/common';
@@ -31,11 +30,11 @@ import { useTickets } from '../ticket-data';
 import { BulkSheet } from './BulkSheet';
 import { FilterSheet } from './FilterSheet';
 import { useQueue, WHOLE_QUEUE, withoutBlanks } from './queue-state';
+import { QueueTabs } from './QueueTabs';
 import { SaveFilterSheet } from './SaveFilterSheet';
 import { TicketRow } from './TicketRow';
 import { UnsentTickets } from './UnsentTickets';
 
-const VIEWS = ['all', ...TICKET_VIEWS.filter((view) => view !== 'all')] as const;
 const newTicket = () => router.push('/tickets/new');
 
 export function TicketQueue({ openId }: { openId?: string }) {
@@ -48,9 +47,8 @@ export function TicketQueue({ openId }: { openId?: string }) {
   const [ticked, setTicked] = useState<Ticket[]>();
 
   const savedFilters = useRecord<Page<SavedTicketFilter>>('/ticket-filters').data?.items ?? [];
-  const counts = useRecord<TicketCounts>('/tickets/counts').data;
   const saved = savedFilters.find(({ id }) => id === tab);
-  const view = VIEWS.find((view) => view === tab);
+  const view = TICKET_VIEWS.find((view) => view === tab);
   const q = useSettled(search.trim());
   const filter = { ...saved?.filter, ...withoutBlanks({ view, ...narrowing, q }) };
   const list = useTickets(filter);
@@ -126,18 +124,7 @@ export function TicketQueue({ openId }: { openId?: string }) {
           onPress={() => setSheet('filter')}
         />
       </Row>
-      <Tabs
-        value={tab}
-        onChange={(tab) => useQueue.setState({ tab })}
-        tabs={[
-          ...VIEWS.map((value) => ({ value, label: t(value), count: counts?.views[value] })),
-          ...savedFilters.map(({ id, name }) => ({
-            value: id,
-            label: name,
-            count: counts?.filters[id],
-          })),
-        ]}
-      />
+      <QueueTabs savedFilters={savedFilters} />
       {narrowedBy > 0 && (
         <Row gap="none">
           <Text variant="small" grow>
