@@ -68,7 +68,7 @@ export function readFieldValue(
     case 'text':
       return text.length <= MAX_FIELD_TEXT ? text : undefined;
     case 'number':
-      return /^-?\d{1,15}(\.\d{1,20})?$/.test(text) ? Number(text) : undefined;
+      return /^-?\d{1,15}(\.\d{1,25})?(e-\d{1,3})?$/.test(text) ? Number(text) : undefined;
     case 'date':
       return readDate(text);
     case 'choice':

@@ -1,5 +1,9 @@
 import { storableText } from '@contact-center/contract/text';
-import { MAX_TICKET_TEXT, type NewTicket, type TicketSource } from '@contact-center/contract/tickets';
+import {
+  MAX_TICKET_TEXT,
+  type NewTicket,
+  type TicketSource,
+} from '@contact-center/contract/tickets';
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { ConversationStore } from '../conversations/conversation-store';
@@ -61,8 +65,14 @@ export class TicketOpener {
     } = input;
     const blank = { ...blankTicket(orgId, now), source };
     // A long mail stays whole on the timeline; the description must remain editable.
-    const description = input.description && storableText(input.description.slice(0, MAX_TICKET_TEXT));
-    const changes = { ...input, description, customerId: customerId ?? conversation?.customerId, departmentId };
+    const description =
+      input.description && storableText(input.description.slice(0, MAX_TICKET_TEXT));
+    const changes = {
+      ...input,
+      description,
+      customerId: customerId ?? conversation?.customerId,
+      departmentId,
+    };
     return {
       ...(await this.editor.timed(
         db,

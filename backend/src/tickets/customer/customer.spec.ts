@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { TicketRequested } from '../../conversations/ticket-requests.events';
-import { CustomerErased, CustomerExported } from '../../customers/customers.events';
+import {
+  CustomerErased,
+  CustomerExported,
+  CustomersMerged,
+} from '../../customers/customers.events';
 import { DAY } from '../../platform/clock';
 import { Events } from '../../platform/events/events';
 import { useServer } from '../../testing/test-server';
@@ -160,4 +164,33 @@ it('opens one ticket for a message left in the widget, answered at the typed add
   const [{ id }] = await company.admin.list('/tickets');
   const { replyRoute } = await company.admin.get(`/tickets/${id}/context`);
   expect(replyRoute).toEqual({ via: 'email', address: 'v@example.com' });
+});
+
+it('shows a reply that had nowhere to go as failed, and mails it on retry', async () => {
+  const company = await server.company();
+  const { admin } = company;
+  const ticket = await admin.post('/tickets', { title: 'Nobody' });
+  const failed = await reply(admin, ticket, 'Are you there?');
+  expect(failed.deliveryState).toBe('failed');
+  const retry = `/tickets/${ticket.id}/events/${failed.id}/retry`;
+  await admin.request('post', retry).expect(422);
+
+  const customer = await addCustomer(server, company, 'Li', 'li@example.com');
+  await edit(admin, ticket, { customerId: customer.id });
+  await admin.post(retry);
+  await server.settle();
+  expect(server.printed.filter((mail) => mail.includes('Are you there?'))).toEqual([
+    expect.stringContaining('li@example.com'),
+  ]);
+});
+
+it('keeps the link, the messages and the search when two customers turn out to be one', async () => {
+  const company = await server.company();
+  const ticket = await ticketOfNewCustomer(company, 'Li');
+  const page = await pageOf(company.admin, ticket);
+  await page.post({ text: 'Lilac' });
+  const kept = await addCustomer(server, company, 'Wei');
+  await emit(new CustomersMerged(company.id, ticket.customerId, kept.id));
+  expect((await page.open()).text).toContain('Lilac');
+  expect(await titles(company.admin, 'q=wei')).toEqual(['For Li']);
 });

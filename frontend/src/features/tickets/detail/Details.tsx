@@ -123,7 +123,9 @@ export function Details({ ticket }: { ticket: Ticket }) {
           {type === 'checkbox' ? t(ticket.fields[id] ? 'yes' : 'no') : ticket.fields[id]}
         </Fact>
       ))}
-      {ticket.description ? <Fact label={t('description')}>{excerpt(ticket.description, DESCRIPTION_SHOWN)}</Fact> : null}
+      {ticket.description ? (
+        <Fact label={t('description')}>{excerpt(ticket.description, DESCRIPTION_SHOWN)}</Fact>
+      ) : null}
       {rating !== null && <Fact label={t('rating')}>{t('rated', { rating })}</Fact>}
       <Fact label={t('createdAt')}>{formatTime(ticket.createdAt)}</Fact>
       <Links ticket={ticket} />

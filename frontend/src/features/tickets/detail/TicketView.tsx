@@ -106,26 +106,33 @@ export function TicketView({ ticket }: { ticket: Ticket }) {
           back={isWide ? undefined : '/tickets'}
           actions={<Actions ticket={ticket} />}
         />
-<Column gap="xs" style={summary}>
-        <Row wrap justify="space-between" style={{ marginBottom: space.xs }}>
-<Text variant="heading" selectable numberOfLines={tab === 'details' || isWide ? undefined : 2}>{ticket.title}</Text>
-<DeadlineChip ticket={ticket} /></Row>
-        <QuickChanges ticket={ticket} />
-        {mergedIntoId && (
-          <Notice
-            tone="neutral"
-            text={t('mergedNotice')}
-            action={<Button label={t('openIt')} onPress={() => open(mergedIntoId)} />}
-          />
-        )}
-        {!isWide && (
-          <Tabs
-            value={tab}
-            onChange={setTab}
-            tabs={(['timeline', 'details'] as const).map((value) => ({ value, label: t(value) }))}
-          />
-        )}
-</Column>
+        <Column gap="xs" style={summary}>
+          <Row wrap justify="space-between" style={{ marginBottom: space.xs }}>
+            <Text
+              variant="heading"
+              selectable
+              numberOfLines={tab === 'details' || isWide ? undefined : 2}
+            >
+              {ticket.title}
+            </Text>
+            <DeadlineChip ticket={ticket} />
+          </Row>
+          <QuickChanges ticket={ticket} />
+          {mergedIntoId && (
+            <Notice
+              tone="neutral"
+              text={t('mergedNotice')}
+              action={<Button label={t('openIt')} onPress={() => open(mergedIntoId)} />}
+            />
+          )}
+          {!isWide && (
+            <Tabs
+              value={tab}
+              onChange={setTab}
+              tabs={(['timeline', 'details'] as const).map((value) => ({ value, label: t(value) }))}
+            />
+          )}
+        </Column>
       </Column>
       {isWide && <Divider />}
       {isWide || tab === 'timeline' ? (
