@@ -1,5 +1,6 @@
 import { describeDelivery } from '@contact-center/contract/delivery-reasons';
 import { about, type ChannelEvent } from '../adapter/events';
+import { UnreadableBody } from '../adapter/payload';
 import { readMail, type ReadMail } from './reading/read-mail';
 
 export function bounceError(reason: string | undefined): string {
@@ -37,5 +38,9 @@ function eventOfMail(mail: ReadMail): ChannelEvent {
 
 /** What a saved mail holds, before it is matched with any thread. */
 export async function parseMail(source: Buffer): Promise<ChannelEvent[]> {
-  return [eventOfMail(await readMail(source))];
+  if (source.length === 0) throw new UnreadableBody('The file is empty');
+  const mail = await readMail(source).catch((error: Error) => {
+    throw new UnreadableBody(error.message);
+  });
+  return [eventOfMail(mail)];
 }

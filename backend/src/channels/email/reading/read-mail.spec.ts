@@ -42,7 +42,7 @@ describe('reading a mail', () => {
     const source = mailOf({}, 'One\r\nTwo').toString();
     const variants = [
       `\uFEFF${source}`,
-      `\r\n\r\n${source}`,
+      `\r\n\r\n${source}\r\n\r\n`,
       source.replaceAll('\r\n', '\n'),
       source.replaceAll('\r\n', '\r'),
       `From ana@example.org Wed Jan  6 09:00:00 2027\n${source}`,
@@ -70,6 +70,14 @@ describe('reading a mail', () => {
     );
     expect(mail.text).toBe('See');
     expect(mail.files.map(({ name }) => name)).toEqual(['attachment-1', '发票.pdf']);
+  });
+
+  it('keeps a pasted image, and HTML that is too long to read, as files', async () => {
+    const html = `<p>See</p><img src="data:image/png;base64,cG5n">${' '.repeat(500_000)}`;
+    expect(await readMail(mailOf({ 'Content-Type': 'text/html' }, html))).toMatchObject({
+      text: 'See',
+      files: [{ name: 'image-1.png', content: Buffer.from('png') }, { name: 'whole-html.txt' }],
+    });
   });
 
   it('tells a copy from another mail, with or without a Message-ID', async () => {

@@ -12,13 +12,8 @@ import {
   senderOf,
   type Mailbox,
 } from './headers';
-import { safeHtml, textOfHtml } from './mail-html';
-
-export interface MailFile {
-  name: string;
-  contentType: string;
-  content: Buffer;
-}
+import { MAX_HTML_LENGTH, readHtmlPart, type MailFile } from './html-part';
+import { textOfHtml } from './mail-html';
 
 export interface ReadMail {
   verdict: Verdict;
@@ -39,6 +34,7 @@ export interface ReadMail {
 }
 
 const MAX_ANCESTORS = 50;
+const MAX_FOLDED_LENGTH = 500_000;
 const MAX_SUBJECT_LENGTH = 500;
 const FORWARD_SUBJECT = /^(fwd?|wg|tr|rv|enc|转发|轉寄|転送) ?[:：]/i;
 const RETURNED_PART = /^(message\/|text\/rfc822-headers)/;
@@ -85,7 +81,7 @@ function filesOf(mail: ParsedMail): MailFile[] {
 function fingerprintOf(mail: ParsedMail, text: string): string {
   const hash = createHash('sha256');
   const headers = ['message-id', 'from', 'date', 'subject'].map((name) => rawHeader(mail, name));
-  hash.update(JSON.stringify([headers, text]));
+  hash.update(JSON.stringify([headers, text.trim()]));
   for (const { content } of mail.attachments) hash.update(content);
   return hash.digest('base64url');
 }
@@ -95,14 +91,16 @@ export async function readMail(source: Buffer): Promise<ReadMail> {
   const mail = await simpleParser(asTransmitted(source), {
     keepCidLinks: true,
     keepDeliveryStatus: true,
-    skipTextLinks: true,
+    skipTextToHtml: true,
+    maxHtmlLengthToParse: MAX_HTML_LENGTH,
     checksumAlgo: false,
   });
-  const html = mail.html ? storableText(safeHtml(mail.html)) : undefined;
+  const { html, files = [] } = mail.html ? readHtmlPart(mail.html) : {};
   const text = wholeText(mail, html);
   const verdict = classifyMail(mail, text);
   const subject = storableText((mail.subject ?? '').slice(0, MAX_SUBJECT_LENGTH)).trim();
   const from = senderOf(mail);
+  const staysWhole = FORWARD_SUBJECT.test(subject) || text.length > MAX_FOLDED_LENGTH;
   return {
     verdict,
     fingerprint: fingerprintOf(mail, text),
@@ -112,8 +110,8 @@ export async function readMail(source: Buffer): Promise<ReadMail> {
     replyTo: mailboxesIn(mail.replyTo)[0]?.address,
     recipients: [...mailboxesIn(mail.to), ...mailboxesIn(mail.cc)].map(({ address }) => address),
     subject,
-    ...(FORWARD_SUBJECT.test(subject) ? { text: text.trim(), quotedText: '' } : foldQuotes(text)),
+    ...(staysWhole ? { text: text.trim(), quotedText: '' } : foldQuotes(text)),
     html,
-    files: filesOf(mail),
+    files: [...filesOf(mail), ...files],
   };
 }
