@@ -16,7 +16,7 @@ import { ProgressStep } from './ProgressStep';
 
 const HOMES: Record<ImportKind, string> = {
   customers: '/customers',
-  leads: '/customers',
+  leads: '/customers?tab=leads',
   tickets: '/tickets',
   'bot-answers': '/bot',
 };
