@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { and, desc, eq, not } from 'drizzle-orm';
 import { Database } from '../../platform/database/database';
 import { forbidden, invalid, notFound } from '../../platform/errors';
 import type { TakeReplies, WebhookReply, WebhookRequest } from '../adapter/adapter';
@@ -8,7 +9,7 @@ import { UnreadableBody } from '../adapter/payload';
 import { ChannelDirectory } from '../channel-directory';
 import { ChannelHealth } from '../channel-health';
 import { ChannelRegistry } from '../channel-registry';
-import type { ChannelRow } from '../channels.tables';
+import { channels, type ChannelRow } from '../channels.tables';
 import { Courier } from '../outbound/courier';
 import { ChannelIntake } from './channel-intake';
 import { Senders } from './senders';
@@ -48,16 +49,12 @@ export class Webhooks {
     const ownAccount = webhook.accountId?.(settings);
     const isOwn = ({ accountId }: ChannelEvent) => !accountId || accountId === ownAccount;
     const own = events.filter(isOwn);
-    if (own.length < events.length) {
-      await this.passOn(
-        channel,
-        request,
-        events.filter((event) => !isOwn(event)),
-      );
+    const others = events.filter((event) => !isOwn(event));
+    try {
+      await this.store(channel, own);
+    } finally {
+      if (others.length > 0) await this.passOn(channel, request, others);
     }
-    // Refused rather than dropped, so that the provider keeps the message and tries again.
-    if (own.length > 0 && !channel.enabled) throw forbidden('channel_off', 'This channel is off');
-    await this.intake.receive(channel, own);
 
     const takeReplies: TakeReplies = async (limit) => {
       const senderIds = own.map(({ senderId }) => senderId);
@@ -69,22 +66,38 @@ export class Webhooks {
     return webhook.acknowledge?.(own, this.directory.contextOf(channel), takeReplies);
   }
 
+  private async store(channel: ChannelRow, events: ChannelEvent[]): Promise<void> {
+    // Refused rather than dropped, so that the provider keeps the message and tries again.
+    if (events.length > 0 && !channel.enabled)
+      throw forbidden('channel_off', 'This channel is off');
+    await this.intake.receive(channel, events);
+  }
+
   /** One app's webhook serves all its accounts. Each channel must prove the request for itself. */
   private async passOn(from: ChannelRow, request: WebhookRequest, events: ChannelEvent[]) {
     const webhook = this.registry.of(from)?.webhook;
-    let passed = 0;
-    for (const channel of await this.directory.live({ type: from.type, orgId: from.orgId })) {
+    const { orgId, type } = from;
+    const siblings = await this.database.db
+      .select()
+      .from(channels)
+      .where(and(eq(channels.orgId, orgId), eq(channels.type, type), not(channels.simulated)))
+      .orderBy(desc(channels.enabled));
+    let left = events;
+    for (const channel of siblings) {
       const settings = this.directory.settingsOf(channel);
-      const theirs = events.filter(({ accountId }) => accountId === webhook?.accountId?.(settings));
+      const account = webhook?.accountId?.(settings);
+      const theirs = left.filter(({ accountId }) => accountId === account);
       if (theirs.length === 0 || !webhook?.verify(request, settings)) continue;
-      await this.intake.receive(channel, theirs);
-      passed += theirs.length;
+      await this.store(channel, theirs);
+      left = left.filter(({ accountId }) => accountId !== account);
     }
     // A mistyped account id would otherwise lose every message without a sign.
-    if (passed === 0 && events.some(({ kind }) => kind === 'message')) {
-      const error = new ChannelError('permanent', 'unknownAccount', events[0]?.accountId);
-      await this.health.failed(from, error);
-    }
+    const stray = left.find(({ kind }) => kind === 'message');
+    if (!stray) return;
+    await this.health.failed(
+      from,
+      new ChannelError('permanent', 'unknownAccount', stray.accountId),
+    );
   }
 
   private async open(channelId: string) {

@@ -97,7 +97,7 @@ it('keeps one customer over a user id, both Brazilian spellings and a new number
 });
 
 it("routes a shared webhook by account, and says so when an account is nobody's", async () => {
-  const { admin, hook, health } = await connect('whatsapp');
+  const { admin, hook, post, health } = await connect('whatsapp');
   const settings = { ...whatsapp.settings, type: 'whatsapp', name: 'Other' };
   const sibling = await admin.post('/channels', { ...settings, phoneNumberId: '222' });
   await admin.post('/channels', { ...settings, phoneNumberId: '333', appSecret: 'another-app' });
@@ -106,6 +106,10 @@ it("routes a shared webhook by account, and says so when an account is nobody's"
   }
   expect(await admin.list('/conversations?view=queue')).toMatchObject([{ channelId: sibling.id }]);
   expect((await health()).lastError).toMatch(/no channel here has \(333\)/);
+
+  await admin.patch(`/channels/${sibling.id}`, { enabled: false });
+  const whileOff = whatsapp.envelope({ messages: [text('1555', 'later', 'Hi')] }, '222');
+  expect((await post(whatsapp.sign(whileOff))).status).toBe(403);
 });
 
 it("shows a reply typed in the provider's app once, and the customer's name", async () => {

@@ -16,7 +16,14 @@ import { useForm, type Form } from '@/components/form/useForm';
 import { Divider, Section } from '@/components/Layout';
 import { afterSaving } from './channel-data';
 import { useT, useWording } from './i18n';
-import { isShown, settingsInput, toSave, type Setting, type SettingValues } from './settings-input';
+import {
+  DIGITS,
+  isShown,
+  settingsInput,
+  toSave,
+  type Setting,
+  type SettingValues,
+} from './settings-input';
 import { Steps } from './Steps';
 
 interface SettingFieldProps {
@@ -27,7 +34,7 @@ interface SettingFieldProps {
 
 function keyboardFor({ schema, secret }: Setting) {
   if (secret) return 'secret';
-  if (schema.type === 'integer' || schema.pattern === '^\\d+$') return 'number';
+  if (schema.type === 'integer' || schema.pattern === DIGITS.pattern.source) return 'number';
   return schema.format === 'email' ? 'email' : schema.format === 'uri' ? 'url' : 'literal';
 }
 

@@ -60,7 +60,7 @@ export function SetupCard({ channel, guide }: { channel: Channel; guide: Channel
     <Card gap="lg">
       {guide.after.length > 0 && (
         <>
-          <Text variant="heading">{t('after')}</Text>
+          <Text variant="heading">{t(channel.health?.lastMessageAt ? 'setUp' : 'after')}</Text>
           <Steps steps={guide.after} />
         </>
       )}

@@ -14,6 +14,7 @@ export type Setting = ChannelTypeGuide['settings'][number];
 export type SettingValues = Record<string, string | number | boolean | string[] | null | undefined>;
 
 const ANY_LENGTH = 10_000;
+export const DIGITS = { pattern: /^\d+$/, code: 'digits', message: 'Use digits only' };
 
 function ruleFor({ schema, secret }: Setting): PropertyDecorator {
   if (schema.enum) return OneOf(schema.enum);
@@ -27,7 +28,12 @@ function ruleFor({ schema, secret }: Setting): PropertyDecorator {
       fractions: schema.type === 'number',
     });
   }
-  return Text({ max: schema.maxLength ?? ANY_LENGTH, allowEmpty: schema.optional && !secret });
+  return Text({
+    max: schema.maxLength ?? ANY_LENGTH,
+    allowEmpty: schema.optional && !secret,
+    // Other patterns are left to the server, since a description lacks their flags.
+    format: schema.pattern === DIGITS.pattern.source ? DIGITS : undefined,
+  });
 }
 
 /** Rebuilds the adapter's DTO from its description, so that the form refuses in the user's language. */

@@ -16,6 +16,7 @@ const en = {
   connect: 'Connect',
   before: 'Before you start',
   after: 'Finish the set-up',
+  setUp: 'Set-up',
   name: 'Name',
   nameHint: 'What your team sees, such as "Sales WhatsApp"',
   optional: '{{label}} (optional)',
@@ -78,6 +79,7 @@ export const { useT } = defineTexts('channels', en, {
   connect: '接入',
   before: '开始之前',
   after: '完成设置',
+  setUp: '接入设置',
   name: '名称',
   nameHint: '团队看到的名称，例如“销售微信”',
   optional: '{{label}}（可选）',
@@ -126,6 +128,7 @@ export const { useT } = defineTexts('channels', en, {
 });
 
 translateRefusals({
+  digits: '只能输入数字',
   channel_in_use: '此渠道已有会话，请改为关闭',
   reenter_secret: '服务器已更改，请重新输入',
 });
