@@ -14,6 +14,7 @@ import { Card, Row } from '@/components/Layout';
 import { goBack, RoleGate, Screen } from '@/components/Screen';
 import { Pending } from '@/components/States';
 import { Text } from '@/components/Text';
+import { WidgetCard } from '@/features/widget-settings/WidgetCard';
 import { useCommonT } from '@/i18n/common';
 import { CHANNELS_TAB, useGuides } from './channel-data';
 import { ConnectionCard } from './ConnectionCard';
@@ -97,6 +98,7 @@ function ChannelDetails({ id }: { id: string }) {
     >
       {channel && guides.items ? (
         <>
+          <WidgetCard channel={channel} />
           {guide && <ConnectionCard {...{ channel, guide }} />}
           {guide && !channel.simulated && <SetupCard {...{ channel, guide }} />}
           <HandlingCard channel={channel} />
