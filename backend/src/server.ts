@@ -1,4 +1,6 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { once } from 'node:events';
+import type { Server, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { Settings } from './platform/config/settings';
 import { OperatorError, rootCause } from './platform/errors';
@@ -35,4 +37,16 @@ export async function startServing(app: NestExpressApplication): Promise<void> {
   });
   settings.PORT = (server.address() as AddressInfo).port;
   await app.get(Worker).start();
+}
+
+/** Gives the function that refuses new connections and waits for the requests under way. */
+export function trackRequests(server: Server): () => Promise<unknown> {
+  const underWay = new Set<ServerResponse>();
+  server.on('request', (_, response) => {
+    underWay.add(response.once('close', () => underWay.delete(response)));
+  });
+  return () => {
+    server.close();
+    return Promise.allSettled([...underWay].map((response) => once(response, 'close')));
+  };
 }

@@ -9,9 +9,9 @@ import { SECOND } from '../platform/clock';
 import { Installation } from '../platform/config/installation';
 import { readSettings, Settings, type Environment } from '../platform/config/settings';
 import { describeError } from '../platform/errors';
-import { SERVER_OPTIONS, startServing } from '../server';
+import { SERVER_OPTIONS, startServing, trackRequests } from '../server';
 
-const STOP_GRACE = 20 * SECOND;
+const withinGrace = (work?: Promise<unknown>) => Promise.race([work, sleep(10 * SECOND)]);
 
 /** The sample company has a database and files of its own, and mails nobody. */
 function demoEnvironment(): Environment {
@@ -32,6 +32,7 @@ export async function serve(demo: boolean): Promise<void> {
       AppModule.of(installation),
       SERVER_OPTIONS,
     );
+    const finishRequests = trackRequests(app.getHttpServer());
     await startServing(app);
     const nextSteps = await (demo ? sampleLinks(app) : setupLink(app));
     const { publicUrl, DATA_DIR } = installation.settings;
@@ -40,8 +41,9 @@ export async function serve(demo: boolean): Promise<void> {
     );
     await stopAsked;
     console.log('Stopping…');
+    await withinGrace(finishRequests());
   } finally {
-    await Promise.race([app?.close(), sleep(STOP_GRACE, undefined, { ref: false })]);
+    await withinGrace(app?.close());
     await installation.close();
   }
   process.exit(0);

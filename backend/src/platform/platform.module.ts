@@ -15,6 +15,8 @@ import { FilesController } from './files/files.controller';
 import { Files } from './files/files.service';
 import { openBlobStore } from './files/open-blob-store';
 import { HealthController } from './http/health.controller';
+import { Metrics } from './http/metrics';
+import { MetricsController } from './http/metrics.controller';
 import { throttlerOptions } from './http/rate-limit';
 import { Jobs } from './jobs/jobs';
 import { Leases } from './jobs/leases';
@@ -62,10 +64,11 @@ export class PlatformModule {
           forRoutes: [],
         }),
       ],
-      controllers: [HealthController, FilesController],
+      controllers: [HealthController, MetricsController, FilesController],
       providers: [
         ...shared,
         Handlers,
+        Metrics,
         provideSettings(StorageSettings),
         { provide: APP_GUARD, useClass: ThrottlerGuard },
       ],

@@ -30,6 +30,11 @@ export class Secrets {
     this.signingKey = derive('sign');
   }
 
+  /** Tells two keys apart, and nothing more. */
+  get fingerprint(): string {
+    return this.sign('key check', '');
+  }
+
   seal(text: string): string {
     const iv = randomBytes(IV_BYTES);
     const cipher = createCipheriv('aes-256-gcm', this.sealingKey, iv);

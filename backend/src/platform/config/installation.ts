@@ -19,17 +19,8 @@ export class Installation {
   ) {}
 
   static async open(environment: Environment, { demo = false } = {}): Promise<Installation> {
-    const settings = readSettings(Settings, environment);
-    settings.DATA_DIR = resolve(settings.DATA_DIR);
-    await makeDataDir(settings.DATA_DIR);
-    const secretKey =
-      settings.SECRET_KEY ?? (await keptSecret(join(settings.DATA_DIR, 'secret-key')));
-    const database = settings.DATABASE_URL
-      ? { url: settings.DATABASE_URL, release: () => Promise.resolve() }
-      : await startBuiltInDatabase(
-          settings.DATA_DIR,
-          await keptSecret(join(settings.DATA_DIR, 'database-password')),
-        );
+    const { settings, database } = await openStorage(environment);
+    const secretKey = settings.SECRET_KEY ?? (await keptSecret(keyFile(settings)));
     try {
       await prepareDatabase(database.url, new Secrets(secretKey));
     } catch (error) {
@@ -38,6 +29,19 @@ export class Installation {
     }
     return new Installation(environment, settings, secretKey, database.url, demo, database.release);
   }
+}
+
+export const keyFile = (settings: Settings) => join(settings.DATA_DIR, 'secret-key');
+
+/** The settings and a running database, as it is. */
+export async function openStorage(environment: Environment) {
+  const settings = readSettings(Settings, environment);
+  settings.DATA_DIR = resolve(settings.DATA_DIR);
+  await makeDataDir(settings.DATA_DIR);
+  const database = settings.DATABASE_URL
+    ? { url: settings.DATABASE_URL, release: () => Promise.resolve() }
+    : await startBuiltInDatabase(settings.DATA_DIR, await keptSecret(join(settings.DATA_DIR, 'database-password')));
+  return { settings, database };
 }
 
 async function makeDataDir(path: string): Promise<void> {

@@ -35,6 +35,7 @@ export class Settings {
   TRUST_PROXY = 'off';
   @Numeric({ min: 0.001, fractions: true }) RATE_LIMIT_SCALE = 1;
   @Text({ max: 2000, allowEmpty: true }) ALLOWED_PRIVATE_NETWORKS = '';
+  @Optional() @matching(/^\S{16,}$/, 'Must have at least 16 characters') METRICS_TOKEN?: string;
   @OneOf(['debug', 'info', 'warn', 'error', 'silent']) LOG_LEVEL = 'warn';
 
   /** Where people reach the server, with no trailing slash. */

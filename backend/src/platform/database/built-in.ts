@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { runsAsRoot } from '../config/settings';
 import { OperatorError } from '../errors';
 import { findPostgres, run } from './binaries';
-import { withConnection } from './connection';
+import { isUsedByOthers, withConnection } from './connection';
 
 const USER = 'contact_center';
 const CONFIGURATION = {
@@ -58,7 +58,7 @@ export async function startBuiltInDatabase(dataDir: string, password: string) {
 
   /** The last process to leave stops the cluster. */
   async function release(): Promise<void> {
-    if ((await isRunning()) && !(await isInUse(url))) await control('stop', '-w', '-m', 'fast');
+    if ((await isRunning()) && !(await withConnection(url, isUsedByOthers))) await control('stop', '-w', '-m', 'fast');
   }
   return { url, release };
 }
@@ -108,16 +108,6 @@ async function createCluster(
     await rm(passwordFile, { force: true });
     await rm(draft, { recursive: true, force: true });
   }
-}
-
-function isInUse(url: string): Promise<boolean> {
-  return withConnection(url, async (client) => {
-    const others = await client.query(
-      `select from pg_stat_activity
-       where backend_type = 'client backend' and application_name <> current_setting('application_name')`,
-    );
-    return others.rows.length > 0;
-  });
 }
 
 async function freePort(): Promise<number> {

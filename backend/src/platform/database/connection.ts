@@ -41,3 +41,11 @@ export async function withConnection<Result>(
     await client.end();
   }
 }
+
+export async function isUsedByOthers(client: Client): Promise<boolean> {
+  const { rows } = await client.query(
+    `select from pg_stat_activity where backend_type = 'client backend'
+       and datname = current_database() and application_name <> current_setting('application_name')`,
+  );
+  return rows.length > 0;
+}

@@ -18,7 +18,7 @@ export function prepareDatabase(url: string, secrets: Secrets): Promise<void> {
     await runMigrations({ pgPool, logger: new Logger(() => () => undefined) });
     await pgPool.end();
 
-    const fingerprint = secrets.sign('key check', '');
+    const fingerprint = secrets.fingerprint;
     const [kept] = await db.select().from(keyChecks);
     if (!kept) await db.insert(keyChecks).values({ fingerprint });
     else if (kept.fingerprint !== fingerprint) {

@@ -8,6 +8,7 @@ import { Settings } from '../config/settings';
 import { packagePath } from '../paths';
 import { ErrorFilter } from './error.filter';
 import { InputPipe } from './input.pipe';
+import { Metrics } from './metrics';
 import { serveApiReference } from './openapi';
 
 /** Routes that controllers serve outside /api. Every other path belongs to the app. */
@@ -18,6 +19,7 @@ export function configureHttp(app: NestExpressApplication): void {
   const settings = app.get(Settings);
   app.useLogger(app.get(Logger));
   app.set('trust proxy', trustedProxies(settings.TRUST_PROXY)).disable('etag');
+  if (settings.METRICS_TOKEN) app.use(app.get(Metrics).timeRequests);
   app.use(securityHeaders(settings));
   // Tokens travel in a header, never in a cookie, so another origin gains nothing by calling.
   app.enableCors({ origin: '*', maxAge: 7200, exposedHeaders: ['Content-Disposition'] });

@@ -1,6 +1,6 @@
 import { useServer } from '../../testing/test-server';
 
-const server = useServer({ environment: { RATE_LIMIT_SCALE: '0.05' } });
+const server = useServer({ environment: { RATE_LIMIT_SCALE: '0.05', METRICS_TOKEN: 'a-token-for-metrics' } });
 
 describe('HTTP', () => {
   it('names the cause of unreadable, oversized and invalid input', async () => {
@@ -25,6 +25,16 @@ describe('HTTP', () => {
       cursor = page.nextCursor;
     }
     expect(names).toEqual(['Admin', 'Al', 'Bo', 'Bo', 'Bo']);
+  });
+
+  it('gives metrics to their own token alone, with no ids in them', async () => {
+    const { admin } = await server.company();
+    await admin.patch(`/employees/${admin.id}`, { name: 'Ana' });
+    await admin.request('get', '/metrics').expect(404);
+    const { text } = await server.client('a-token-for-metrics').request('get', '/metrics').expect(200);
+    expect(text).toContain('method="PATCH",route="/api/employees/:id",status="200"');
+    expect(text).toMatch(/^jobs{state="due"} \d+/m);
+    expect(text).not.toContain(admin.id);
   });
 
   it('limits a public route by address, whatever token is sent', async () => {
