@@ -16,20 +16,30 @@ export interface Manifest {
 }
 
 /** Under DATA_DIR, as a temporary folder may be small or shared. */
-export async function inScratchFolder(dataDir: string, work: (folder: string) => Promise<void>): Promise<void> {
+export async function inScratchFolder(
+  dataDir: string,
+  work: (folder: string) => Promise<void>,
+): Promise<void> {
   const folder = await mkdtemp(join(dataDir, 'scratch-'));
   await work(folder).finally(() => rm(folder, { recursive: true, force: true }));
 }
 
-export async function runPostgresTool(name: string, databaseUrl: string, ...args: string[]): Promise<void> {
+export async function runPostgresTool(
+  name: string,
+  databaseUrl: string,
+  ...args: string[]
+): Promise<void> {
   // Any user of the machine can read a command's arguments.
   const url = new URL(databaseUrl);
-  const env = { ...process.env, ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
+  const env = {
+    ...process.env,
+    ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }),
+  };
   url.password = '';
   const { folder } = await findPostgres();
-  await run(join(folder, name), [`--dbname=${url.href}`, '--no-owner', '--no-acl', ...args], { env }).catch(
-    ({ stderr }: { stderr: string }) => {
-      throw new OperatorError(`${name} failed: ${stderr.trim().split('\n')[0]}`);
-    },
-  );
+  await run(join(folder, name), [`--dbname=${url.href}`, '--no-owner', '--no-acl', ...args], {
+    env,
+  }).catch(({ stderr }: { stderr: string }) => {
+    throw new OperatorError(`${name} failed: ${stderr.trim().split('\n')[0]}`);
+  });
 }

@@ -14,16 +14,26 @@ it('backs up a running server, and restores its records, files and secrets elsew
   const original = { DATABASE_URL, DATA_DIR: newDataDir() };
   const server = await ServerProcess.start(original);
   await command(original, 'org', 'create', ...COMPANY);
-  const token = (await command(original, 'token', '--org', 'acme', '--email', 'ana@example.com')).stdout.trim();
+  const token = (
+    await command(original, 'token', '--org', 'acme', '--email', 'ana@example.com')
+  ).stdout.trim();
   const admin = server.client(token);
-  await admin.post('/lines', { label: 'Main', number: '+12025550100', active: false, trunk: { host: 'sip.example' } });
+  await admin.post('/lines', {
+    label: 'Main',
+    number: '+12025550100',
+    active: false,
+    trunk: { host: 'sip.example' },
+  });
   const upload = await admin.request('post', '/files?name=a.txt').type('text/plain').send('Kept');
 
   expect(await command(original, 'backup', archive('whole.tar'))).toMatchObject({ code: 0 });
   expect((await command(original, 'restore', archive('whole.tar'))).stderr).toContain('in use');
 
   const copy = { DATA_DIR: newDataDir() };
-  expect(await command(copy, 'restore', archive('whole.tar'))).toMatchObject({ code: 0, stderr: '' });
+  expect(await command(copy, 'restore', archive('whole.tar'))).toMatchObject({
+    code: 0,
+    stderr: '',
+  });
   const restored = (await ServerProcess.start(copy)).client(token);
   expect(await restored.list('/lines')).toMatchObject([{ trunk: { host: 'sip.example' } }]);
   expect(await (await fetch(restored.url + upload.body.url)).text()).toBe('Kept');
@@ -35,7 +45,13 @@ it("leaves the operator's own key out, and names what stops a restore", async ()
   const { SECRET_KEY, ...target } = await newInstallation();
   writeFileSync(archive('junk.tar'), 'not a backup');
 
-  expect((await command(target, 'restore', archive('junk.tar'))).stderr).toContain('cannot be read as a backup');
-  expect((await command(target, 'restore', archive('keyless.tar'))).stderr).toContain('Set SECRET_KEY');
-  expect(await command({ ...target, SECRET_KEY }, 'restore', archive('keyless.tar'))).toMatchObject({ code: 0 });
+  expect((await command(target, 'restore', archive('junk.tar'))).stderr).toContain(
+    'cannot be read as a backup',
+  );
+  expect((await command(target, 'restore', archive('keyless.tar'))).stderr).toContain(
+    'Set SECRET_KEY',
+  );
+  expect(await command({ ...target, SECRET_KEY }, 'restore', archive('keyless.tar'))).toMatchObject(
+    { code: 0, stderr: '' },
+  );
 });

@@ -17,19 +17,30 @@ function dumpDatabase(url: string, path: string): Promise<string[]> {
   return withConnection(url, async (client) => {
     await client.query('begin isolation level repeatable read');
     const snapshot = await client.query<{ id: string }>('select pg_export_snapshot() id');
-    await runPostgresTool('pg_dump', url, '--format=custom', `--snapshot=${snapshot.rows[0]?.id}`, `--file=${path}`);
+    await runPostgresTool(
+      'pg_dump',
+      url,
+      '--format=custom',
+      `--snapshot=${snapshot.rows[0]?.id}`,
+      `--file=${path}`,
+    );
     const files = await client.query<{ id: string }>("select id from files where uploader <> ''");
     return files.rows.map(({ id }) => id);
   });
 }
 
-async function collect({ settings, databaseUrl, secretKey }: Installation, folder: string): Promise<number> {
+async function collect(
+  { settings, databaseUrl, secretKey }: Installation,
+  folder: string,
+): Promise<number> {
   const fileIds = await dumpDatabase(databaseUrl, join(folder, DUMP));
   const blobs = await openBlobStore(settings.DATA_DIR, readSettings(StorageSettings, process.env));
   await mkdir(join(folder, FILES));
   for (const id of fileIds) {
     const bytes = await blobs.read(id).catch(() => {
-      throw new OperatorError(`The file ${id} cannot be read from the store, so no backup was written`);
+      throw new OperatorError(
+        `The file ${id} cannot be read from the store, so no backup was written`,
+      );
     });
     await pipeline(bytes, createWriteStream(join(folder, FILES, id)));
   }
@@ -53,7 +64,9 @@ export async function backUp(file: string): Promise<void> {
       const archive = create({ cwd: folder, portable: true }, [MANIFEST, DUMP, FILES]);
       await pipeline(archive, createWriteStream(partial, { mode: 0o600, flush: true }));
       await rename(partial, file);
-      const key = installation.settings.SECRET_KEY ? 'Restoring it needs your SECRET_KEY.' : 'It holds the secret key: keep it safe.';
+      const key = installation.settings.SECRET_KEY
+        ? 'Restoring it needs your SECRET_KEY.'
+        : 'It holds the secret key: keep it safe.';
       console.log(`Wrote the database and ${fileCount} files to ${file}. ${key}`);
     });
   } finally {

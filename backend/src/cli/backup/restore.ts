@@ -26,15 +26,21 @@ async function unpack(file: string, folder: string): Promise<Manifest> {
 
 /** Clears what a first start has created, and nothing that anyone could miss. */
 async function clearUnusedDatabase(client: Client): Promise<void> {
-  const { rows } = await client.query<{ name: string }>("select tablename as name from pg_tables where schemaname = 'public'");
+  const { rows } = await client.query<{ name: string }>(
+    "select tablename as name from pg_tables where schemaname = 'public'",
+  );
   if (rows.length === 0) return;
   const isOurs = rows.some(({ name }) => name === 'key_checks');
   if (!isOurs || (await client.query('select from organizations limit 1')).rowCount) {
-    throw new OperatorError('This database is in use; restore into a new DATA_DIR or an empty database');
+    throw new OperatorError(
+      'This database is in use; restore into a new DATA_DIR or an empty database',
+    );
   }
   if (await isUsedByOthers(client)) throw new OperatorError('Stop the server before restoring');
   const tables = rows.map(({ name }) => client.escapeIdentifier(name)).join(', ');
-  await client.query(`drop schema if exists drizzle, graphile_worker cascade; drop table ${tables} cascade`);
+  await client.query(
+    `drop schema if exists drizzle, graphile_worker cascade; drop table ${tables} cascade`,
+  );
 }
 
 async function fill(settings: Settings, url: string, file: string, folder: string): Promise<void> {
@@ -49,8 +55,16 @@ async function fill(settings: Settings, url: string, file: string, folder: strin
   const blobs = await openBlobStore(settings.DATA_DIR, readSettings(StorageSettings, process.env));
   const fileIds = await readdir(join(folder, FILES));
   for (const id of fileIds) await blobs.write(id, createReadStream(join(folder, FILES, id)));
-  if (!settings.SECRET_KEY) await writeFile(keyFile(settings), secretKey, { mode: 0o600, flush: true });
-  await runPostgresTool('pg_restore', url, '--single-transaction', join(folder, DUMP));
+  if (!settings.SECRET_KEY)
+    await writeFile(keyFile(settings), secretKey, { mode: 0o600, flush: true });
+  await runPostgresTool(
+    'pg_restore',
+    url,
+    '--single-transaction',
+    '--clean',
+    '--if-exists',
+    join(folder, DUMP),
+  );
   await prepareDatabase(url, new Secrets(secretKey));
   await withConnection(url, (client) => client.query('analyze'));
   console.log(`Restored the database and ${fileIds.length} files`);
@@ -58,5 +72,7 @@ async function fill(settings: Settings, url: string, file: string, folder: strin
 
 export async function restore(file: string): Promise<void> {
   const { settings, database } = await openStorage(process.env);
-  await inScratchFolder(settings.DATA_DIR, (folder) => fill(settings, database.url, file, folder)).finally(database.release);
+  await inScratchFolder(settings.DATA_DIR, (folder) =>
+    fill(settings, database.url, file, folder),
+  ).finally(database.release);
 }

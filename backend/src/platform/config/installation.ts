@@ -40,7 +40,10 @@ export async function openStorage(environment: Environment) {
   await makeDataDir(settings.DATA_DIR);
   const database = settings.DATABASE_URL
     ? { url: settings.DATABASE_URL, release: () => Promise.resolve() }
-    : await startBuiltInDatabase(settings.DATA_DIR, await keptSecret(join(settings.DATA_DIR, 'database-password')));
+    : await startBuiltInDatabase(
+        settings.DATA_DIR,
+        await keptSecret(join(settings.DATA_DIR, 'database-password')),
+      );
   return { settings, database };
 }
 

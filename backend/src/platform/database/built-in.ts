@@ -58,7 +58,8 @@ export async function startBuiltInDatabase(dataDir: string, password: string) {
 
   /** The last process to leave stops the cluster. */
   async function release(): Promise<void> {
-    if ((await isRunning()) && !(await withConnection(url, isUsedByOthers))) await control('stop', '-w', '-m', 'fast');
+    if ((await isRunning()) && !(await withConnection(url, isUsedByOthers)))
+      await control('stop', '-w', '-m', 'fast');
   }
   return { url, release };
 }

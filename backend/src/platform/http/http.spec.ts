@@ -1,6 +1,8 @@
 import { useServer } from '../../testing/test-server';
 
-const server = useServer({ environment: { RATE_LIMIT_SCALE: '0.05', METRICS_TOKEN: 'a-token-for-metrics' } });
+const server = useServer({
+  environment: { RATE_LIMIT_SCALE: '0.05', METRICS_TOKEN: 'a-token-for-metrics' },
+});
 
 describe('HTTP', () => {
   it('names the cause of unreadable, oversized and invalid input', async () => {
@@ -31,7 +33,10 @@ describe('HTTP', () => {
     const { admin } = await server.company();
     await admin.patch(`/employees/${admin.id}`, { name: 'Ana' });
     await admin.request('get', '/metrics').expect(404);
-    const { text } = await server.client('a-token-for-metrics').request('get', '/metrics').expect(200);
+    const { text } = await server
+      .client('a-token-for-metrics')
+      .request('get', '/metrics')
+      .expect(200);
     expect(text).toContain('method="PATCH",route="/api/employees/:id",status="200"');
     expect(text).toMatch(/^jobs{state="due"} \d+/m);
     expect(text).not.toContain(admin.id);

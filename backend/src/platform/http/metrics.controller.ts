@@ -19,7 +19,8 @@ export class MetricsController {
   @Header('Content-Type', 'text/plain; version=0.0.4')
   read(@Req() request: Request): Promise<string> {
     const { METRICS_TOKEN } = this.settings;
-    if (!METRICS_TOKEN || !sameSecret(bearerToken(request) ?? '', METRICS_TOKEN)) throw notFound('Page');
+    if (!METRICS_TOKEN || !sameSecret(bearerToken(request) ?? '', METRICS_TOKEN))
+      throw notFound('Page');
     return this.metrics.registry.metrics();
   }
 }

@@ -12,6 +12,7 @@ export const SOCKET_OPTIONS = { maxPayload: 16 * 1024 };
 const CHECK_MS = 20 * SECOND;
 const MAX_FRAMES_PER_CHECK = 400;
 const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
+const GATHER_MS = 15;
 const POLICY_VIOLATION = 1008;
 
 export const encodeFrame = (event: string, data: unknown) =>
@@ -31,6 +32,7 @@ export class SocketConnection {
   private readonly transport: Socket;
   private session?: Promise<SocketSession | undefined>;
   private corked = false;
+  private flushedAt = 0;
   private alive = true;
   private frames = 0;
 
@@ -51,19 +53,24 @@ export class SocketConnection {
       });
   }
 
-  /** Frames sent in one turn of the event loop leave in one system call. */
+  /** A quiet socket sends at once. A busy one gathers frames, as system calls are most of the cost. */
   send(frame: Buffer): void {
     if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) return this.socket.terminate();
     if (!this.corked) {
       this.corked = true;
       this.transport.cork();
-      setImmediate(() => {
-        this.corked = false;
-        this.transport.uncork();
-      });
+      const wait = Math.ceil(this.flushedAt + GATHER_MS - performance.now());
+      if (wait > 0) setTimeout(this.flush, wait);
+      else setImmediate(this.flush);
     }
     this.socket.send(frame, { binary: false });
   }
+
+  private readonly flush = () => {
+    this.corked = false;
+    this.flushedAt = performance.now();
+    this.transport.uncork();
+  };
 
   close(code: number): void {
     this.socket.close(code);
