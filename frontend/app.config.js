@@ -6,6 +6,7 @@ module.exports = {
   slug: 'contact-center',
   scheme: 'contact-center',
   version: require('../package.json').version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   extra: { serverUrl },
   ios: {
@@ -16,6 +17,7 @@ module.exports = {
   },
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: './assets/icon.png' },
     blockedPermissions: ['WRITE_CONTACTS', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'].map(
       (name) => `android.permission.${name}`,
     ),
@@ -35,5 +37,6 @@ module.exports = {
     ],
     'expo-notifications',
     'expo-localization',
+    '@react-native-community/datetimepicker',
   ],
 };

@@ -11,6 +11,8 @@ test('acceptance check 2: an employee is invited into Sales', async ({ company, 
   await form.getByLabel('E-mail').fill(`bruno@${company.code}.example`);
   await form.getByLabel('Department').selectOption({ label: 'Sales' });
   await form.getByRole('button', { name: 'Invite' }).click();
+  await expect(form).toBeHidden();
+  await expect(page.getByText('Invitation sent')).toBeVisible();
 
   const bruno = page.getByRole('group', { name: 'Sales' }).getByRole('button', { name: /Bruno/ });
   await expect(bruno).toHaveText(/Agent.*IM on.*Voice on/);

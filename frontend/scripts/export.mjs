@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 function expoExport(...args) {
   const { status } = spawnSync('npx', ['expo', 'export', ...args], {
@@ -16,10 +16,13 @@ function expoExport(...args) {
 if (process.argv[2] === 'web') {
   expoExport('-p', 'web');
   for (const file of readdirSync('dist', { recursive: true })) {
-    if (!/\.(js|css|ttf)$/.test(file)) continue;
+    if (!/\.(js|css)$/.test(file)) continue;
+    const path = join('dist', file);
+    const bytes = readFileSync(path);
+    writeFileSync(`${path}.gz`, gzipSync(bytes, { level: 9 }));
     writeFileSync(
-      join('dist', `${file}.gz`),
-      gzipSync(readFileSync(join('dist', file)), { level: 9 }),
+      `${path}.br`,
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
     );
   }
 } else {

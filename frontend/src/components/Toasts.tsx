@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Pressable } from 'react-native';
+import { showLatestToast } from '@/api/errors';
 import { radius, space } from '@/theme';
 import { Notice } from './States';
 
@@ -29,5 +31,6 @@ const toast = (tone: 'danger' | 'success' | 'neutral'): ToastConfig[string] =>
 const CONFIG = { error: toast('danger'), success: toast('success'), info: toast('neutral') };
 
 export function Toasts() {
+  useEffect(() => showLatestToast, []);
   return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + space.lg} />;
 }

@@ -3,6 +3,7 @@ import { defineTexts, translateRefusals } from '.';
 const en = {
   back: 'Back',
   cancel: 'Cancel',
+  clear: 'Clear',
   close: 'Close',
   save: 'Save',
   saved: 'Saved',
@@ -42,6 +43,7 @@ const en = {
 export const { useT: useCommonT, t: commonT } = defineTexts('common', en, {
   back: '返回',
   cancel: '取消',
+  clear: '清除',
   close: '关闭',
   save: '保存',
   saved: '已保存',

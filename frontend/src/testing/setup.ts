@@ -13,4 +13,5 @@ jest.mock('@/platform/token-store', () => require('@/platform/token-store.web'))
 jest.mock('@/platform/file-vault', () => ({
   fileVault: { forget: async () => {}, preview: async () => undefined },
 }));
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));

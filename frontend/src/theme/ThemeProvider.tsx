@@ -1,20 +1,18 @@
 import { useFonts } from 'expo-font';
 import { useMemo, type PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, ThemeProvider as PaperTheme, useTheme } from 'react-native-paper';
 import { DARK, font, useColors, type Colors } from '.';
 import { FONT_FILES } from './font-files';
 
 function paperTheme(colors: Colors) {
-  const base = colors === DARK ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    dark: colors === DARK,
     roundness: 2,
     fonts: configureFonts({
       config: { fontFamily: font.body, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.page,
@@ -22,6 +20,8 @@ function paperTheme(colors: Colors) {
       surfaceVariant: colors.fill,
       onSurface: colors.text,
       onSurfaceVariant: colors.muted,
+      surfaceDisabled: colors.fill,
+      onSurfaceDisabled: colors.muted,
       outline: colors.line,
       outlineVariant: colors.line,
       error: colors.danger,
@@ -31,9 +31,10 @@ function paperTheme(colors: Colors) {
 
 export function ThemeProvider({ children }: PropsWithChildren) {
   const colors = useColors();
-  const theme = useMemo(() => paperTheme(colors), [colors]);
+  // Merged over Paper's own theme: importing that by name would bundle the whole library.
+  const theme = useTheme(useMemo(() => paperTheme(colors), [colors]));
   const [loaded, failure] = useFonts(FONT_FILES);
   // A browser swaps the fonts in when they come; a phone would keep the wrong ones.
   if (Platform.OS !== 'web' && !loaded && !failure) return null;
-  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+  return <PaperTheme theme={theme}>{children}</PaperTheme>;
 }

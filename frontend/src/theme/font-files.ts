@@ -3,4 +3,9 @@ import { HankenGrotesk_700Bold } from '@expo-google-fonts/hanken-grotesk/700Bold
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 
-export const FONT_FILES = { Inter_400Regular, Inter_500Medium, HankenGrotesk_600SemiBold, HankenGrotesk_700Bold };
+export const FONT_FILES = {
+  Inter_400Regular,
+  Inter_500Medium,
+  HankenGrotesk_600SemiBold,
+  HankenGrotesk_700Bold,
+};

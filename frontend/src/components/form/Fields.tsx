@@ -1,12 +1,21 @@
-import moment from 'moment';
+import X from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useController, useFormState, type FieldPath } from 'react-hook-form';
 import { useCommonT } from '@/i18n/common';
-import { Button } from '../Button';
+import { TimeInput } from '@/platform/TimeInput';
+import { Button, IconButton } from '../Button';
 import { Confirm } from '../Confirm';
+import { Column, Row } from '../Layout';
 import { Sheet } from '../Sheet';
 import { Notice } from '../States';
-import { Input, Toggle, type InputProps, type LabelProps } from './Inputs';
+import {
+  Input,
+  Labelled,
+  Toggle,
+  useInputStyles,
+  type InputProps,
+  type LabelProps,
+} from './Inputs';
 import { MultiSelect, Select, type Option } from './Select';
 import type { Form } from './useForm';
 
@@ -85,26 +94,31 @@ export function ListField<Values extends object>(props: FieldProps<Values> & Inp
   );
 }
 
-const TYPED_TIME = 'YYYY-MM-DD HH:mm';
-
-/** An instant, typed in the device's time zone; null while empty. */
-export function TimeField<Values extends object>(props: FieldProps<Values> & InputProps) {
-  const read = (text: string, formats: moment.MomentFormatSpecification) =>
-    moment(text.trim(), formats, true);
+/** An instant, picked in the device's time zone; null while empty. */
+export function TimeField<Values extends object>({
+  form,
+  name,
+  ...labels
+}: FieldProps<Values> & LabelProps) {
+  const t = useCommonT();
+  const styles = useInputStyles();
+  const { error, ...field } = useField<string | null | undefined, Values>({ form, name });
   return (
-    <ParsedField<string | null | undefined, Values>
-      kind="literal"
-      placeholder={moment().format(TYPED_TIME)}
-      format={(value) =>
-        value?.endsWith('Z') && read(value, moment.ISO_8601).isValid()
-          ? moment(value).format(TYPED_TIME)
-          : (value ?? '')
-      }
-      parse={(text) =>
-        read(text, [TYPED_TIME, 'YYYY-M-D H:mm', 'YYYY-MM-DD']).toISOString() ?? (text || null)
-      }
-      {...props}
-    />
+    <Labelled {...labels} error={error}>
+      <Row gap="none" align="flex-start" style={styles.box}>
+        <Column grow gap="none">
+          <TimeInput
+            label={labels.label}
+            placeholder={t('choose')}
+            style={styles.text}
+            {...field}
+          />
+        </Column>
+        {field.value ? (
+          <IconButton icon={X} label={t('clear')} onPress={() => field.onChange(null)} />
+        ) : null}
+      </Row>
+    </Labelled>
   );
 }
 
