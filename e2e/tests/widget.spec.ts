@@ -216,3 +216,38 @@ test('out of hours a visitor leaves a message, which opens a ticket @phone', asy
   await expect(page.getByText('Your request is number 1')).toBeVisible();
   expect(await company.admin.list('/tickets')).toHaveLength(1);
 });
+
+test("the channel's screen gives the tag for the site @phone", async ({ company, open, server }) => {
+  const id = company.webChannelId;
+  const page = await open(company.admin, `/channels/${id}`);
+  await expect(page.getByText(`src="${server.url}/widget.js" data-channel="${id}"`)).toBeVisible();
+  await checkScreen(page, 'widget-channel');
+});
+
+test('typing shows both ways, and a waiting visitor can ask for replies by e-mail @desktop', async ({ company, open }) => {
+  const { admin, webChannelId } = company;
+  const page = await open(null, 'about:blank');
+  // The shared server sends no mail, so it would not make the offer.
+  await page.route('**/api/widget/channels/*', async (route) => {
+    const config = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...config, emailReplies: true } });
+  });
+  await page.goto(`/chat/${webChannelId}`);
+  await say(page, 'Hello');
+  const desk = await open(admin, `/inbox/${await acceptNext(admin)}`);
+  const shows = (typist, watcher: Page) =>
+    expect(async () => {
+      await typist.press('a');
+      await expect(watcher.getByText(/typing/i).first()).toBeVisible({ timeout: 1000 });
+    }).toPass();
+  await shows(desk.getByRole('textbox', { name: 'Reply' }), page);
+  await shows(composer(page), desk);
+
+  await button(page, 'Get replies by e-mail').click();
+  await page.getByLabel('E-mail').fill('ana@example.com');
+  await button(page, 'Send code').click();
+  await page.getByLabel('Code').fill('wrong');
+  await button(page, 'Confirm').click();
+  await expect(page.getByText('That code is wrong or has expired.')).toBeVisible();
+  await checkScreen(page, 'widget-email');
+});

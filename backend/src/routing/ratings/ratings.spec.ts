@@ -55,6 +55,21 @@ describe('a rating', () => {
     expect(await outcome()).toMatchObject({ state: 'queued', comment: 'Too slow' });
   });
 
+  it('is a numbered list on WeChat, whose numbers are the scores', async () => {
+    const { admin } = await server.company();
+    const channel = await admin.post('/channels', { type: 'wechat', name: 'W', simulated: true });
+    const person = { channelId: channel.id, personId: randomUUID() };
+    const say = (body: string) =>
+      admin.post('/simulator/messages', { ...person, clientId: randomUUID(), body });
+    const { id } = (await say('Hello')).conversation;
+    await admin.post(`/conversations/${id}/accept`);
+    await admin.reply(id, 'Solved');
+    await admin.post(`/conversations/${id}/close`);
+    await server.settle();
+    expect(JSON.stringify(await say('5'))).toMatch(/5\W+Excellent/);
+    expect((await admin.get(`/conversations/${id}/rating`)).rating.score).toBe(5);
+  });
+
   it('never swallows a new question', async () => {
     const unrated = await closedChat();
     await unrated.say('2 more things');
