@@ -55,9 +55,9 @@ describe('a rating', () => {
     expect(await outcome()).toMatchObject({ state: 'queued', comment: 'Too slow' });
   });
 
-  it('is a numbered list on WeChat, whose numbers are the scores', async () => {
+  it('is a numbered list by SMS, whose numbers are the scores', async () => {
     const { admin } = await server.company();
-    const channel = await admin.post('/channels', { type: 'wechat', name: 'W', simulated: true });
+    const channel = await admin.post('/channels', { type: 'sms', name: 'Texts', simulated: true });
     const person = { channelId: channel.id, personId: randomUUID() };
     const say = (body: string) =>
       admin.post('/simulator/messages', { ...person, clientId: randomUUID(), body });
