@@ -1,6 +1,9 @@
 import { checkScreen, expect, test } from '../support/fixtures';
 
-test('an admin gives a department split hours and its own rules', async ({ company, open }) => {
+test('an admin gives a department split hours and its own rules @phone', async ({
+  company,
+  open,
+}) => {
   const { admin } = company;
   const { id } = await admin.post('/departments', { name: 'Sales' });
   const page = await open(admin, '/routing');
@@ -42,7 +45,10 @@ test('an admin gives a department split hours and its own rules', async ({ compa
   await expect(page.getByText('Always open')).toBeVisible();
 });
 
-test('an agent who turns Available is given the waiting chat, and later sees its rating @desktop', async ({ company, open }) => {
+test('an agent who turns Available is given the waiting chat, and later sees its rating @desktop', async ({
+  company,
+  open,
+}) => {
   const { admin } = company;
   const { rules } = await admin.get('/routing');
   await admin.patch('/routing', { rules: { ...rules, autoAssign: true } });

@@ -148,7 +148,7 @@ test('a refused message keeps its draft, and files travel @phone', async ({ comp
   await expect(thread(page)).toContainText('Sent');
 });
 
-test('in Arabic it runs right to left, in the colour and with the form that the admin chose', async ({
+test('in Arabic it runs right to left, in the colour and with the form that the admin chose @phone', async ({
   company,
   open,
 }) => {
@@ -217,14 +217,21 @@ test('out of hours a visitor leaves a message, which opens a ticket @phone', asy
   expect(await company.admin.list('/tickets')).toHaveLength(1);
 });
 
-test("the channel's screen gives the tag for the site @phone", async ({ company, open, server }) => {
+test("the channel's screen gives the tag for the site @phone", async ({
+  company,
+  open,
+  server,
+}) => {
   const id = company.webChannelId;
   const page = await open(company.admin, `/channels/${id}`);
   await expect(page.getByText(`src="${server.url}/widget.js" data-channel="${id}"`)).toBeVisible();
   await checkScreen(page, 'widget-channel');
 });
 
-test('typing shows both ways, and a waiting visitor can ask for replies by e-mail @desktop', async ({ company, open }) => {
+test('typing shows both ways, and a waiting visitor can ask for replies by e-mail @desktop', async ({
+  company,
+  open,
+}) => {
   const { admin, webChannelId } = company;
   const page = await open(null, 'about:blank');
   // The shared server sends no mail, so it would not make the offer.
