@@ -2,6 +2,7 @@ import { CUSTOMER_LANGUAGES } from '@contact-center/contract/languages';
 import { classify } from '../engine/classifier';
 import { entriesOf } from '../engine/entries';
 import { trainModel } from '../engine/model';
+import { fold } from '../engine/words';
 import { SHOP_ANSWERS } from '../testing/shop-answers';
 import { decide } from './decide';
 import { LINES } from './lines';
@@ -99,6 +100,10 @@ it.each([
 ])('hands off as %s', (reason, turns) => {
   expect(reasonAfter(...turns)).toBe(reason);
   expect(after(...turns).replies.at(-1).body).toContain(LINES.en.whatNext);
+});
+
+it('reads no more than the start of a text, however it folds', () => {
+  expect(fold('ﷺ'.repeat(10_000))).toHaveLength(1000);
 });
 
 it('resolves when the answer helped', () => {

@@ -10,6 +10,7 @@ const REQUESTS = sentences(`
   Could a person look at this? | I need a human being to help me | stop sending me automated replies
   can someone call me | any humans there? | I'd like to be transferred to an agent | hand this over to a person
   is a real person available to help | talk to a huamn | This isn't helping. Live agent. | may I have a word with one of your staff
+  I need to reach customer support | Who can I talk to about this? | ممكن تحولني لموظف | حولني للدعم الفني
   Quiero hablar con una persona | pásame con un agente por favor | necesito un asesor | ¿me puede atender un humano? | ablar con un operador
   Quero falar com um atendente | me transfere para um humano | tem alguém aí? | preciso falar com uma pessoa de verdade
   Je veux parler à un conseiller | passez-moi quelqu'un | un humain svp | puis-je être mis en relation avec un agent ?

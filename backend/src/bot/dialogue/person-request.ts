@@ -35,9 +35,10 @@ function namesOnlyStaff({ staff, padding }: Language, clause: string): boolean {
 
 /** Each language is tried, as customers do not keep to the one that their browser names. */
 export function asksForPerson(text: string): boolean {
-  return clausesOf(text).some((typed) => {
+  const clauses = clausesOf(text);
+  return clauses.some((typed) => {
     const clause = mend(typed);
-    if (clause === 'person' || clause === 'support') return typed === clausesOf(text).join(' ');
+    if (clause === 'person' || clause === 'support') return clauses.length === 1;
     const kept = LANGUAGES.reduce((rest, { ignores }) => rest.replace(ignores, '#'), clause);
     return LANGUAGES.some((language) => language.asks.test(kept) || namesOnlyStaff(language, kept));
   });

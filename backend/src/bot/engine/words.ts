@@ -15,7 +15,9 @@ export function foldLetters(text: string): string {
     .normalize('NFC');
 }
 
-export const fold = (text: string) => foldLetters(text.slice(0, MAX_READ_LENGTH).toLowerCase());
+/** Cut twice, since one character can fold into eighteen. */
+export const fold = (text: string) =>
+  foldLetters(text.slice(0, MAX_READ_LENGTH)).toLowerCase().slice(0, MAX_READ_LENGTH);
 
 /** The folded parts between punctuation marks, each with single spaces between its words. */
 export function clausesOf(text: string): string[] {

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { OperatorError } from '../../platform/errors';
 import type { Entry } from '../engine/model';
 
@@ -14,6 +14,7 @@ export function readJsonLines<Line>(
   shape: string,
   fits: (value: Partial<Record<keyof Line, unknown>>) => boolean,
 ): Line[] {
+  if (!existsSync(path)) throw new OperatorError(`There is no file ${path}`);
   const lines = new TextDecoder().decode(readFileSync(path)).split('\n');
   const values = lines.flatMap((line, at) => {
     if (!line.trim()) return [];

@@ -106,17 +106,21 @@ const QUESTIONS = [
 export const sample: Sample = {
   // After the conversations of other samples, which expect to start in the queue.
   order: 90,
-  async add({ as, departments, webChannelId, withToken }) {
+  async add(company) {
+    const { as, departments, webChannelId } = company;
     const ids: string[] = [];
     for (const answer of answersFor(departments.billing)) {
       ids.push((await as.admin('POST', '/bot/answers', answer)).id);
     }
     await as.admin('PATCH', `/bot/answers/${ids[0]}`, { followUpIds: [ids[1]] });
     for (const body of QUESTIONS) {
-      const visitor = await withToken()<{ token: string }>('POST', '/widget/visitors', {
+      const visitor = await company.withToken()<{ token: string }>('POST', '/widget/visitors', {
         channelId: webChannelId,
       });
-      await withToken(visitor.token)('POST', '/widget/messages', { clientId: randomUUID(), body });
+      await company.withToken(visitor.token)('POST', '/widget/messages', {
+        clientId: randomUUID(),
+        body,
+      });
     }
   },
 };
