@@ -12,7 +12,8 @@ export const NO_ANSWER = 'no-answer';
 
 /** So low that not even a choice of three such entries reaches the threshold. */
 const OFF_TOPIC_CEILING = 0.15;
-const VERBATIM = 0.97;
+/** A question that an admin typed under an entry belongs to it, whatever the odds. */
+const VERBATIM = { similarity: 0.97, chance: 0.95 };
 
 export interface Match {
   id: string;
@@ -28,28 +29,25 @@ export function classify(model: Model, text: string, embedding?: ArrayLike<numbe
   const chances = chancesOf(
     candidates.map(({ signals }) => forward(CONFIDENCE_WEIGHTS, signals).logit),
   );
-  const verbatim = candidates.filter(({ closest }) => closest >= VERBATIM);
-  const matches = candidates
+  const verbatim = candidates.filter(({ closest }) => closest >= VERBATIM.similarity);
+  const certain = verbatim.length > 0 ? VERBATIM.chance : 0;
+  const ranked = candidates
     .map((candidate, at) => {
-      const chance = chances[at] ?? 0;
-      const id = model.entryIds[candidate.entry] ?? NO_ANSWER;
-      // A question that an admin typed under an entry belongs to it, whatever the odds.
-      if (verbatim.includes(candidate)) {
-        const share = verbatim.length === 1 ? Math.max(chance, 0.95) : 0.95 / verbatim.length;
-        return { id, confidence: share };
-      }
-      if (verbatim.length > 0) return { id, confidence: Math.min(chance, 0.01) };
-      // An embedding can match by meaning alone.
-      const onTopic = candidate.sharesTopic || embedding !== undefined;
-      return { id, confidence: onTopic ? chance : Math.min(chance, OFF_TOPIC_CEILING) };
+      const isVerbatim = verbatim.includes(candidate);
+      return {
+        entry: candidate.entry,
+        chance: (1 - certain) * (chances[at] ?? 0) + (isVerbatim ? certain / verbatim.length : 0),
+        // An embedding can match by meaning alone.
+        onTopic: candidate.sharesTopic || isVerbatim || embedding !== undefined,
+      };
     })
-    .sort((a, b) => b.confidence - a.confidence);
-  if (!matches[0] || !turnsDown(model, model.entryIds.indexOf(matches[0].id), text)) return matches;
-  return matches.map(({ id, confidence }) => ({
-    id,
-    confidence: confidence * OFF_TOPIC_CEILING,
-    negated: true,
-  }));
+    .sort((a, b) => b.chance - a.chance);
+  const negated = ranked[0] && turnsDown(model, ranked[0].entry, text);
+  let ceiling = negated ? OFF_TOPIC_CEILING : 1;
+  return ranked.map(({ entry, chance, onTopic }) => {
+    ceiling = Math.min(ceiling, chance, onTopic ? 1 : OFF_TOPIC_CEILING);
+    return { id: model.entryIds[entry] ?? NO_ANSWER, confidence: ceiling, negated };
+  });
 }
 
 function turnsDown(model: Model, entry: number, text: string): boolean {

@@ -54,7 +54,8 @@ export function trainModel(entries: readonly Entry[]): Model {
   );
   const entryStarts = new Int32Array(entries.length + 1);
   texts.forEach((own, entry) => (entryStarts[entry + 1] = (entryStarts[entry] ?? 0) + own.length));
-  const set = { examples: pack(vectors.flat()), entryStarts, width: widthOf(space) };
+  const [rows, width] = [vectors.flat(), widthOf(space)];
+  const set = { examples: pack(rows), byFeature: transpose(rows, width), entryStarts, width };
   const topics = texts.map((own) => countAll(own.map(({ topic }) => topic)));
   const centroidNorms = Float32Array.from(vectors, (own) => {
     const sum = new Map<number, number>();
