@@ -1,6 +1,4 @@
 import { chat, shopWithBot } from '../bot/testing/chat';
-import { CustomerErased } from '../customers/customers.events';
-import { Events } from '../platform/events/events';
 import { useServer } from '../testing/test-server';
 
 const server = useServer();
@@ -94,10 +92,7 @@ describe('a past reply', () => {
     const id = await answered('Is there parking?', 'Yes, behind the shop.');
     expect(await textsFor('Is there parking?')).toHaveLength(1);
     const { customerId } = await company.admin.get(`/conversations/${id}`);
-    await server.database.transaction(async (tx) => {
-      await server.app.get(Events).emit(tx, new CustomerErased(company.id, customerId));
-      await tx.execute(`delete from customers where id = '${customerId}'`);
-    });
+    await company.admin.delete(`/customers/${customerId}`);
     expect(await textsFor('Is there parking?')).toEqual([]);
   });
 });

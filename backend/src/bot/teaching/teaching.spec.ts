@@ -1,5 +1,3 @@
-import { CustomerErased } from '../../customers/customers.events';
-import { Events } from '../../platform/events/events';
 import { importCsv } from '../../testing/import-file';
 import { useServer } from '../../testing/test-server';
 import { chat, shopWithBot } from '../testing/chat';
@@ -96,9 +94,7 @@ it('adds a group to an answer, and forgets it when its customer is erased', asyn
   await shop.admin.post('/bot/lessons', { ids, kind: 'add', answerId: Passwords.id });
   expect((await tryOut('locked out of the portal')).replies[0].body).toBe(Passwords.answer);
 
-  await server.database.transaction((tx) =>
-    server.app.get(Events).emit(tx, new CustomerErased(shop.id, customerId)),
-  );
+  await shop.admin.delete(`/customers/${customerId}`);
   expect((await shop.admin.get(`/bot/answers/${Passwords.id}`)).questions).toEqual(
     Passwords.questions,
   );
