@@ -32,3 +32,13 @@ export async function installSystemPackages() {
     process.exit(1);
   }
 }
+
+/** SeaweedFS, for the S3 test, is not in Debian. Without micromamba that one test is skipped. */
+export async function installS3Store() {
+  if ((await run('command -v weed')).ok || !(await run('command -v micromamba')).ok) return;
+  console.error('Installing seaweedfs…');
+  const prefix = 'node_modules/.cache/seaweedfs';
+  await run(
+    `micromamba create -q -y -p ./${prefix} -c conda-forge seaweedfs && ln -s ../../${prefix}/bin/weed node_modules/.bin/`,
+  );
+}

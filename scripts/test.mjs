@@ -1,6 +1,6 @@
 // Runs every check, or those named: npm test -- lint backend
 import { run, secondsSince } from './run.mjs';
-import { installSystemPackages } from './system-packages.mjs';
+import { installS3Store, installSystemPackages } from './system-packages.mjs';
 
 /** A group's steps run side by side. A test runner has a group to itself, as it uses every core. */
 const GROUPS = [
@@ -46,6 +46,7 @@ async function runStep([name, command]) {
 }
 
 await installSystemPackages();
+await installS3Store();
 for (const group of GROUPS) {
   const steps = Object.entries(group).filter(([name]) => wanted.includes(name));
   if (steps.length > 0) console.log(`Running ${steps.map(([name]) => name).join(', ')}…`);

@@ -6,7 +6,8 @@ export function chromiumOptions() {
   return {
     executablePath:
       process.env.CHROMIUM ??
-      names.map((name) => which.sync(name, { nothrow: true })).find(Boolean),
+      names.map((name) => which.sync(name, { nothrow: true })).find(Boolean) ??
+      undefined,
     args: [
       '--disable-quic',
       '--disable-background-networking',
