@@ -44,7 +44,7 @@ test('tickets imported from a spreadsheet show in the report', async ({ company,
   await checkScreen(page, 'ticket-report');
   await tile('By department').scrollIntoViewIfNeeded();
   await checkScreen(page, 'ticket-report-tables');
-  await page.getByRole('button', { name: 'Today' }).or(page.getByRole('checkbox', { name: 'Today' })).click();
+  await page.getByRole('checkbox', { name: 'Today' }).click();
   await expect(tile('Total')).toHaveText('Total1');
 });
 

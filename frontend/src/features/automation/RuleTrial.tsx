@@ -34,18 +34,6 @@ export function RuleTrial({ form, words }: { form: Form<RuleInput>; words: Vocab
   const run = () => mutate(JSON.parse(JSON.stringify(form.getValues())) as RuleInput);
   return (
     <Section title={t('try')} hint={t('tryHint')}>
-      <Row align="flex-end">
-        <Column grow>
-          <Input
-            kind="number"
-            label={t('ticketNumber')}
-            value={typed}
-            onChangeText={setTyped}
-            onSubmitEditing={run}
-          />
-        </Column>
-        <Button label={t('tryNow')} disabled={!ticketNumber} busy={isPending} onPress={run} />
-      </Row>
       {error && <Notice tone="danger" text={errorText(error)} />}
       {result && (
         <>
@@ -69,6 +57,18 @@ export function RuleTrial({ form, words }: { form: Form<RuleInput>; words: Vocab
           ))}
         </>
       )}
+      <Row align="flex-end">
+        <Column grow>
+          <Input
+            kind="number"
+            label={t('ticketNumber')}
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={run}
+          />
+        </Column>
+        <Button label={t('tryNow')} disabled={!ticketNumber} busy={isPending} onPress={run} />
+      </Row>
     </Section>
   );
 }

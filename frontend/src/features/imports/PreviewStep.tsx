@@ -6,6 +6,7 @@ import {
   type ImportPreview,
   type ImportQuestion,
 } from '@contact-center/contract/imports';
+import moment from 'moment';
 import { Chip } from '@/components/Chip';
 import { Select } from '@/components/form/Select';
 import { Card, Section } from '@/components/Layout';
@@ -17,6 +18,12 @@ import { Counts, OUTCOME_TONES, Problems } from './Outcome';
 
 const SPELLINGS = { encoding: ENCODINGS, dateOrder: DATE_ORDERS, decimalMark: DECIMAL_MARKS };
 const PREVIEWED_PROBLEMS = 5;
+
+/** Months are shown by name, so that a swapped day and month stand out. */
+function readable(value: string): string {
+  const [date, time] = /^\d{4}-\d\d-\d\d(T[\d:.]+Z)?$/.exec(value) ?? [];
+  return date ? moment(date).format(time ? 'lll' : 'll') : value;
+}
 
 interface Props {
   preview: ImportPreview;
@@ -101,7 +108,7 @@ export function PreviewStep(props: Props) {
           >
             <Counts counts={trial} />
             {rows.map(({ row, outcome, values }) => {
-              const [first = t('row', { row }), ...rest] = Object.values(values);
+              const [first = t('row', { row }), ...rest] = Object.values(values).map(readable);
               const chip = <Chip tone={OUTCOME_TONES[outcome]} label={t(outcome)} />;
               return (
                 <RowCard key={row} title={first} subtitle={rest.join(' · ')} trailing={chip} />

@@ -1,5 +1,5 @@
 import { wordNotification } from '@contact-center/contract/notification-wording';
-import type { NotificationSettings } from '@contact-center/contract/notifications';
+import { TOPIC_OF, type AppNotification, type NotificationSettings } from '@contact-center/contract/notifications';
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import Toast from 'react-native-toast-message';
@@ -18,6 +18,11 @@ const REFETCH_MS = 400;
 
 /** For what is tried again anyway, or is no loss: the list still has the notification. */
 const ignore = () => undefined;
+
+const showsAlready = (screen: string, { path, kind }: AppNotification) =>
+  screen === path ||
+  screen === '/notifications' ||
+  (screen === '/inbox' && TOPIC_OF[kind] === 'queue');
 
 async function present(message: PushMessage): Promise<void> {
   if (!deviceAlerts.isWatched() && (await deviceAlerts.permission()) === 'granted') {
@@ -82,7 +87,7 @@ export function NotificationListener(): null {
   useMailLanguage();
 
   useServerEvent('notification.new', ({ notification, alert, preview }) => {
-    if (!alert || (notification.path === path && deviceAlerts.isWatched())) return;
+    if (!alert || (showsAlready(path, notification) && deviceAlerts.isWatched())) return;
     const { title, body } = wordNotification(notification, language);
     push.raise({ id: notification.id, path: notification.path, title, body: preview ? body : '' });
   });

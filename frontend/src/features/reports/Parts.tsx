@@ -20,7 +20,7 @@ export function Tiles({ tiles }: { tiles: { label: string; text: string }[] }) {
       {tiles.map(({ label, text }) => (
         <Card key={label} role="group" aria-label={label} gap="xs" style={styles.tile}>
           <Text variant="overline">{label}</Text>
-          <Text variant="title" role="none">
+          <Text variant="title" role="none" aria-level={undefined}>
             {text}
           </Text>
         </Card>
