@@ -3,7 +3,10 @@ import { checkScreen, expect, test } from '../support/fixtures';
 
 const field = (within: Locator, label: string) => within.getByLabel(label, { exact: true });
 
-test('an admin builds a rule, tries it, and it acts', async ({ company: { admin }, open }) => {
+test('an admin builds a rule, tries it, and it acts @phone', async ({
+  company: { admin },
+  open,
+}) => {
   await admin.post('/tickets', { title: 'Refund for order 7' });
   const page = await open(admin, '/automation');
   await page.getByRole('button', { name: 'Add rule' }).last().click();
@@ -39,7 +42,9 @@ test('an agent runs the macro that an admin made @phone', async ({ company, open
   await field(sheet, 'Name').fill('Wait for parts');
   await field(sheet, 'Status').selectOption({ label: 'Pending' });
   await sheet.getByRole('button', { name: 'Add action' }).click();
-  await sheet.getByRole('combobox', { name: 'Action 2' }).selectOption({ label: 'Add internal note' });
+  await sheet
+    .getByRole('combobox', { name: 'Action 2' })
+    .selectOption({ label: 'Add internal note' });
   await field(sheet, 'Text').fill('{agent} ordered parts');
   await sheet.getByRole('button', { name: 'Save' }).click();
   await expect(sheet).toBeHidden();
@@ -56,13 +61,19 @@ test('an agent runs the macro that an admin made @phone', async ({ company, open
   expect((await agent.get(`/tickets/${id}`)).status).toBe('pending');
 });
 
-test('an admin makes a working API key and a webhook', async ({ company, open, server }) => {
+test('an admin makes a working API key and a webhook @desktop', async ({
+  company,
+  open,
+  server,
+}) => {
   const page = await open(company.admin, '/integrations');
   const sheet = page.getByRole('dialog');
   await page.getByRole('button', { name: 'Add key' }).click();
   await field(sheet, 'Name').fill('Shop');
   await sheet.getByRole('button', { name: 'Save' }).click();
-  const headers = { authorization: `Bearer ${await field(sheet, 'It will not be shown again.').inputValue()}` };
+  const headers = {
+    authorization: `Bearer ${await field(sheet, 'It will not be shown again.').inputValue()}`,
+  };
   const status = async () => (await fetch(`${server.url}/api/me`, { headers })).status;
   expect(await status()).toBe(200);
   await sheet.getByRole('button', { name: 'Done' }).click();

@@ -1,6 +1,9 @@
 import { checkScreen, expect, test } from '../support/fixtures';
 
-test('an arrival alerts an agent, and its notification opens the thread', async ({ company, open }) => {
+test('an arrival alerts an agent, and its notification opens the thread @desktop', async ({
+  company,
+  open,
+}) => {
   const agent = await company.hire();
   const page = await open(agent, '/notifications');
   await expect(page.getByText('No notifications yet')).toBeVisible();
@@ -37,18 +40,26 @@ test("settings decide what the browser's alert shows @phone", async ({ company, 
   await page.reload();
   await page.getByRole('button', { name: 'Notification settings' }).click();
   await page.getByRole('switch', { name: 'Show the words of messages' }).click();
-  await page.getByRole('group', { name: 'Alert me about' }).getByRole('switch', { name: 'Queue arrivals' }).click();
-  await expect.poll(() => agent.get('/notification-settings')).toMatchObject({
-    previews: false,
-    alerts: expect.not.arrayContaining(['queue']),
-  });
+  await page
+    .getByRole('group', { name: 'Alert me about' })
+    .getByRole('switch', { name: 'Queue arrivals' })
+    .click();
+  await expect
+    .poll(() => agent.get('/notification-settings'))
+    .toMatchObject({
+      previews: false,
+      alerts: expect.not.arrayContaining(['queue']),
+    });
   await checkScreen(page, 'notification-settings');
 
-  const alerts = () => page.evaluate(() => (window as any).alerts.map(({ title, body }) => [title, body]));
+  const alerts = () =>
+    page.evaluate(() => (window as any).alerts.map(({ title, body }) => [title, body]));
   // Repeated, as the socket may still be connecting.
   await expect(async () => {
     await company.admin.post('/tickets', { title: 'Secret', assigneeId: agent.id });
-    await expect.poll(alerts, { timeout: 2000 }).toContainEqual(['A ticket was assigned to you', '']);
+    await expect
+      .poll(alerts, { timeout: 2000 })
+      .toContainEqual(['A ticket was assigned to you', '']);
   }).toPass();
   await page.evaluate(() => (window as any).alerts[0].onclick());
   await expect(page).toHaveURL(/\/tickets\/[0-9a-f-]{36}/);

@@ -9,7 +9,14 @@ test('tickets imported from a spreadsheet show in the report', async ({ company,
     const age = 3 + ((n * n) % 23);
     return `Café order ${n};${n % 2 ? 'Mei Chen' : ''};${daysAgo(age)};${n % 4 ? daysAgo(age - 2) : ''};`;
   });
-  const lines = ['Old help desk', '', 'Betreff;Owner;Created;Solved;Due', ...rows, 'Lost;Nobody;;;', 'Dated;;;;01/02/2040'];
+  const lines = [
+    'Old help desk',
+    '',
+    'Betreff;Owner;Created;Solved;Due',
+    ...rows,
+    'Lost;Nobody;;;',
+    'Dated;;;;01/02/2040',
+  ];
   const page = await open(company.admin, '/import/tickets');
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose file' }).click();
@@ -36,7 +43,7 @@ test('tickets imported from a spreadsheet show in the report', async ({ company,
   expect(await readFile(await (await saved).path(), 'utf8')).toContain('"Lost","Nobody"');
 
   await page.goto('/reports');
-  await page.getByRole('tab', { name: 'Tickets' }).last().click();
+  await page.getByRole('main').getByRole('tab', { name: 'Tickets' }).click();
   const tile = (name: string) => page.getByRole('group', { name, exact: true });
   await expect(tile('Total')).toContainText('41');
   await expect(tile('Backlog')).toContainText('11');
@@ -48,7 +55,10 @@ test('tickets imported from a spreadsheet show in the report', async ({ company,
   await expect(tile('Total')).toHaveText('Total1');
 });
 
-test('a supervisor reads the conversation report, and an agent cannot', async ({ company, open }) => {
+test('a supervisor reads the conversation report, and an agent cannot @phone', async ({
+  company,
+  open,
+}) => {
   const agent = await company.hire({ name: 'Mei Chen' });
   for (const text of ['Hello', 'Hi']) await (await company.visitor()).say(text);
   const [{ id }] = await agent.list('/conversations?view=queue');

@@ -1,5 +1,9 @@
 import { wordNotification } from '@contact-center/contract/notification-wording';
-import { TOPIC_OF, type AppNotification, type NotificationSettings } from '@contact-center/contract/notifications';
+import {
+  TOPIC_OF,
+  type AppNotification,
+  type NotificationSettings,
+} from '@contact-center/contract/notifications';
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import Toast from 'react-native-toast-message';
