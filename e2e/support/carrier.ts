@@ -14,7 +14,7 @@ const MU_LAW = Array.from({ length: 256 }, (_, byte) => (byte & 128 ? 1 : -1) * 
 const toMuLaw = (sample: number) =>
   MU_LAW.reduce(
     (best, value, byte) =>
-      Math.abs(value - sample) < Math.abs(MU_LAW[best] - sample) ? byte : best,
+      Math.abs(value - sample) < Math.abs((MU_LAW[best] ?? 0) - sample) ? byte : best,
     0,
   );
 const TONE = Buffer.from(
@@ -34,13 +34,13 @@ export class CustomerPhone {
 
   async open(): Promise<number> {
     this.socket.on('message', (packet, peer) => {
-      const payloadType = packet[1] & 127;
-      if (payloadType >= 96) this.keys.add(packet[12]);
+      const payloadType = packet.readUInt8(1) & 127;
+      if (payloadType >= 96) this.keys.add(packet.readUInt8(12));
       if (payloadType !== 0) return;
       this.peer = peer;
       this.heard = [
         ...this.heard.slice(-9),
-        { at: Date.now(), samples: [...packet.subarray(12)].map((byte) => MU_LAW[byte]) },
+        { at: Date.now(), samples: [...packet.subarray(12)].map((byte) => MU_LAW[byte] ?? 0) },
       ];
     });
     await once(this.socket.bind(0, '127.0.0.1'), 'listening');
@@ -55,7 +55,7 @@ export class CustomerPhone {
       .flatMap(({ samples }) => samples);
     if (samples.every((sample) => Math.abs(sample) < 300)) return 0;
     const crossings = samples.filter(
-      (sample, n) => n > 0 && sample >= 0 && samples[n - 1] < 0,
+      (sample, n) => sample >= 0 && (samples[n - 1] ?? 0) < 0,
     ).length;
     return Math.round((crossings * 8000) / samples.length / 50) * 50;
   }
