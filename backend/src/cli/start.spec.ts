@@ -1,6 +1,6 @@
 /** The built program itself, as an operator runs it. Build first: npm run build -w backend. */
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Client } from 'pg';
 import { eventually } from '../testing/eventually';
@@ -13,7 +13,7 @@ afterEach(() => ServerProcess.stopAll());
 const COMPANY = ['--name', 'Acme', '--code', 'acme', '--admin-email', 'ana@example.com'];
 
 describe('contact-center start', () => {
-  it('runs its own database, adopts it after kill -9, and stops it when asked to stop', async () => {
+  it('runs its own database, adopts it after kill -9, revives it, and stops it with itself', async () => {
     const environment = { DATA_DIR: newDataDir() };
     const killed = await ServerProcess.start(environment);
     const [, setupToken] = await killed.printed(/setup\?token=(\S+)/);
@@ -51,8 +51,15 @@ describe('contact-center start', () => {
     });
     expect(server.output).not.toContain('setup?token');
 
+    const pidFile = join(environment.DATA_DIR, 'postgres/data/postmaster.pid');
+    const postmaster = () => parseInt(readFileSync(pidFile, 'utf8'));
+    const crashed = postmaster();
+    process.kill(crashed, 'SIGQUIT');
+    await eventually(() => expect(postmaster()).not.toBe(crashed));
+    await eventually(() => server.client(stdout.trim()).get('/me'));
+
     expect(await server.stop()).toBe(0);
-    expect(existsSync(join(environment.DATA_DIR, 'postgres/data/postmaster.pid'))).toBe(false);
+    expect(existsSync(pidFile)).toBe(false);
   });
 
   it('resumes a job that a killed process had taken', async () => {

@@ -18,7 +18,7 @@ export interface SampleCompany {
   people: Record<Role, Actor>;
   as: Record<Role, SampleApi>;
   /** The API with any other token, such as a visitor's, or with none. */
-  withToken(token?: string): SampleApi;
+  withToken: (token?: string) => SampleApi;
 }
 
 /** A `*.sample.ts` file exports this as `sample`. Lower `order` runs first. */

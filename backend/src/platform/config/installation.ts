@@ -16,6 +16,7 @@ export class Installation {
     readonly databaseUrl: string,
     readonly demo: boolean,
     readonly close: () => Promise<void>,
+    readonly reviveDatabase: () => Promise<void>,
   ) {}
 
   static async open(environment: Environment, { demo = false } = {}): Promise<Installation> {
@@ -27,7 +28,15 @@ export class Installation {
       await database.release();
       throw error;
     }
-    return new Installation(environment, settings, secretKey, database.url, demo, database.release);
+    return new Installation(
+      environment,
+      settings,
+      secretKey,
+      database.url,
+      demo,
+      database.release,
+      database.revive,
+    );
   }
 }
 
@@ -39,7 +48,11 @@ export async function openStorage(environment: Environment) {
   settings.DATA_DIR = resolve(settings.DATA_DIR);
   await makeDataDir(settings.DATA_DIR);
   const database = settings.DATABASE_URL
-    ? { url: settings.DATABASE_URL, release: () => Promise.resolve() }
+    ? {
+        url: settings.DATABASE_URL,
+        release: () => Promise.resolve(),
+        revive: () => Promise.resolve(),
+      }
     : await startBuiltInDatabase(
         settings.DATA_DIR,
         await keptSecret(join(settings.DATA_DIR, 'database-password')),

@@ -22,7 +22,11 @@ export function paging<Row>(query: PageQuery, { by, direction, of }: Order<Row>)
     after: query.cursor === undefined ? undefined : afterCursor(query.cursor, by, direction),
     orderBy: by.map((column) => (direction === 'asc' ? asc(column) : desc(column))),
     limit: size + 1,
-    page<Found extends Row, Item>(rows: Found[], toItem: (row: Found) => Item): Page<Item> {
+    page<Found extends Row, Item>(
+      this: void,
+      rows: Found[],
+      toItem: (row: Found) => Item,
+    ): Page<Item> {
       const last = rows.length > size ? rows[size - 1] : undefined;
       return {
         items: rows.slice(0, size).map((row) => toItem(row)),

@@ -71,7 +71,11 @@ export class ClusterBus implements BeforeApplicationShutdown {
     this.client = undefined;
     while (!this.client && !this.stopped) {
       await sleep(RECONNECT_MS);
-      if (!this.stopped) await this.onModuleInit().catch(() => undefined);
+      if (this.stopped) return;
+      await this.installation
+        .reviveDatabase()
+        .then(() => this.onModuleInit())
+        .catch(() => undefined);
     }
     // What this process published meanwhile was lost to the others too.
     if (!this.stopped) this.publish(Resync, null);
