@@ -73,6 +73,10 @@ export async function pageOfContacts<Row extends { id: string }, Item>(
       .limit(limit)) as Row[];
   if (!query.q) return page(await read(undefined), toItem);
 
+  // An address ends in words that most rows share, such as "com", which makes the text index slow.
+  const addressed = query.q.includes('@') ? await read(eq(table.email, query.q.toLowerCase())) : [];
+  if (addressed.length > 0) return page(addressed, toItem);
+
   const matches = matchesContact(table, query.q);
   const oldestRecent = db
     .select({ id: table.id })

@@ -103,6 +103,8 @@ export class CustomersService {
   /** Moves all of one customer's history to another, whose own details win. */
   merge({ orgId }: Actor, fromId: string, intoId: string): Promise<CustomerRow> {
     return this.database.transaction(async (tx) => {
+      // In one order, or two merges in opposite directions would wait for each other.
+      await this.lock(tx, orgId, fromId < intoId ? fromId : intoId);
       const from = await this.lock(tx, orgId, fromId);
       if (fromId === intoId)
         throw invalidField('intoId', 'same_customer', 'Choose another customer');

@@ -104,6 +104,27 @@ describe('customers', () => {
     await agent.request('get', `/customers/${customerId}`).expect(404);
   });
 
+  it('merge once when two agents merge them in opposite directions', async () => {
+    const { admin } = await server.company();
+    for (let round = 0; round < 5; round++) {
+      const add = () => admin.post('/customers', { name: 'Ana', email: 'ana@example.com' });
+      const [one, other] = [await add(), await add()];
+      const merge = (from, into) =>
+        admin.request('post', `/customers/${from.id}/merge`).send({ intoId: into.id });
+      const answers = await Promise.all([merge(one, other), merge(other, one)]);
+      expect(answers.map(({ status }) => status).sort()).toEqual([200, 404]);
+    }
+    expect(await admin.list('/customers')).toHaveLength(5);
+  });
+
+  it('are found by a whole address exactly, and by part of one loosely', async () => {
+    const { admin } = await server.company();
+    await admin.post('/customers', { name: 'Ana', email: 'ana@example.com' });
+    await admin.post('/customers', { name: 'Ana Lima', email: 'lima@example.com' });
+    expect(names(await admin.list('/customers?q=ANA@example.com'))).toEqual(['Ana']);
+    expect(names(await admin.list('/customers?q=lima@exam'))).toEqual(['Ana Lima']);
+  });
+
   it('are exported and erased whole, and both are audited', async () => {
     const company = await server.company();
     const { admin } = company;

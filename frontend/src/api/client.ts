@@ -14,6 +14,16 @@ export const http = axios.create({ timeout: TIMEOUT_MS });
 
 const bearer = () => `Bearer ${useSession.getState().token ?? ''}`;
 
+/** A refused download brings its reason as bytes. */
+function errorBodyOf(data: Partial<ErrorBody> | ArrayBuffer | undefined) {
+  if (!(data instanceof ArrayBuffer)) return data;
+  try {
+    return JSON.parse(new TextDecoder().decode(data)) as Partial<ErrorBody>;
+  } catch {
+    return undefined;
+  }
+}
+
 http.interceptors.request.use((config) => {
   config.baseURL = `${useSession.getState().serverUrl}/api`;
   config.headers.Authorization = bearer();
@@ -34,10 +44,11 @@ http.interceptors.response.use(
     if (isUnreachable)
       throw new ApiError(0, { code: 'unreachable', message: commonT('unreachable') });
 
+    const answer = errorBodyOf(response.data);
     const body = {
       code: 'unexpected',
       message: commonT('unexpected'),
-      ...(response.data?.code ? response.data : {}),
+      ...(answer?.code ? answer : {}),
     };
     const refusal = new ApiError(response.status, body);
     // A late 401 for an earlier token must not end the present session.

@@ -104,6 +104,9 @@ translateRefusals({
   file_too_large: '文件不能超过 25 MB',
   file_empty: '文件是空的',
   unknown_department: '部门不存在',
+  private_address: '这是内网地址，需由运维人员通过 ALLOWED_PRIVATE_NETWORKS 允许',
+  bad_value: '有一个值无法使用',
+  unreadable: '无法读取该请求',
   unavailable: '服务器暂时不可用，请稍后重试',
   internal: '服务器出错了',
 });

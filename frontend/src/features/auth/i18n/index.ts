@@ -62,6 +62,7 @@ translateRefusals({
   code_expired: '验证码已过期，请重新获取',
   too_many_codes: '获取验证码过于频繁，请稍后再试',
   passkey_refused: '通行密钥未被接受，请使用邮箱验证码',
+  code_taken: '此公司代码已被使用',
   link_used: '此链接已使用或已过期',
   already_set_up: '此服务器已完成设置，请直接登录',
   bad_setup_link: '请打开服务器显示的设置链接',
