@@ -40,10 +40,13 @@ test('acceptance check 11: an offline message shows as sending, outlives a resta
   await inbox.send('Second');
   await visitor.say('Hello?');
 
-  await page.reload();
+  // No start may use up a try.
+  for (let start = 0; start < 3; start++) {
+    await page.reload();
+    await expect(page.getByText('You are offline')).toBeVisible();
+  }
   await expect(inbox.message('Where is my order?')).toBeVisible();
   await expect(inbox.message('First')).toContainText('Sending');
-  await expect(page.getByText('You are offline')).toBeVisible();
   await checkScreen(page, 'conversation-offline');
   expect(await received()).toEqual([]);
 

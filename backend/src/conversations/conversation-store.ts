@@ -102,7 +102,12 @@ export class ConversationStore {
     const now = this.clock.now();
     const implied: Record<typeof state, ConversationChanges> = {
       bot: { assigneeId: null, handoff: null },
-      queued: { assigneeId: null, firstQueuedAt: before.firstQueuedAt ?? now },
+      queued: {
+        assigneeId: null,
+        firstQueuedAt: before.firstQueuedAt ?? now,
+        // A customer whom an agent left unanswered does not go to the back of the Queue.
+        stateSince: (before.state === 'active' && before.waitingSince) || now,
+      },
       active: {},
       closed: { closedAt: now, waitingSince: null, unreadCount: 0, readSeq: before.lastSeq },
     };

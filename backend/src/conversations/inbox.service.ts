@@ -65,18 +65,18 @@ export class Inbox {
   }
 
   async list(actor: Actor, query: ConversationQuery): Promise<Page<FoundConversation>> {
-    const { after, orderBy, limit, page } = paging(query, ORDERS[query.view ?? 'all']);
+    const pages = paging(query, ORDERS[query.view ?? 'all']);
     const where = and(
       await this.matching(actor, query),
       query.view && inView(actor)[query.view],
-      after,
+      pages.after,
     );
     const rows = await this.store
       .select(this.database.db, where)
-      .orderBy(...orderBy)
-      .limit(limit);
+      .orderBy(...pages.orderBy)
+      .limit(pages.limit);
     const hits = query.q ? await this.search.hitsIn(rows, query.q) : undefined;
-    return page(rows, (row) => ({ ...toConversation(row), hit: hits?.get(row.id) }));
+    return pages.page(rows, (row) => ({ ...toConversation(row), hit: hits?.get(row.id) }));
   }
 
   async counts(actor: Actor, query: ConversationQuery): Promise<InboxCounts> {

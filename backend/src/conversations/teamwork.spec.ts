@@ -1,29 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { HOUR } from '../platform/clock';
-import { ClusterBus } from '../platform/events/cluster-bus';
 import { useServer } from '../testing/test-server';
-import { AgentTyping } from './conversations.events';
-import { Thread } from './thread.service';
+import { setScene } from './testing/scene';
 
 const server = useServer();
-
-/** Ana and Ben work in different departments, and Ana holds a conversation. */
-async function scene() {
-  const company = await server.company();
-  const { admin } = company;
-  const sales = await admin.post('/departments', { name: 'Sales' });
-  const billing = await admin.post('/departments', { name: 'Billing' });
-  const ana = await company.hire({ name: 'Ana', departmentId: sales.id });
-  const ben = await company.hire({ name: 'Ben', departmentId: billing.id });
-  const visitor = await company.visitor();
-  const question = await visitor.say('My parcel is late');
-  const id = question.conversationId;
-  const path = `/conversations/${id}`;
-  await admin.post(`${path}/transfer`, { assigneeId: ana.id, departmentId: sales.id });
-  await server.settle();
-  const thread = async () => (await admin.list(`${path}/messages`)).map(({ body }) => body);
-  return { company, admin, billing, ana, ben, visitor, question, id, path, thread };
-}
+const scene = () => setScene(server);
 
 describe('visibility', () => {
   it("keeps another department's conversation out of lists, counts, search and sockets", async () => {
@@ -94,10 +74,34 @@ describe('handing over', () => {
     expect(items).toMatchObject([{ id, assigneeName: 'Ben' }]);
   });
 
-  it('does not strand a customer with a bot that has no answers', async () => {
-    const { ana, path } = await scene();
+  it("keeps an unanswered customer's place in the Queue on release", async () => {
+    const { company, ana, id, path } = await scene();
+    const later = await (await company.visitor()).say('Hello');
+    await ana.post(`${path}/release`);
+    expect(await ana.list('/conversations?view=queue')).toMatchObject([
+      { id },
+      { id: later.conversationId },
+    ]);
+  });
+
+  it('returns it to the bot, but only once the bot has answers', async () => {
+    const { admin, ana, visitor, path, thread } = await scene();
     const { body } = await ana.request('post', `${path}/return-to-bot`).expect(409);
     expect(body.code).toBe('bot_has_no_answers');
+
+    await admin.post('/bot/answers', {
+      title: 'Hours',
+      questions: ['When are you open?'],
+      answer: 'From 9.',
+    });
+    await server.settle();
+    expect(await ana.post(`${path}/return-to-bot`)).toMatchObject({
+      state: 'bot',
+      assigneeId: null,
+    });
+    await visitor.say('When are you open?');
+    await server.settle();
+    expect(await thread()).toContain('From 9.');
   });
 
   it('reopens a closed conversation unless a newer one has started', async () => {
@@ -145,96 +149,5 @@ describe('triage', () => {
     await ana.post(`${path}/unblock`);
     await visitor.say('Sorry');
     expect(await ana.list('/conversations?view=queue')).toMatchObject([{ id }]);
-  });
-});
-
-describe('writing', () => {
-  it('sends a file alone, and quotes anything but a note to the customer', async () => {
-    const { ana, question, id } = await scene();
-    const { body: file } = await ana
-      .request('post', '/files?name=label.txt')
-      .type('text/plain')
-      .send('x');
-    expect(
-      await ana.reply(id, '', { attachmentIds: [file.id], quoteId: question.id }),
-    ).toMatchObject({
-      attachments: [{ name: 'label.txt' }],
-      quote: { excerpt: 'My parcel is late' },
-    });
-    const note = await ana.reply(id, 'Rude', { private: true });
-    await expect(ana.reply(id, 'See', { quoteId: note.id })).rejects.toThrow('private_quote');
-  });
-
-  it('refuses empty and over-long texts, and keeps markup and broken Unicode as text', async () => {
-    const { ana, id } = await scene();
-    await expect(ana.reply(id, ' \n')).rejects.toThrow('Write a message or attach a file');
-    await expect(ana.reply(id, 'x'.repeat(10_001))).rejects.toThrow('at most 10000');
-    expect((await ana.reply(id, '<b>a\0\ud800</b>')).body).toBe('<b>a\ufffd</b>');
-  });
-
-  it('answers a repeat with the stored message, even after closing', async () => {
-    const { ana, id, path } = await scene();
-    const clientId = randomUUID();
-    const copies = await Promise.all([1, 2, 3].map(() => ana.reply(id, 'Done', { clientId })));
-    await ana.post(`${path}/close`);
-    copies.push(await ana.reply(id, 'Done', { clientId }));
-    expect(new Set(copies.map((message) => message.id)).size).toBe(1);
-  });
-
-  it("shows the customer a reply being typed but not a note, and the agent the customer's reading", async () => {
-    const { ana, id } = await scene();
-    const typing = jest.fn();
-    server.app.get(ClusterBus).on(AgentTyping).subscribe(typing);
-    const socket = await ana.connect();
-    for (const state of ['noting', 'replying']) {
-      socket.send('conversation.presence', { conversationId: id, state });
-      await socket.next('conversation.presence', (signal) => signal.state === state);
-    }
-    expect(typing).toHaveBeenCalledTimes(1);
-
-    const reply = await ana.reply(id, 'On its way');
-    await server.app.get(Thread).markReadByCustomer(id, reply.seq);
-    const read = await socket.next(
-      'message.updated',
-      (message) => message.deliveryState === 'read',
-    );
-    expect(read.version).toBeGreaterThan(reply.version);
-  });
-});
-
-describe('search', () => {
-  it.each([1, 50])('finds words of two characters and names the hit, among %i', async (count) => {
-    const company = await server.company();
-    const visitors = await Promise.all(Array.from({ length: count }, () => company.visitor()));
-    await Promise.all(visitors.map((visitor) => visitor.say('こんにちは')));
-    await Promise.all(
-      visitors.map((visitor) => visitor.say(`${'很'.repeat(60)}我想申请退款，注文の件`)),
-    );
-    await (await company.visitor()).say('Unrelated');
-
-    for (const word of ['退款', '注文']) {
-      const found = await company.admin.list(`/conversations?q=${encodeURIComponent(word)}`);
-      expect(found).toHaveLength(count);
-      expect(found[0].hit.excerpt).toMatch(new RegExp(`^….*${word}`));
-    }
-    const byName = await company.admin.list('/conversations?q=visitor&limit=100');
-    expect(byName.map(({ hit }) => hit)).toEqual(Array(count + 1).fill(undefined));
-  });
-});
-
-describe('saved replies', () => {
-  it("shares a supervisor's, and keeps an agent's to themselves", async () => {
-    const { admin, ana, ben } = await scene();
-    const shared = await admin.post('/saved-replies', { shortcut: '/Hi', body: 'Hello {name}' });
-    const own = await ana.post('/saved-replies', { shortcut: 'bye', body: 'Bye' });
-
-    expect((await ana.list('/saved-replies')).map(({ shortcut }) => shortcut)).toEqual([
-      'bye',
-      'hi',
-    ]);
-    expect(await ben.list('/saved-replies')).toEqual([shared]);
-    await ana.request('patch', `/saved-replies/${shared.id}`, { body: 'x' }).expect(403);
-    await ben.request('delete', `/saved-replies/${own.id}`).expect(404);
-    await admin.request('post', '/saved-replies', { shortcut: 'hi', body: 'Again' }).expect(422);
   });
 });

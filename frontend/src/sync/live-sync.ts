@@ -80,7 +80,12 @@ export function startLiveSync(
   running.add(returns.subscribe(() => realtime.wake()));
   running.add(useOnline.subscribe((online) => outbox.setOnline(online)));
   running.add(settleFromThreads(outbox, sync.cache));
-  outbox.setOnline(useOnline.getState());
+  // The app assumes that it is online until a request fails; a try must not be spent on finding out.
+  outbox.setOnline(false);
+  void api
+    .get('/health')
+    .catch(() => undefined)
+    .then(() => outbox.setOnline(useOnline.getState()));
   Promise.all([outbox.open(meId), openDrafts(meId)]).catch(console.warn);
   void current?.restored.then(() => {
     if (running.closed) return;

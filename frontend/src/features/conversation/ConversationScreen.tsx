@@ -3,7 +3,7 @@ import type { Message } from '@contact-center/contract/messages';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useDeferredValue, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState, ScrollView, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { useChannelName } from '@/components/ChannelIcon';
@@ -14,12 +14,15 @@ import { Text } from '@/components/Text';
 import { InboxPane } from '@/features/inbox/InboxPane';
 import { useCommonT } from '@/i18n/common';
 import { AboveKeyboard } from '@/platform/Root';
+import { useOutboxItems } from '@/sync/app-outbox';
+import { MESSAGE_KIND, type MessageWrite } from '@/sync/conversations/message-writes';
 import { useCached, useConversationSync } from '@/sync/useLiveSync';
-import { makeStyles, space, useIsWide } from '@/theme';
+import { makeStyles, space, TOUCH_TARGET, useIsWide } from '@/theme';
 import { ConversationMenu } from './actions/ConversationMenu';
 import { Composer } from './composer/Composer';
 import { ContextPane } from './context/ContextPane';
 import { useT } from './i18n';
+import { PendingBubble } from './thread/MessageBubble';
 import { Thread } from './thread/Thread';
 import { usePresence } from './usePresence';
 
@@ -47,7 +50,10 @@ function OpenConversation({
     watchAppState,
     () => AppState.currentState !== 'background',
   );
-  const isWatching = useIsFocused() && isInFront;
+  const isFocused = useIsFocused();
+  const isWatching = isFocused && isInFront;
+  // The menu brings other features' data, which can wait until the thread is drawn.
+  const isDrawn = useDeferredValue(true, false);
   const { viewers, typists } = usePresence(id, customerName, isWatching);
   const [showsDetails, setShowsDetails] = useState(false);
   const presence = [
@@ -70,7 +76,11 @@ function OpenConversation({
                   onPress={() => setShowsDetails(true)}
                 />
               )}
-              <ConversationMenu conversation={conversation} />
+              {isDrawn ? (
+                <ConversationMenu conversation={conversation} />
+              ) : (
+                <View style={styles.menuPlace} />
+              )}
             </>
           }
         />
@@ -82,7 +92,7 @@ function OpenConversation({
         </Text>
         <Composer conversation={conversation} />
       </AboveKeyboard>
-      {showsDetails && isWatching && (
+      {showsDetails && isFocused && (
         <Sheet title={t('details')} onClose={() => setShowsDetails(false)}>
           <ContextPane conversation={conversation} />
         </Sheet>
@@ -97,6 +107,7 @@ function NotOpen({ id }: { id: string }) {
   const styles = useStyles();
   const sync = useConversationSync();
   const error = useCached(({ errors }) => errors[id]);
+  const unsent = useOutboxItems<MessageWrite>(MESSAGE_KIND, id);
   const isGone = useCached(({ gone }) => gone[id]);
   return (
     <View style={styles.surface}>
@@ -110,6 +121,11 @@ function NotOpen({ id }: { id: string }) {
       ) : (
         <Pending query={{ error, reload: () => sync.threads.refresh(id) }} />
       )}
+      <ScrollView>
+        {unsent.map((item) => (
+          <PendingBubble key={item.id} item={item} />
+        ))}
+      </ScrollView>
     </View>
   );
 }
@@ -147,6 +163,7 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  menuPlace: { width: TOUCH_TARGET },
   presence: { minHeight: 18, flexShrink: 0, paddingHorizontal: space.md },
   side: { padding: space.lg },
 }));

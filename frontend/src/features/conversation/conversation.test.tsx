@@ -106,6 +106,26 @@ it('holds a reply while offline, and sends it before closing', async () => {
   expect(calls).toEqual(['Goodbye', 'Goodbye', 'close']);
 });
 
+it('keeps a refused reply in sight after its conversation has gone to another team', async () => {
+  const { emitter } = await launch('/inbox/c1', conversationWith({}));
+  const refusal = { code: 'not_found', message: 'Conversation not found' };
+  server().on('POST /conversations/c1/messages', () => [404, refusal]);
+  fireEvent.changeText(screen.getByLabelText('Reply'), 'Too late');
+  press('Send');
+  await pass();
+  server().on('GET /conversations', () => page([]));
+  server().on('GET /conversations/c1', () => [404, refusal]);
+  act(() => emitter.emit('conversation.removed', { id: 'c1' }));
+  press('Back');
+  expect(await screen.findByText('A message was not sent')).toBeTruthy();
+
+  press('Show');
+  expect(await screen.findByText('Too late')).toBeTruthy();
+  expect(screen.getByText('Failed: Conversation not found')).toBeTruthy();
+  press('Discard');
+  expect(screen.queryByText('Too late')).toBeNull();
+});
+
 it('keeps an over-long draft and says how much is too much', async () => {
   await launch('/inbox/c1', conversationWith({}));
   fireEvent.changeText(screen.getByLabelText('Reply'), 'x'.repeat(10_005));

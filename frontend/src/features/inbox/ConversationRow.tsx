@@ -1,7 +1,7 @@
 import type { FoundConversation } from '@contact-center/contract/conversations';
 import User from 'lucide-react-native/icons/user';
 import moment from 'moment';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useMe } from '@/api/session';
 import { ChannelIcon } from '@/components/ChannelIcon';
 import { Badge, Chip } from '@/components/Chip';
@@ -34,10 +34,14 @@ interface ConversationRowProps {
   conversation: FoundConversation;
   selected?: boolean;
   actions?: ReactNode;
-  onPress: () => void;
+  onPress: (id: string) => void;
 }
 
-export function ConversationRow({ conversation, ...card }: ConversationRowProps) {
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+  onPress,
+  ...card
+}: ConversationRowProps) {
   const t = useInboxT();
   const me = useMe();
   const { id, state, assigneeId, assigneeName, lastMessage, waitingSince, unreadCount, hit } =
@@ -49,6 +53,7 @@ export function ConversationRow({ conversation, ...card }: ConversationRowProps)
   return (
     <RowCard
       {...card}
+      onPress={() => onPress(id)}
       testID="conversation-row"
       title={conversation.customerName}
       stripe={assigneeId ? personColor(assigneeId) : 'transparent'}
@@ -80,4 +85,4 @@ export function ConversationRow({ conversation, ...card }: ConversationRowProps)
       </Row>
     </RowCard>
   );
-}
+});

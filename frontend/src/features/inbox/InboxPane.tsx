@@ -24,6 +24,7 @@ import { FilterSheet } from './FilterSheet';
 import { useInboxT } from './i18n';
 import { useInboxChoice } from './inbox-choice';
 import { InboxRows } from './InboxRows';
+import { UnsentNotice } from './UnsentNotice';
 
 const TABS = ['mine', 'queue', 'bot', 'closed', 'team'] as const;
 const choose = useInboxChoice.setState;
@@ -74,6 +75,7 @@ export function InboxPane({ openId }: { openId?: string }) {
           onPress={() => setFiltering(true)}
         />
       </Row>
+      <UnsentNotice onOpen={(id) => open(id, { seq: undefined })} />
       {q ? (
         <PagedList
           list={found}

@@ -4,7 +4,15 @@ import { hasRole } from '@contact-center/contract/organization';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import {
+  lazy,
+  Suspense,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useMe } from '@/api/session';
 import { Button, IconButton } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
@@ -38,6 +46,13 @@ export function InboxRows({ list, openId, empty, onOpen }: InboxRowsProps) {
     setTicked(
       chosen?.includes(id) ? chosen.filter((other) => other !== id) : [...(chosen ?? []), id],
     );
+
+  // One function for good, so that an event redraws only its own row.
+  const latestOnOpen = useRef(onOpen);
+  useLayoutEffect(() => {
+    latestOnOpen.current = onOpen;
+  });
+  const open = useCallback((id: string) => latestOnOpen.current(id), []);
 
   const actionOf = ({ id, customerName: name }: Conversation) =>
     chosen ? (
@@ -82,7 +97,7 @@ export function InboxRows({ list, openId, empty, onOpen }: InboxRowsProps) {
             conversation={conversation}
             selected={chosen ? chosen.includes(conversation.id) : conversation.id === openId}
             actions={mayReassign && actionOf(conversation)}
-            onPress={() => (chosen ? toggle : onOpen)(conversation.id)}
+            onPress={chosen ? toggle : open}
           />
         )}
       />

@@ -6,6 +6,7 @@ import { ConversationCache } from './cache';
 import type { ConversationApi } from './conversation-api';
 import { filterOf, type InboxList } from './inbox-rules';
 import { ListSync, rowsOf } from './list-sync';
+import { pruned } from './prune';
 import { ThreadSync } from './thread-sync';
 
 const MINE: InboxList = { view: 'mine' };
@@ -103,6 +104,11 @@ export class ConversationSync {
       ...[...this.shownLists].map((list) => this.lists.refresh(list)),
       this.refreshCounts(),
     ]);
+    const shown = {
+      lists: [...this.shownLists],
+      threadIds: [...this.shownThreads].map(({ id }) => id),
+    };
+    this.cache.store.setState(pruned(this.cache.state, shown, this.meId));
     // The person's own threads are kept readable for the next time that the device is offline.
     const mine = rowsOf(this.cache.state, MINE, null, this.meId).slice(0, PREFETCHED_THREADS);
     for (const { id } of mine) if (this.threads.isBehind(id)) await this.threads.refresh(id);

@@ -2,6 +2,7 @@ import { memoryStorage } from '../testing/memory-storage';
 import { ConversationCache } from './cache';
 import { listKey } from './inbox-rules';
 import { boundedCopy, CACHE_KEY, restoreCache } from './persistence';
+import { pruned } from './prune';
 
 function crowdedCache(body: string) {
   const cache = new ConversationCache();
@@ -24,6 +25,14 @@ it("keeps each view's first page and the ends of the last opened threads", () =>
   expect(threads.c199.messages.map(({ seq }) => seq)).toEqual(
     Array.from({ length: 50 }, (_, index) => 31 + index),
   );
+});
+
+it('forgets what is neither listed, shown nor recent', () => {
+  const cache = crowdedCache('Hi');
+  cache.put('lists', listKey({ view: 'queue' }), { pages: 1, nextCursor: 'on', edge: '1009 c9' });
+  const { conversations, threads } = pruned(cache.state, { lists: [], threadIds: ['c50'] }, 'me');
+  expect(Object.keys(conversations)).toHaveLength(10 + 1 + 30);
+  expect([threads.c50?.openedAt, threads.c51]).toEqual([50, undefined]);
 });
 
 it('stays under 2 MB with long Chinese messages', () => {

@@ -5,10 +5,10 @@ import type { KeyValueStorage } from '../outbox-types';
 import { EMPTY_CACHE, type CacheState, type ConversationCache } from './cache';
 import { filterKey, listKey } from './inbox-rules';
 import { rowsOf } from './list-sync';
+import { latestThreads } from './prune';
 
 export const CACHE_KEY = 'conversations';
 const SAVE_EVERY_MS = 500;
-const MAX_THREADS = 30;
 /** With the rows, this stays under Android's 2 MB for one stored value, in any script. */
 const THREAD_CHARACTERS = 450_000;
 
@@ -27,8 +27,7 @@ export function boundedCopy(state: CacheState, meId: string): CacheState {
   if (counts) copy.counts[filterKey({})] = counts;
 
   let room = THREAD_CHARACTERS;
-  const threads = Object.entries(state.threads).sort(([, a], [, b]) => b.openedAt - a.openedAt);
-  for (const [id, { messages, openedAt }] of threads.slice(0, MAX_THREADS)) {
+  for (const [id, { messages, openedAt }] of latestThreads(state)) {
     const conversation = state.conversations[id];
     const kept = messages.slice(-DEFAULT_PAGE_SIZE);
     const size = JSON.stringify(kept).length;

@@ -34,7 +34,8 @@ export class ThreadSync {
       if (this.cache.state.gone[id]) return;
       const first = items[0]?.seq ?? 0;
       const messages = this.messagesOf(id).filter(({ seq }) => seq >= first);
-      const openedAt = this.cache.state.threads[id]?.openedAt ?? 0;
+      const openedAt =
+        this.cache.state.threads[id]?.openedAt ?? Date.parse(conversation.lastMessageAt);
       this.cache.put('threads', id, { messages, openedAt });
       this.cache.putMessages(id, items);
     });

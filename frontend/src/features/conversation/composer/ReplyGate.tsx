@@ -7,6 +7,7 @@ import { Confirm } from '@/components/Confirm';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useInboxChoice } from '@/features/inbox/inbox-choice';
+import { changeDraft, draftOf } from '@/sync/drafts';
 import { useConversationWrite } from '../actions/useConversationWrite';
 import { useT } from '../i18n';
 
@@ -24,6 +25,7 @@ export function ReplyGate({
   const [isAsking, setAsking] = useState(false);
   const write = useConversationWrite(id, () => {
     setAsking(false);
+    if (!draftOf(id).text) changeDraft(id, { private: false });
     useInboxChoice.setState({ view: 'mine' });
   });
   const accept = () => write.run({ verb: 'accept' });
