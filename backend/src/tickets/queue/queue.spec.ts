@@ -71,7 +71,7 @@ describe('running a queue', () => {
     await edit(admin, old, { addTags: ['airship'] });
     await server.database.pool.query(
       `insert into tickets (id, org_id, number, title, status, priority, source, status_changed_at, created_at, updated_at)
-       select gen_random_uuid(), $1, n, 'Filler', 'closed', 'low', 'import', $2, $2, $2 from generate_series(2, 3100) n`,
+       select gen_random_uuid(), $1, n, 'Filler', 'closed', 'low', 'import', $2, $2, $2 from generate_series(2, 6100) n`,
       [id, inHours(1)],
     );
     expect(await titles(admin, 'q=zepp')).toEqual(['Zeppelin']);

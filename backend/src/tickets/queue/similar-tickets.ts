@@ -12,7 +12,7 @@ import { firstWithWords } from './word-match';
 
 const STOP_WORDS = new Set([...eng, 'not', 'no', 'please', 're', 'fwd', 'fw']);
 const MAX_KEY_WORDS = 8;
-const CANDIDATES = 200;
+const CANDIDATES = 100;
 const SHOWN = 3;
 const MIN_LIKENESS = 0.4;
 const SAME_CUSTOMER_BONUS = 0.2;

@@ -6,7 +6,7 @@ import { inArray, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { tickets } from '../tickets.tables';
 
-const WALKED_AT_MOST = 3000;
+const WALKED_AT_MOST = 6000;
 
 interface Listing {
   where: SQL | undefined;
