@@ -55,7 +55,9 @@ test('a ticket from a chat is worked through to the customer’s rating', async 
   const visitor = await company.visitor();
   const { conversationId } = await visitor.say('My new kettle leaks at the base');
 
-  const page = await open(ana, `/tickets/new?conversationId=${conversationId}`);
+  const page = await open(ana, `/inbox/${conversationId}`);
+  await button(page, 'More actions').last().click();
+  await button(page, 'Create ticket').click();
   await expect(field(page, 'Title')).toHaveValue('My new kettle leaks at the base');
   await expect(shown(page, 'Kettle leaks at the lid')).toBeVisible();
   await button(page, 'Create ticket').click();
@@ -92,6 +94,8 @@ test('a ticket from a chat is worked through to the customer’s rating', async 
   if (isPhone) await page.getByRole('tab', { name: 'Details' }).click();
   await expect(shown(page, 'Rated 5 of 5')).toBeVisible();
   await checkScreen(page, 'ticket-details');
+  await button(page, 'Open the conversation').click();
+  if (!isPhone) await expect(shown(page, '#2, from this conversation')).toBeVisible();
 });
 
 test('two people see each other, and a stale edit keeps its draft @desktop', async ({
@@ -209,4 +213,15 @@ test('an admin adds an SLA policy and a custom field @phone', async ({ company, 
   await button(page, 'Save').last().click();
   await expect(shown(page, 'Choice · Bug, Question')).toBeVisible();
   await checkScreen(page, 'ticket-settings');
+});
+
+test("a ticket is opened from the customer's page, and listed there @phone", async ({ company, open }) => {
+  const { id } = await company.admin.post('/customers', { name: 'Li Wei', email: 'li@example.com' });
+  const page = await open(company.admin, `/customers/${id}`);
+  await button(page, 'New ticket').click();
+  await expect(button(page, 'Customer: Li Wei')).toBeVisible();
+  await field(page, 'Title').fill('Wrong size');
+  await button(page, 'Create ticket').click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('link', { name: /Wrong size/ })).toBeVisible();
 });

@@ -112,7 +112,12 @@ export class TicketOpener {
     const now = this.clock.now();
     const rows: TicketRow[] = [];
     for (const { createdAt = now, resolvedAt, externalId = null, ...input } of inputs) {
-      const blank: TicketRow = { ...blankTicket(orgId, createdAt), source: 'import', externalId };
+      // The importer found these in the organisation, so they are not looked up row by row.
+      const { assigneeId = null, departmentId = null, customerId = null } = input;
+      const blank: TicketRow = {
+        ...blankTicket(orgId, createdAt),
+        ...{ source: 'import', externalId, assigneeId, departmentId, customerId },
+      };
       const row = await this.editor.edited(tx, blank, input, resolvedAt ?? createdAt);
       rows.push({ ...row, sentAlerts: row.dueAt && row.dueAt < now ? ['overdue'] : [] });
     }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
+import { insertMany } from '../imports/insert-many';
 import { canSee, scopeOf, type Actor, type RecordScope } from '../platform/access/policy';
 import { Clock } from '../platform/clock';
 import { only, type Db, type Tx } from '../platform/database/database';
@@ -72,17 +73,18 @@ export class TicketStore {
 
   /** Numbers and stores many tickets, and tells no socket. */
   async insertQuietly(tx: Tx, orgId: string, rows: TicketRow[], actor: TicketActor): Promise<void> {
-    let number = await this.takeNumbers(tx, orgId, rows.length);
-    for (const row of rows) {
-      const events = [newEvent(row, actor, { kind: 'created' }, row.createdAt)];
-      await this.write(
-        tx,
-        insertTicket,
-        { ...row, number: number++ },
-        events,
-        ticketWords(row, []),
-      );
-    }
+    const first = await this.takeNumbers(tx, orgId, rows.length);
+    const { settings } = await this.setups.of(tx, orgId);
+    const numbered = rows.map((row, index) => ({
+      ...row,
+      ...nextTimes(row, settings.autoCloseDays),
+      number: first + index,
+    }));
+    const events = rows.map((row) => newEvent(row, actor, { kind: 'created' }, row.createdAt));
+    const words = rows.map((row) => ({ ticketId: row.id, words: ticketWords(row, []) }));
+    await insertMany(tx, tickets, numbered);
+    await insertMany(tx, ticketEvents, events);
+    await insertMany(tx, ticketSearch, words);
   }
 
   /** Writes `changes` into the locked `ticket`, in memory too, together with these events. */
