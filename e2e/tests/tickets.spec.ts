@@ -215,13 +215,19 @@ test('an admin adds an SLA policy and a custom field @phone', async ({ company, 
   await checkScreen(page, 'ticket-settings');
 });
 
-test("a ticket is opened from the customer's page, and listed there @phone", async ({ company, open }) => {
-  const { id } = await company.admin.post('/customers', { name: 'Li Wei', email: 'li@example.com' });
+test("a ticket is opened from the customer's page, and listed there @phone", async ({
+  company,
+  open,
+}) => {
+  const { id } = await company.admin.post('/customers', {
+    name: 'Li Wei',
+    email: 'li@example.com',
+  });
   const page = await open(company.admin, `/customers/${id}`);
   await button(page, 'New ticket').click();
   await expect(button(page, 'Customer: Li Wei')).toBeVisible();
   await field(page, 'Title').fill('Wrong size');
   await button(page, 'Create ticket').click();
   await button(page, 'Back').click();
-  await expect(page.getByRole('link', { name: /Wrong size/ })).toBeVisible();
+  await expect(button(page, /Wrong size/)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-/** What the Conversation screen and the customer's page show of tickets. */
+/** What the Conversation screen shows of tickets. */
 import type { Conversation } from '@contact-center/contract/conversations';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -12,36 +12,32 @@ import { useT } from './i18n';
 import { useTickets } from './ticket-data';
 import { Reference } from './TicketReferences';
 
-const openForm = (params: Record<string, string>) =>
-  router.push({ pathname: '/tickets/new', params });
+const openForm = ({ id }: Conversation) => router.push(`/tickets/new?conversationId=${id}`);
 
 export function useCreateTicketAction(conversation: Conversation): MenuItem {
-  const onPress = () => openForm({ conversationId: conversation.id });
-  return { label: useT()('createTicket'), icon: TicketIcon, onPress };
+  return { label: useT()('createTicket'), icon: TicketIcon, onPress: () => openForm(conversation) };
 }
 
-/** With a conversation, its own tickets are marked, and a new one is linked to it. */
-export function CustomerTickets({
-  customerId,
-  conversationId,
-}: {
-  customerId: string;
-  conversationId?: string;
-}) {
+/** The customer's tickets, with this conversation's own marked. */
+export function ConversationTickets({ conversation }: { conversation: Conversation }) {
   const t = useT();
-  const list = useTickets({ customerId, limit: 10 });
-  const create = () => openForm(conversationId ? { conversationId } : { customerId });
+  const list = useTickets({ customerId: conversation.customerId, limit: 10 });
+  const add = (
+    <IconButton
+      kind="secondary"
+      icon={Plus}
+      label={t('newTicket')}
+      onPress={() => openForm(conversation)}
+    />
+  );
   return (
-    <Section
-      title={t('tickets')}
-      action={<IconButton kind="secondary" icon={Plus} label={t('newTicket')} onPress={create} />}
-    >
-      {list.items?.map((ticket) => (
+    <Section title={t('tickets')} action={add}>
+      {list.items?.map(({ conversationId, ...ticket }) => (
         <Reference
           key={ticket.id}
           ticket={ticket}
           caption={
-            conversationId && ticket.conversationId === conversationId
+            conversationId === conversation.id
               ? t('fromThisChat', { number: ticket.number })
               : undefined
           }
@@ -53,8 +49,4 @@ export function CustomerTickets({
       )}
     </Section>
   );
-}
-
-export function ConversationTickets({ conversation }: { conversation: Conversation }) {
-  return <CustomerTickets customerId={conversation.customerId} conversationId={conversation.id} />;
 }
