@@ -4,7 +4,7 @@ import {
   type Action,
   type Condition,
 } from '@contact-center/contract/automation';
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { orgReference } from '../organization/organization.tables';
 import { instant, primaryId } from '../platform/database/columns';
 

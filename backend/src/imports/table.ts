@@ -38,6 +38,8 @@ const LENIENT: Options = {
   relax_quotes: true,
   ltrim: true,
   relax_column_count: true,
+  // A row of millions of separators is refused without being built.
+  ignore_last_delimiters: MAX_IMPORT_COLUMNS + 1,
 };
 
 const filled = (cells: string[]) => cells.filter((cell) => cell.trim() !== '').length;

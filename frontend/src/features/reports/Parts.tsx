@@ -160,5 +160,5 @@ const styles = StyleSheet.create({
   full: { width: '100%' },
   name: { width: '25%' },
   cell: { flex: 1 },
-  fact: { minWidth: 68, flexGrow: 1, flexBasis: '20%' },
+  fact: { width: '30%' },
 });

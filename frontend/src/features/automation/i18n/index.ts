@@ -117,4 +117,5 @@ export const { useT } = defineTexts('automation', en, {
 translateRefusals({
   no_room: '最多 {{max}} 个，请先删除一个',
   unknown_ticket: '没有这个工单',
+  nobody_to_assign: '该部门没有可分配的员工',
 });

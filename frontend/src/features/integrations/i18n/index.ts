@@ -1,4 +1,4 @@
-import { defineTexts } from '@/i18n';
+import { defineTexts, translateRefusals } from '@/i18n';
 import { en } from './en';
 
 export const { useT } = defineTexts('integrations', en, {
@@ -48,3 +48,5 @@ export const { useT } = defineTexts('integrations', en, {
   'ticket.commented': '工单公开回复',
   'rule.matched': '规则调用',
 });
+
+translateRefusals({ key_cannot_make_keys: '请登录后再创建 API 密钥' });
