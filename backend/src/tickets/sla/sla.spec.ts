@@ -15,7 +15,7 @@ const alertsOf = async (client, ticket) =>
   (await eventsOf(client, ticket)).flatMap(({ alert }) => alert ?? []);
 
 describe('SLA', () => {
-  it('warns and escalates exactly once, across a restart and two servers', async () => {
+  it('warns and escalates exactly once, also when a newly started server sweeps too', async () => {
     const { admin, hire } = await companyWithPolicy({ firstResponseMinutes: 100 });
     const [agent, supervisor] = [await hire(), await hire({ role: 'supervisor' })];
     const ticket = await agent.post('/tickets', { title: 'Slow', assigneeId: agent.id });
