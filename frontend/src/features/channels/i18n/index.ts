@@ -129,6 +129,9 @@ export const { useT } = defineTexts('channels', en, {
 
 translateRefusals({
   digits: '只能输入数字',
+  channel_off: '此渠道已关闭',
+  nothing_to_test: '此渠道没有可测试的连接',
+  not_a_chat: '此渠道不支持聊天',
   channel_in_use: '此渠道已有会话，请改为关闭',
   reenter_secret: '服务器已更改，请重新输入',
 });
