@@ -68,6 +68,13 @@ test('a match is offered, and merging keeps both histories', async ({ company, o
   expect(await admin.list('/customers')).toHaveLength(1);
 });
 
+test('a long address wraps on the customer’s page @phone', async ({ company, open }) => {
+  const email = 'maximiliana.wolfeschlegelsteinhausen@example.com';
+  const { id } = await company.admin.post('/customers', { name: 'Maximiliana', email });
+  const page = await open(company.admin, `/customers/${id}`);
+  await expect(page.getByText(email)).toBeInViewport({ ratio: 1 });
+});
+
 test('an admin exports a customer, then erases them @phone', async ({ company, open }) => {
   await (await company.visitor()).say('My locker code is plum');
   const [{ customerId }] = await company.admin.list('/conversations');

@@ -56,7 +56,13 @@ export function Fact({ label, children }: PropsWithChildren<{ label: string }>) 
   return (
     <Column gap="xs" align="flex-start">
       <Text variant="overline">{label}</Text>
-      {isText ? <Text selectable>{children}</Text> : (children ?? <Text tone="muted">—</Text>)}
+      {isText ? (
+        <Text selectable style={{ maxWidth: '100%' }}>
+          {children}
+        </Text>
+      ) : (
+        (children ?? <Text tone="muted">—</Text>)
+      )}
     </Column>
   );
 }
