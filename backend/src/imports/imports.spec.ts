@@ -36,6 +36,8 @@ beforeEach(() => {
   });
 });
 
+afterEach(() => server.database.db.delete(departments));
+
 const numbered = (count: number) =>
   ['Name', ...Array.from({ length: count }, (_, index) => `Team ${index}`)].join('\n');
 const stored = (orgId) => server.database.db.$count(departments, eq(departments.orgId, orgId));
