@@ -45,3 +45,24 @@ describe('two servers on one database', () => {
     expect(await socket.closed).toBe(4409);
   });
 });
+
+it('frees the jobs of a runner that lost its connections, and goes on running jobs', async () => {
+  await second.stop();
+  const { pool } = first.database;
+  const heartbeat =
+    "select substr(name, 8) id from leases where name like 'worker:%' and expires_at > now()";
+  const { id } = await eventually(async () => {
+    const { rows } = await pool.query(heartbeat);
+    expect(rows).toHaveLength(1);
+    return rows[0];
+  });
+  // A job as it is left when the answer to its fetch is lost.
+  await pool.query(`begin;
+    select graphile_worker.add_job('mail.send', '{"to": "a@example.com", "subject": "Stranded", "text": ""}');
+    update graphile_worker._private_jobs set locked_by = '${id}', locked_at = now() where payload->>'subject' = 'Stranded';
+    commit`);
+  await pool.query(`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and query ~* '^listen "jobs'`);
+
+  await eventually(() => expect(first.printed.join()).toContain('Stranded'));
+});

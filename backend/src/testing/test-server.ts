@@ -69,6 +69,7 @@ export class TestServer {
 
   async stop() {
     await this.app?.close();
+    this.app = undefined;
   }
 
   get database() {

@@ -2,21 +2,12 @@
 import { and, eq, getTableColumns, sql, type SQL, type WithSubquery } from 'drizzle-orm';
 import { customers } from '../customers/customers.tables';
 import { employees } from '../organization/organization.tables';
-import type { Db } from '../platform/database/database';
+import { perConnection, type Db } from '../platform/database/database';
 import { ticketNumbers, tickets } from './tickets.tables';
 import { ticketColumns } from './tickets.views';
 
 /** Past this many, a ticket's further words are not indexed; a tsvector holds at most 1 MB. */
 const MAX_INDEXED_WORDS = 10_000;
-
-function perConnection<Statement>(prepare: (db: Db) => Statement) {
-  const prepared = new WeakMap<object, Statement>();
-  return (db: Db): Statement => {
-    const statement = prepared.get(db._.session) ?? prepare(db);
-    prepared.set(db._.session, statement);
-    return statement;
-  };
-}
 
 const value = (name: string) => sql`${sql.placeholder(name)}`;
 

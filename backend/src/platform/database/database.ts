@@ -96,3 +96,13 @@ export function only<Row>([row]: Row[]): Row {
 /** Whether a PATCH body sets anything; an update with no values is an SQL error. */
 export const hasChanges = (changes: object) =>
   Object.values(changes).some((value) => value !== undefined);
+
+/** Builds a prepared statement once for each connection, so that transactions can use it too. */
+export function perConnection<Statement>(prepare: (db: Db) => Statement) {
+  const prepared = new WeakMap<object, Statement>();
+  return (db: Db): Statement => {
+    const statement = prepared.get(db._.session) ?? prepare(db);
+    prepared.set(db._.session, statement);
+    return statement;
+  };
+}

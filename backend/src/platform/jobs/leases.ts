@@ -31,6 +31,7 @@ export class Leases implements OnModuleDestroy {
   /** Competes for the lease until `withdraw`. Commands never get one; only servers do. */
   seek(name: string, duty: Duty): void {
     this.duties.set(name, duty);
+    if (this.timer) this.renewSoon();
   }
 
   async withdraw(name: string): Promise<void> {
@@ -38,9 +39,15 @@ export class Leases implements OnModuleDestroy {
     const stopping = this.setHeld(name, false);
     this.duties.delete(name);
     await stopping;
+    // Left as an expired row, for `reap` to find.
     await this.database.db
-      .delete(leases)
-      .where(and(eq(leases.name, name), eq(leases.holder, this.holder)));
+      .insert(leases)
+      .values({ name, holder: this.holder, expiresAt: sql`now()` })
+      .onConflictDoUpdate({
+        target: leases.name,
+        set: { expiresAt: new Date(0) },
+        setWhere: eq(leases.holder, this.holder),
+      });
   }
 
   /** Removes the leases with this prefix whose holders died, and gives their names. */
@@ -56,13 +63,18 @@ export class Leases implements OnModuleDestroy {
     await this.renew();
     this.timer = setInterval(() => {
       if (performance.now() - this.renewedAt > EXPIRY_MS - RENEW_MS) this.settle(new Set());
-      this.renewing ??= this.renew().finally(() => (this.renewing = undefined));
+      this.renewSoon();
     }, RENEW_MS);
   }
 
   async onModuleDestroy(): Promise<void> {
     clearInterval(this.timer);
+    this.timer = undefined;
     await Promise.allSettled([...this.held].map((name) => this.withdraw(name)));
+  }
+
+  private renewSoon(): void {
+    this.renewing ??= this.renew().finally(() => (this.renewing = undefined));
   }
 
   private async renew(): Promise<void> {

@@ -1,8 +1,8 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import * as graphile from 'graphile-worker';
-import { EventEmitter } from 'node:events';
-import type { Pool } from 'pg';
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '../clock';
 import { Installation } from '../config/installation';
 import { newPool } from '../database/connection';
@@ -15,13 +15,15 @@ import { Every } from './timers';
 
 const HEARTBEAT = 'worker:';
 const CONCURRENT_JOBS = 32;
+const RESTART_MS = 500;
+const STOP_MS = 8 * SECOND;
 
 /** Runs jobs in this process, and frees those that a dead process had taken. */
 @Injectable()
 export class Worker implements OnModuleDestroy {
   private readonly logger = new Logger(Worker.name);
-  private runner?: graphile.Runner;
-  private pool?: Pool;
+  private readonly stopping = new AbortController();
+  private supervising?: Promise<void>;
 
   constructor(
     private readonly installation: Installation,
@@ -31,14 +33,75 @@ export class Worker implements OnModuleDestroy {
   ) {}
 
   async start(): Promise<void> {
+    await this.leases.start();
+    this.supervising = this.supervise();
+  }
+
+  /** graphile-worker alone would leave them locked for four hours. */
+  @Every(SECOND)
+  async releaseAbandonedJobs(): Promise<void> {
+    await this.database.transaction(async (tx) => {
+      const dead = await this.leases.reap(tx, HEARTBEAT);
+      if (dead.length === 0) return;
+      const ids = dead.map((name) => name.slice(HEARTBEAT.length));
+      await tx.execute(sql`select graphile_worker.force_unlock_workers(${sql.param(ids)}::text[])`);
+    });
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    this.stopping.abort();
+    await this.supervising;
+  }
+
+  private async supervise(): Promise<void> {
+    const { signal } = this.stopping;
+    while (!signal.aborted) {
+      await this.runUntilTrouble().catch((error: unknown) =>
+        this.logger.warn(rootCause(error).message),
+      );
+      await sleep(RESTART_MS, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  /**
+   * A runner that loses a connection may stop for good, or hold jobs that it never heard of. So it
+   * is replaced, and whatever it had taken is freed as a dead process's would be.
+   */
+  private async runUntilTrouble(): Promise<void> {
+    const trouble = new AbortController();
+    const troubled = once(trouble.signal, 'abort');
+    const retire = () => trouble.abort();
+    this.stopping.signal.addEventListener('abort', retire, { signal: trouble.signal });
+    const pgPool = newPool(this.installation.databaseUrl, CONCURRENT_JOBS);
+    pgPool.on('connect', (client) => client.on('error', retire));
+
+    let heartbeat: string | undefined;
+    let runner: graphile.Runner | undefined;
+    let stopped: Promise<unknown> | undefined;
+    const stop = () => {
+      retire();
+      return (stopped ??= Promise.race([
+        runner?.stop().catch(() => undefined),
+        sleep(STOP_MS, undefined, { ref: false }),
+      ]));
+    };
     const events: graphile.WorkerEvents = new EventEmitter();
-    events.on('pool:create', ({ workerPool }) =>
-      this.leases.seek(HEARTBEAT + workerPool.id, { start() {}, stop() {} }),
-    );
-    this.pool = newPool(this.installation.databaseUrl, CONCURRENT_JOBS);
-    this.runner = await graphile.run({
-      pgPool: this.pool,
-      events,
+    events.on('pool:create', ({ workerPool }) => {
+      heartbeat = HEARTBEAT + workerPool.id;
+      this.leases.seek(heartbeat, { start() {}, stop });
+    });
+    try {
+      runner = await graphile.run({ ...this.runnerOptions(), pgPool, events });
+      await Promise.race([runner.promise, troubled]);
+    } finally {
+      await stop();
+      void pgPool.end();
+      if (heartbeat) await this.leases.withdraw(heartbeat);
+    }
+  }
+
+  private runnerOptions(): graphile.RunnerOptions {
+    return {
       taskList: this.taskList(),
       parsedCronItems: [],
       noHandleSignals: true,
@@ -54,24 +117,7 @@ export class Worker implements OnModuleDestroy {
           failJobBatchDelay: 20,
         },
       },
-    });
-    await this.leases.start();
-  }
-
-  /** graphile-worker alone would leave them locked for four hours. */
-  @Every(SECOND)
-  async releaseAbandonedJobs(): Promise<void> {
-    await this.database.transaction(async (tx) => {
-      const dead = await this.leases.reap(tx, HEARTBEAT);
-      if (dead.length === 0) return;
-      const ids = dead.map((name) => name.slice(HEARTBEAT.length));
-      await tx.execute(sql`select graphile_worker.force_unlock_workers(${sql.param(ids)}::text[])`);
-    });
-  }
-
-  async onModuleDestroy(): Promise<void> {
-    await this.runner?.stop();
-    await this.pool?.end();
+    };
   }
 
   private taskList(): graphile.TaskList {
