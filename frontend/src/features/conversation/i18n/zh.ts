@@ -80,7 +80,7 @@ export const zh: Translated<typeof en> = {
   sameDepartment: '保持不变',
   transferNote: '转接备注',
   status_offline: '离线',
-  status_available: '在线',
+  status_available: '空闲',
   status_busy: '忙碌',
   status_away: '离开',
   status_on_call: '通话中',
