@@ -52,7 +52,8 @@ export class MeController {
   }
 
   @Post('me/passkeys/options')
-  passkeyChallenge(@CurrentActor() actor: Actor) {
+  async passkeyChallenge(@CurrentActor() actor: Actor, @CurrentSessionId() sessionId: string) {
+    await this.sessions.mustBeDevice(sessionId);
     return this.passkeys.challengeToAdd(actor);
   }
 

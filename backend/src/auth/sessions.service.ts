@@ -93,6 +93,12 @@ export class Sessions {
     return { actor: only(await this.actors.of(db, [row])), sessionId: session.id };
   }
 
+  /** An API key must not make itself a way in that would outlive it. */
+  async mustBeDevice(sessionId: string): Promise<void> {
+    if (await this.database.db.$count(sessions, and(isDevice, eq(sessions.id, sessionId)))) return;
+    throw forbidden('not_with_api_key', 'Sign in to do this; an API key cannot');
+  }
+
   async me(actor: Actor): Promise<Me> {
     return toMe(only(await this.actors.accounts(this.database.db, eq(employees.id, actor.id))));
   }

@@ -4,12 +4,13 @@ import type { ApiKey, NewApiKey, WithSecret } from '@contact-center/contract/int
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { sessions } from '../auth/auth.tables';
+import { Sessions } from '../auth/sessions.service';
 import { employees } from '../organization/organization.tables';
 import { ownRecord, type Actor } from '../platform/access/policy';
 import { Clock } from '../platform/clock';
 import { Database, only } from '../platform/database/database';
 import { wholeList } from '../platform/database/paging';
-import { forbidden, found } from '../platform/errors';
+import { found } from '../platform/errors';
 import { Realtime } from '../platform/realtime/realtime';
 import { hashToken, newToken } from '../platform/secrets';
 import { mustHaveRoom } from './limits';
@@ -28,6 +29,7 @@ const toKey = (row: typeof sessions.$inferSelect, employeeName: string): ApiKey 
 @Injectable()
 export class ApiKeys {
   constructor(
+    private readonly signedIn: Sessions,
     private readonly database: Database,
     private readonly realtime: Realtime,
     private readonly clock: Clock,
@@ -45,9 +47,7 @@ export class ApiKeys {
 
   async create(actor: Actor, sessionId: string, { name }: NewApiKey): Promise<WithSecret<ApiKey>> {
     const { db } = this.database;
-    if (await db.$count(sessions, and(IS_KEY, eq(sessions.id, sessionId)))) {
-      throw forbidden('key_cannot_make_keys', 'Sign in to make an API key');
-    }
+    await this.signedIn.mustBeDevice(sessionId);
     await mustHaveRoom(db, sessions, actor.orgId, MAX_API_KEYS, IS_KEY);
     const secret = `cck_${newToken()}`;
     const rows = await db

@@ -16,6 +16,7 @@ it('acts as its maker until it is revoked, however long it lies idle', async () 
   expect((await key.get('/me')).id).toBe(admin.id);
   expect((await key.list('/api-keys'))[0].lastUsedAt).not.toBeNull();
   await key.request('post', '/api-keys', { name: 'Child' }).expect(403);
+  await key.request('post', '/me/passkeys/options').expect(403);
   await (await server.signIn(admin.id)).delete(`/api-keys/${id}`);
   await key.request('get', '/me').expect(401);
 });

@@ -49,4 +49,4 @@ export const { useT } = defineTexts('integrations', en, {
   'rule.matched': '规则调用',
 });
 
-translateRefusals({ key_cannot_make_keys: '请登录后再创建 API 密钥' });
+translateRefusals({ not_with_api_key: '此操作需要登录，不能使用 API 密钥' });
