@@ -1,22 +1,26 @@
 import { Logger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AppModule } from '../app.module';
 import { SignIn } from '../auth/sign-in.service';
 import { SECOND } from '../platform/clock';
 import { Installation } from '../platform/config/installation';
-import { readSettings, Settings, type Environment } from '../platform/config/settings';
+import { readSettings, runsAsRoot, Settings, type Environment } from '../platform/config/settings';
+import { allowPassage } from '../platform/database/built-in';
 import { describeError } from '../platform/errors';
 import { SERVER_OPTIONS, startServing, trackRequests } from '../server';
 
 const withinGrace = (work?: Promise<unknown>) => Promise.race([work, sleep(10 * SECOND)]);
 
 /** The sample company has a database and files of its own, and mails nobody. */
-function demoEnvironment(): Environment {
+async function demoEnvironment(): Promise<Environment> {
   const { DATABASE_URL, SMTP_URL, S3_BUCKET, SECRET_KEY, ...kept } = process.env;
-  return { ...kept, DATA_DIR: join(readSettings(Settings, kept).DATA_DIR, 'demo') };
+  const { DATA_DIR } = readSettings(Settings, kept);
+  if (runsAsRoot() && existsSync(DATA_DIR)) await allowPassage(DATA_DIR);
+  return { ...kept, DATA_DIR: join(DATA_DIR, 'demo') };
 }
 
 export async function serve(demo: boolean): Promise<void> {
@@ -25,7 +29,7 @@ export async function serve(demo: boolean): Promise<void> {
   process.on('unhandledRejection', (error) => Logger.error(describeError(error)));
 
   console.log('Opening the database…');
-  const installation = await Installation.open(demo ? demoEnvironment() : process.env, { demo });
+  const installation = await Installation.open(demo ? await demoEnvironment() : process.env, { demo });
   let app: NestExpressApplication | undefined;
   try {
     app = await NestFactory.create<NestExpressApplication>(

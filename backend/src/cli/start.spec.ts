@@ -1,6 +1,6 @@
 /** The built program itself, as an operator runs it. Build first: npm run build -w backend. */
 import { randomUUID } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Client } from 'pg';
 import { eventually } from '../testing/eventually';
@@ -117,6 +117,7 @@ describe('contact-center start', () => {
 
   it('serves the sample company apart from the real data, with a link for each role', async () => {
     const environment = { ...(await newInstallation()), DATA_DIR: newDataDir() };
+    mkdirSync(environment.DATA_DIR, { mode: 0o700 });
     const server = await ServerProcess.start(environment, '--demo');
     for (const role of ['agent', 'supervisor', 'admin']) {
       const [, linkToken] = await server.printed(new RegExp(`${role} +http\\S+link=(\\S+)`));

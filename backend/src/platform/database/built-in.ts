@@ -68,6 +68,11 @@ export async function startBuiltInDatabase(dataDir: string, password: string) {
   return { url, release, revive };
 }
 
+/** Lets the database's account reach what is inside a folder, without listing it. */
+export async function allowPassage(folder: string): Promise<void> {
+  await chmod(folder, (await stat(folder)).mode | 0o011);
+}
+
 /** PostgreSQL refuses to run as root, so root gives the cluster's folder to another account. */
 async function handOver(dataDir: string, home: string): Promise<Account> {
   const accountOf = async (name: string) => ({
@@ -79,7 +84,7 @@ async function handOver(dataDir: string, home: string): Promise<Account> {
     ? owner
     : await accountOf('postgres').catch(() => accountOf('nobody'));
   await chown(home, uid, gid);
-  await chmod(dataDir, (await stat(dataDir)).mode | 0o011);
+  await allowPassage(dataDir);
   await run('test', ['-w', home], { uid, gid, cwd: '/' }).catch(() => {
     throw new OperatorError(
       `PostgreSQL runs unprivileged and cannot reach ${dataDir}: choose another DATA_DIR`,
