@@ -23,7 +23,7 @@ export class ContactDetails {
   @Nullable() @Text({ max: 40 }) phone?: string | null;
   @Nullable() @Email() email?: string | null;
   @Nullable() @Text({ max: 120 }) company?: string | null;
-  @Optional() @Text({ max: 40, list: 30 }) tags?: string[];
+  @Optional() @Text({ max: 254, list: 100 }) tags?: string[];
   @Nullable() @Uuid() ownerId?: string | null;
 }
 

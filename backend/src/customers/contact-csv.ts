@@ -1,11 +1,11 @@
 import type { Contact, NewCustomer } from '@contact-center/contract/customers';
 import type { InputClass } from '@contact-center/contract/field-schema';
 import { validateInput, type Validated } from '@contact-center/contract/validate';
-import { sql, type SQL } from 'drizzle-orm';
 import type { Cells, Column, ExportColumn } from '../imports/columns';
+import { newId } from '../platform/database/columns';
 import type { Db } from '../platform/database/database';
 import { BAD_PHONE } from './contact-details.service';
-import { sharesDetails, type ContactTable, type Reachable } from './contact-search';
+import { contactSearch, sharesDetails, type ContactTable, type Reachable } from './contact-search';
 import { readPhone, spellingsOf } from './phone-numbers';
 
 export const CONTACT_COLUMNS = [
@@ -68,7 +68,8 @@ export async function storedContactKeys(
   return (stored as Reachable[]).flatMap(contactKeys);
 }
 
-/** One JSON parameter: building an insert of a thousand rows value by value is several times slower. */
-export function insertAll(table: ContactTable, rows: Record<string, unknown>[]): SQL {
-  return sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})`;
+/** A new contact with every column named, as `insertMany` wants. */
+export function importedContact(orgId: string, ownerId: string, input: NewCustomer, createdAt: Date) {
+  const { name, phone = null, email = null, company = null, tags = [] } = input;
+  return { id: newId(), orgId, ownerId, name, phone, email, company, tags, search: contactSearch(input), createdAt };
 }

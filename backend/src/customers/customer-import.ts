@@ -1,19 +1,18 @@
 import { NewCustomer } from '@contact-center/contract/customers';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { ImportRegistry } from '../imports/importer';
+import { insertMany } from '../imports/insert-many';
 import { OrganizationsService } from '../organization/organizations.service';
 import { Clock } from '../platform/clock';
-import { newId } from '../platform/database/columns';
 import { Database } from '../platform/database/database';
 import {
   checkContactRow,
   CONTACT_COLUMNS,
   contactKeys,
-  insertAll,
+  importedContact,
   storedContactKeys,
 } from './contact-csv';
 import { needsPhoneOrEmail } from './contact-details.service';
-import { contactSearch } from './contact-search';
 import { customers } from './customers.tables';
 
 @Injectable()
@@ -32,18 +31,14 @@ export class CustomerImport implements OnModuleInit {
       role: 'supervisor',
       open: async ({ id: ownerId, orgId }) => {
         const { country } = await this.organizations.get(this.database.db, orgId);
-        const toRow = (input: NewCustomer) => ({
-          ...{ id: newId(), org_id: orgId, owner_id: ownerId, tags: [], ...input },
-          search: contactSearch(input),
-          created_at: this.clock.now(),
-        });
+        const toRow = (input: NewCustomer) => importedContact(orgId, ownerId, input, this.clock.now());
         return {
           columns: CONTACT_COLUMNS,
           check: (cells) =>
             cells.phone || cells.email ? checkContactRow(NewCustomer, cells, country) : unreachable,
           keysOf: contactKeys,
           storedKeys: (db, rows) => storedContactKeys(db, customers, orgId, rows),
-          write: (tx, rows) => tx.execute(insertAll(customers, rows.map(toRow))),
+          write: (tx, rows) => insertMany(tx, customers, rows.map(toRow)),
         };
       },
     });

@@ -26,6 +26,12 @@ export function toCustomer({ search, createdAt, ...row }: CustomerRow): Customer
   return { ...row, createdAt: createdAt.toISOString() };
 }
 
+/** What a merge has no field left for. It is kept as tags, by which it is still found. */
+const displacedDetails = (from: CustomerRow, into: CustomerRow) =>
+  (['phone', 'email', 'company'] as const).flatMap((field) =>
+    from[field] && into[field] && from[field] !== into[field] ? from[field] : [],
+  );
+
 /** Every employee of an organisation sees all its customers. */
 @Injectable()
 export class CustomersService {
@@ -121,7 +127,7 @@ export class CustomersService {
         company: into.company ?? from.company,
         ownerId: into.ownerId ?? from.ownerId,
         fromLeadId: into.fromLeadId ?? from.fromLeadId,
-        tags: [...new Set([...into.tags, ...from.tags])],
+        tags: [...new Set([...into.tags, ...from.tags, ...displacedDetails(from, into)])],
       });
     });
   }

@@ -125,6 +125,14 @@ describe('customers', () => {
     expect(names(await admin.list('/customers?q=lima@exam'))).toEqual(['Ana Lima']);
   });
 
+  it('keep, as tags, the details that a merge displaces', async () => {
+    const { admin } = await server.company();
+    const into = await admin.post('/customers', { name: 'Ana', email: 'ana@example.com' });
+    const from = await admin.post('/customers', { name: 'Ana', email: 'ana@work.example' });
+    const { tags } = await admin.post(`/customers/${from.id}/merge`, { intoId: into.id });
+    expect(tags).toEqual(['ana@work.example']);
+  });
+
   it('are exported and erased whole, and both are audited', async () => {
     const company = await server.company();
     const { admin } = company;

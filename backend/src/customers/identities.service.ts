@@ -17,6 +17,10 @@ export interface Contact {
 export const isIdentity = (channelId: string | Placeholder, externalId: string | Placeholder) =>
   and(eq(identities.channelId, channelId), eq(identities.externalId, externalId));
 
+/** Whoever opens or reopens a conversation holds this, so that an identity has only one open. */
+export const lockIdentity = (tx: Tx, channelId: string, externalId: string) =>
+  lockName(tx, `identity ${channelId} ${externalId}`);
+
 @Injectable()
 export class Identities {
   constructor(private readonly clock: Clock) {}
@@ -29,7 +33,7 @@ export class Identities {
   ): Promise<IdentityRow & { isNew: boolean }> {
     const { id: channelId, orgId } = channel;
     const { externalId, phone, email } = contact;
-    await lockName(tx, `identity ${channelId} ${externalId}`);
+    await lockIdentity(tx, channelId, externalId);
     const [known] = await tx.select().from(identities).where(isIdentity(channelId, externalId));
     if (known) return { ...known, isNew: false };
 

@@ -4,16 +4,15 @@ import {
   checkContactRow,
   CONTACT_COLUMNS,
   contactKeys,
-  insertAll,
+  importedContact,
   storedContactKeys,
 } from '../customers/contact-csv';
-import { contactSearch } from '../customers/contact-search';
 import type { Column } from '../imports/columns';
 import { ImportRegistry } from '../imports/importer';
+import { insertMany } from '../imports/insert-many';
 import { OrganizationsService } from '../organization/organizations.service';
 import type { Actor } from '../platform/access/policy';
 import { Clock } from '../platform/clock';
-import { newId } from '../platform/database/columns';
 import { Database, type Tx } from '../platform/database/database';
 import { LeadSettingsService } from './lead-settings.service';
 import { leads } from './leads.tables';
@@ -60,10 +59,11 @@ export class LeadImport implements OnModuleInit {
     const owners = await this.settings.nextOwners(tx, actor.orgId, inputs.length);
     const now = this.clock.now();
     const rows = inputs.map((input, index) => ({
-      ...{ id: newId(), org_id: actor.orgId, tags: [], source: '', stage: 'new', ...input },
-      ...{ owner_id: owners[index] ?? actor.id, created_at: now, updated_at: now },
-      search: contactSearch(input),
+      ...importedContact(actor.orgId, owners[index] ?? actor.id, input, now),
+      source: input.source ?? '',
+      stage: input.stage ?? 'new',
+      updatedAt: now,
     }));
-    await tx.execute(insertAll(leads, rows));
+    await insertMany(tx, leads, rows);
   }
 }
