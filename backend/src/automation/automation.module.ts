@@ -28,7 +28,8 @@ import { OutgoingWebhooksController } from './webhooks/webhooks.controller';
 import { WebhooksService } from './webhooks/webhooks.service';
 
 @Module({
-  imports: [AuthModule, 
+  imports: [
+    AuthModule,
     OrganizationModule,
     ImportsModule,
     NotificationsModule,

@@ -29,7 +29,9 @@ export async function serve(demo: boolean): Promise<void> {
   process.on('unhandledRejection', (error) => Logger.error(describeError(error)));
 
   console.log('Opening the database…');
-  const installation = await Installation.open(demo ? await demoEnvironment() : process.env, { demo });
+  const installation = await Installation.open(demo ? await demoEnvironment() : process.env, {
+    demo,
+  });
   let app: NestExpressApplication | undefined;
   try {
     app = await NestFactory.create<NestExpressApplication>(

@@ -3,7 +3,7 @@ import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { IdentityRow } from '../customers/customers.tables';
 import { canSee, type Actor } from '../platform/access/policy';
 import { Clock } from '../platform/clock';
-import { only, type Db, type Tx } from '../platform/database/database';
+import { only, perConnection, type Db, type Tx } from '../platform/database/database';
 import { found } from '../platform/errors';
 import { Events } from '../platform/events/events';
 import { Announcer } from './announcer';
@@ -15,6 +15,16 @@ import type { ChannelFacts } from './inbound';
 export type ConversationChanges = Partial<typeof conversations.$inferInsert>;
 
 export const AWAKE = { snoozed: false, snoozedUntil: null };
+
+const selectById = (db: Db) =>
+  db
+    .select(conversationFields)
+    .from(conversations)
+    .where(eq(conversations.id, sql.placeholder('id')));
+const findById = perConnection((db) => selectById(db).prepare('conversation'));
+const lockById = perConnection((db) =>
+  selectById(db).for('no key update').prepare('lock_conversation'),
+);
 
 /** Reads, locks and changes conversations. Every change goes through here and is announced. */
 @Injectable()
@@ -30,11 +40,11 @@ export class ConversationStore {
   }
 
   async find(db: Db, id: string): Promise<ConversationRow | undefined> {
-    return (await this.select(db, eq(conversations.id, id)))[0];
+    return (await findById(db).execute({ id }))[0];
   }
 
   async lock(tx: Tx, id: string): Promise<ConversationRow | undefined> {
-    return (await this.lockAll(tx, eq(conversations.id, id)))[0];
+    return (await lockById(tx).execute({ id }))[0];
   }
 
   lockAll(tx: Tx, where: SQL | undefined): Promise<ConversationRow[]> {

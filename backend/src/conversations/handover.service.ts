@@ -4,10 +4,11 @@ import { eq, inArray } from 'drizzle-orm';
 import { Actors } from '../organization/actors.service';
 import { departments } from '../organization/organization.tables';
 import { canSee, ownRecord, type Actor } from '../platform/access/policy';
-import { Database, lockName, type Tx } from '../platform/database/database';
+import { Database, type Tx } from '../platform/database/database';
 import { conflict, found, invalid, invalidField } from '../platform/errors';
 import { Events } from '../platform/events/events';
 import { identities } from '../customers/customers.tables';
+import { lockIdentity } from '../customers/identities.service';
 import { AWAKE, ConversationStore } from './conversation-store';
 import { ConversationOpening } from './conversations.events';
 import { conversations, type ConversationRow } from './conversations.tables';
@@ -92,7 +93,7 @@ export class Handover {
     return this.database.transaction(async (tx) => {
       const { identityId } = await this.store.findFor(tx, actor, id);
       mustHaveIm(actor);
-      await this.lockIdentity(tx, identityId);
+      await this.holdIdentity(tx, identityId);
       const [latest] = await this.store.latestOf(tx, identityId).for('no key update');
       if (latest?.id !== id) {
         throw conflict('newer_conversation', 'This customer has a newer conversation; reply there');
@@ -103,9 +104,9 @@ export class Handover {
     });
   }
 
-  private async lockIdentity(tx: Tx, id: string): Promise<void> {
+  private async holdIdentity(tx: Tx, id: string): Promise<void> {
     const [identity] = await tx.select().from(identities).where(eq(identities.id, id));
-    if (identity) await lockName(tx, `identity ${identity.channelId} ${identity.externalId}`);
+    if (identity) await lockIdentity(tx, identity.channelId, identity.externalId);
   }
 
   private steer(

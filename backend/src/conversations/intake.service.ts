@@ -3,7 +3,7 @@ import { and, eq, gte, ne, sql } from 'drizzle-orm';
 import { identities } from '../customers/customers.tables';
 import { Identities, isIdentity } from '../customers/identities.service';
 import { Clock } from '../platform/clock';
-import { Database, only, violates, type Tx } from '../platform/database/database';
+import { Database, only, perConnection, violates, type Tx } from '../platform/database/database';
 import { Events } from '../platform/events/events';
 import { OnJob } from '../platform/jobs/jobs';
 import { Announcer } from './announcer';
@@ -13,6 +13,7 @@ import { ConversationStore } from './conversation-store';
 import { ConversationOpening, ConversationReopening, CustomerWrote } from './conversations.events';
 import { conversations, messages } from './conversations.tables';
 import type { ConversationRow, MessageRow } from './conversations.tables';
+import { messageFields } from './conversations.views';
 import type { Inbound } from './inbound';
 import { MessageLog } from './message-log';
 
@@ -21,6 +22,32 @@ export interface Received {
   /** It had been stored before, and nothing was done now. */
   isCopy: boolean;
 }
+
+/** The customer's messages from `seq` on, which it marks as followed up. */
+const takeWritten = perConnection((db) => {
+  const conversationId = sql.placeholder('conversationId');
+  const marked = db
+    .$with('marked')
+    .as(
+      db
+        .update(conversations)
+        .set({ followUpSeq: null })
+        .where(eq(conversations.id, conversationId)),
+    );
+  return db
+    .with(marked)
+    .select(messageFields)
+    .from(messages)
+    .where(
+      and(
+        eq(messages.conversationId, conversationId),
+        gte(messages.seq, sql.placeholder('seq')),
+        eq(messages.sender, 'customer'),
+      ),
+    )
+    .orderBy(messages.seq)
+    .prepare('take_written');
+});
 
 /** Stores customers' messages, each exactly once. Acknowledge only after `receive` resolves. */
 @Injectable()
@@ -67,20 +94,10 @@ export class Intake {
     return this.database.transaction(async (tx) => {
       const conversation = await this.store.lock(tx, conversationId);
       if (!conversation?.followUpSeq) return;
-      const written = await this.log
-        .select(
-          tx,
-          and(
-            eq(messages.conversationId, conversationId),
-            gte(messages.seq, conversation.followUpSeq),
-            eq(messages.sender, 'customer'),
-          ),
-        )
-        .orderBy(messages.seq);
-      await tx
-        .update(conversations)
-        .set({ followUpSeq: null })
-        .where(eq(conversations.id, conversationId));
+      const written = await takeWritten(tx).execute({
+        conversationId,
+        seq: conversation.followUpSeq,
+      });
       if (conversation.blocked) return;
       await this.events.emit(tx, new CustomerWrote(conversation, written));
     });

@@ -9,7 +9,7 @@ import { excerpt } from '@contact-center/contract/text';
 import { Injectable } from '@nestjs/common';
 import { and, asc, desc, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../platform/clock';
-import { Database, type Db, type Tx } from '../platform/database/database';
+import { Database, perConnection, type Db, type Tx } from '../platform/database/database';
 import { found, invalidField } from '../platform/errors';
 import { Events } from '../platform/events/events';
 import { Files } from '../platform/files/files.service';
@@ -34,6 +34,10 @@ type MessageChanges = Partial<
   >
 >;
 
+const appendById = perConnection((db) =>
+  prepareAppend(db, 'append_by_id', eq(conversations.id, sql.placeholder('conversationId'))),
+);
+
 /** A conversation's messages. Callers have checked access and state. */
 @Injectable()
 export class MessageLog {
@@ -52,10 +56,8 @@ export class MessageLog {
 
   /** Anything not private and not from the customer goes out to them. */
   async append(tx: Tx, conversationId: string, draft: Draft): Promise<Appended> {
-    const byId = eq(conversations.id, sql.placeholder('conversationId'));
-    const append = prepareAppend(tx, 'append_by_id', byId);
     const appended = found(
-      await append(draft, this.clock.now(), { conversationId }),
+      await appendById(tx)(draft, this.clock.now(), { conversationId }),
       'Conversation',
     );
     const { conversation, message } = appended;

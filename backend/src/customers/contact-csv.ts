@@ -69,7 +69,23 @@ export async function storedContactKeys(
 }
 
 /** A new contact with every column named, as `insertMany` wants. */
-export function importedContact(orgId: string, ownerId: string, input: NewCustomer, createdAt: Date) {
+export function importedContact(
+  orgId: string,
+  ownerId: string,
+  input: NewCustomer,
+  createdAt: Date,
+) {
   const { name, phone = null, email = null, company = null, tags = [] } = input;
-  return { id: newId(), orgId, ownerId, name, phone, email, company, tags, search: contactSearch(input), createdAt };
+  return {
+    id: newId(),
+    orgId,
+    ownerId,
+    name,
+    phone,
+    email,
+    company,
+    tags,
+    search: contactSearch(input),
+    createdAt,
+  };
 }

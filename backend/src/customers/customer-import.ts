@@ -31,7 +31,8 @@ export class CustomerImport implements OnModuleInit {
       role: 'supervisor',
       open: async ({ id: ownerId, orgId }) => {
         const { country } = await this.organizations.get(this.database.db, orgId);
-        const toRow = (input: NewCustomer) => importedContact(orgId, ownerId, input, this.clock.now());
+        const toRow = (input: NewCustomer) =>
+          importedContact(orgId, ownerId, input, this.clock.now());
         return {
           columns: CONTACT_COLUMNS,
           check: (cells) =>

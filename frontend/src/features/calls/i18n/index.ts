@@ -95,6 +95,7 @@ translateRefusals({
   not_your_line: '这不是你的线路',
   unknown_line: '请选择已启用的线路',
   number_taken: '已有线路使用此号码',
+  real_line: '此线路已配置中继，请用电话拨打',
   no_audio: '真实通话需要麦克风',
   sipText: '含有不能使用的字符',
 });

@@ -3,7 +3,7 @@ import { en } from './en';
 
 export const { useT: useInboxT } = defineTexts('inbox', en, {
   inbox: '收件箱',
-  mine: '我的',
+  mine: '我接待的',
   queue: '排队',
   bot: '机器人',
   closed: '已结束',
