@@ -18,7 +18,8 @@ interface Customer {
 }
 
 async function holdsTheContract(server, { admin, says, received }: Customer) {
-  const gets = (text: string | RegExp) => eventually(async () => expect(await received()).toMatch(text));
+  const gets = (text: string | RegExp) =>
+    eventually(async () => expect(await received()).toMatch(text));
   const [question, answer] = ['When do you ship my order?', 'We ship within two days.'];
   await admin.post('/bot/answers', { title: 'Shipping', questions: [question], answer });
   await server.settle();
@@ -31,7 +32,11 @@ async function holdsTheContract(server, { admin, says, received }: Customer) {
     return admin.post(`/conversations/${queued.id}/accept`);
   });
 
-  const { body: file } = await admin.request('post', '/files?name=label.png').type('image/png').send(PHOTO).expect(201);
+  const { body: file } = await admin
+    .request('post', '/files?name=label.png')
+    .type('image/png')
+    .send(PHOTO)
+    .expect(201);
   await admin.reply(id, 'A private note', { private: true });
   const reply = await admin.reply(id, 'Your label', { attachmentIds: [file.id] });
   const thread = await eventually(async () => {
@@ -46,17 +51,24 @@ async function holdsTheContract(server, { admin, says, received }: Customer) {
 }
 
 // WhatsApp and Facebook share one base address, so each needs a server of its own.
-const WEBHOOK_GROUPS = [['instagram', 'whatsapp', 'telegram', 'line', 'wechat', 'x', 'kakao'], ['facebook']];
+const WEBHOOK_GROUPS = [
+  ['instagram', 'whatsapp', 'telegram', 'line', 'wechat', 'x', 'kakao'],
+  ['facebook'],
+];
 
-describe.each(WEBHOOK_GROUPS.map((types) => ({ types })))('from the bot to a person', ({ types }) => {
-  const { server, providers, connect } = useProviders(...types);
+describe.each(WEBHOOK_GROUPS.map((types) => ({ types })))(
+  'from the bot to a person',
+  ({ types }) => {
+    const { server, providers, connect } = useProviders(...types);
 
-  it.each(types)('works on %s', async (type) => {
-    const received = () => providers[type].delivered.map(({ file, text }) => `${file} ${text}`).join('\n');
-    await holdsTheContract(server, { ...(await connect(type)), received });
-    expect(providers[type].delivered.at(-1).text).toBe('Your label');
-  });
-});
+    it.each(types)('works on %s', async (type) => {
+      const received = () =>
+        providers[type].delivered.map(({ file, text }) => `${file} ${text}`).join('\n');
+      await holdsTheContract(server, { ...(await connect(type)), received });
+      expect(providers[type].delivered.at(-1).text).toBe('Your label');
+    });
+  },
+);
 
 describe('from the bot to a person, without a webhook', () => {
   const server = useServer({ environment: { ALLOWED_PRIVATE_NETWORKS: '127.0.0.1/32' } });
@@ -67,7 +79,12 @@ describe('from the bot to a person, without a webhook', () => {
 
   async function open(type: string, settings: object = {}) {
     const company = await server.company();
-    const { id } = await company.admin.post('/channels', { type, name: type, botEnabled: true, ...settings });
+    const { id } = await company.admin.post('/channels', {
+      type,
+      name: type,
+      botEnabled: true,
+      ...settings,
+    });
     stops.push(() => company.admin.patch(`/channels/${id}`, { enabled: false }));
     return { ...company, channelId: id };
   }
@@ -75,7 +92,11 @@ describe('from the bot to a person, without a webhook', () => {
   async function visitorOn(type: string): Promise<Customer> {
     const { admin, visitor, channelId } = await open(type);
     const { say, list } = await visitor(channelId);
-    return { admin, says: say, received: async () => JSON.stringify(await list('/widget/messages')) };
+    return {
+      admin,
+      says: say,
+      received: async () => JSON.stringify(await list('/widget/messages')),
+    };
   }
 
   const CUSTOMERS: Record<string, () => Promise<Customer>> = {
@@ -94,8 +115,19 @@ describe('from the bot to a person, without a webhook', () => {
       stops.push(() => peer.stop());
       const { admin } = await open('sms', peer.settings);
       await eventually(() => expect(peer.binds()).not.toEqual([]));
-      const received = () => peer.submits().map(({ short_message, esm_class }) => Buffer.from(short_message, 'hex').toString('latin1', esm_class & 0x40 ? 6 : 0)).join('');
-      return { admin, received, says: (text) => peer.deliver('+14155550000', { short_message: ucs2(text) }, { data_coding: 8 }) };
+      const received = () =>
+        peer
+          .submits()
+          .map(({ short_message, esm_class }) =>
+            Buffer.from(short_message, 'hex').toString('latin1', esm_class & 0x40 ? 6 : 0),
+          )
+          .join('');
+      return {
+        admin,
+        received,
+        says: (text) =>
+          peer.deliver('+14155550000', { short_message: ucs2(text) }, { data_coding: 8 }),
+      };
     },
   };
 
@@ -104,6 +136,8 @@ describe('from the bot to a person, without a webhook', () => {
   });
 
   it('leaves no channel out', () => {
-    expect([...WEBHOOK_GROUPS.flat(), ...Object.keys(CUSTOMERS)].sort()).toEqual([...CHAT_CHANNEL_TYPES].sort());
+    expect([...WEBHOOK_GROUPS.flat(), ...Object.keys(CUSTOMERS)].sort()).toEqual(
+      [...CHAT_CHANNEL_TYPES].sort(),
+    );
   });
 });
