@@ -6,7 +6,7 @@ import { mkdirSync } from 'node:fs';
 import { eventually } from '../../testing/eventually';
 import { command, newDataDir, ServerProcess } from '../../testing/program';
 import { newInstallation } from '../../testing/test-database';
-import { freePort } from '../database/built-in';
+import { freePort } from '../free-port';
 
 const hasSeaweed = !spawnSync('weed', ['version']).error;
 const KEYS = { AWS_ACCESS_KEY_ID: 'test', AWS_SECRET_ACCESS_KEY: 'test-secret' };

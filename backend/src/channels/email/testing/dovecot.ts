@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ImapFlow } from 'imapflow';
-import { freePort } from '../../../platform/database/built-in';
+import { freePort } from '../../../platform/free-port';
 
 /** Every user name signs in with this, as a password or as an OAuth token. */
 export const MAIL_PASSWORD = 'mail-secret';
