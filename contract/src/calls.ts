@@ -36,6 +36,9 @@ export interface Line {
   employeeIds: string[];
 }
 
+export const mayUseLine = ({ employeeIds }: Pick<Line, 'employeeIds'>, employeeId: string) =>
+  employeeIds.length === 0 || employeeIds.includes(employeeId);
+
 export interface Call {
   id: string;
   orgId: string;

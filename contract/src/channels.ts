@@ -23,6 +23,8 @@ export interface Channel {
   simulated: boolean;
   /** The type's settings, without its secrets. Empty for anyone but an admin. */
   settings: Record<string, unknown>;
+  /** The names of the entered secrets that have a value. A change clears one with `null`. */
+  savedSecrets: string[];
   webhookUrl: string | null;
   /** For admins. */
   health: ChannelHealth | null;

@@ -15,6 +15,3 @@ export function longestIdle<Agent extends Candidate>(
     .sort((a, b) => idleSince(a) - idleSince(b) || a.id.localeCompare(b.id))
     .at(0);
 }
-
-export const mayUseLine = (line: { employeeIds: string[] }, employeeId: string) =>
-  line.employeeIds.length === 0 || line.employeeIds.includes(employeeId);

@@ -1,4 +1,4 @@
-import { WRAP_UP_SECONDS, type CallFailure } from '@contact-center/contract/calls';
+import { mayUseLine, WRAP_UP_SECONDS, type CallFailure } from '@contact-center/contract/calls';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { AgentStatuses } from '../organization/agent-statuses.service';
@@ -6,7 +6,7 @@ import { employees } from '../organization/organization.tables';
 import { Clock, SECOND } from '../platform/clock';
 import { only, type Tx } from '../platform/database/database';
 import { AfterHangup } from '../sms/after-hangup.service';
-import { longestIdle, mayUseLine } from './agent-choice';
+import { longestIdle } from './agent-choice';
 import { CallStore, type CallChanges } from './call-store';
 import { lines, type CallRow } from './calls.tables';
 import { VoiceAgents } from './voice-agents';

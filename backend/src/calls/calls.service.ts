@@ -1,8 +1,9 @@
-import type {
-  CallControls,
-  NewCall,
-  SimulatedCaller,
-  WrapUp,
+import {
+  mayUseLine,
+  type CallControls,
+  type NewCall,
+  type SimulatedCaller,
+  type WrapUp,
 } from '@contact-center/contract/calls';
 import { hasRole } from '@contact-center/contract/organization';
 import { Injectable } from '@nestjs/common';
@@ -14,7 +15,6 @@ import { canSee, ownRecord, type Actor } from '../platform/access/policy';
 import { Clock } from '../platform/clock';
 import { Database, type Tx } from '../platform/database/database';
 import { conflict, forbidden, found, invalidField } from '../platform/errors';
-import { mayUseLine } from './agent-choice';
 import { CallFlow, DIAL_TIME, RING_TIME } from './call-flow';
 import { CallStore, rungBy, scopeOfCall } from './call-store';
 import { calls, type CallRow } from './calls.tables';

@@ -1,9 +1,10 @@
-import type {
-  CallSettings,
-  Line,
-  LineChanges,
-  NewLine,
-  Trunk,
+import {
+  mayUseLine,
+  type CallSettings,
+  type Line,
+  type LineChanges,
+  type NewLine,
+  type Trunk,
 } from '@contact-center/contract/calls';
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
@@ -21,7 +22,6 @@ import {
 import { found, invalidField } from '../platform/errors';
 import { ClusterBus, Topic } from '../platform/events/cluster-bus';
 import { Secrets } from '../platform/secrets';
-import { mayUseLine } from './agent-choice';
 import { callSettings, lines, type LineRow } from './calls.tables';
 
 export const LinesChanged = new Topic<null>('lines');

@@ -16,6 +16,9 @@ const generatedOf = ({ setup }: ChannelAdapter) =>
 const enteredSecrets = (adapter: ChannelAdapter) =>
   fieldsOf(adapter).flatMap(([name, { secret }]) => (secret ? [name] : []));
 
+export const savedSecrets = (adapter: ChannelAdapter, values: SettingValues) =>
+  enteredSecrets(adapter).filter((name) => values[name]);
+
 function schemasOf(prototype: object | null): Record<string, FieldSchema> {
   if (!prototype) return {};
   const inherited = schemasOf(Object.getPrototypeOf(prototype) as object | null);
@@ -47,18 +50,27 @@ export function checkSettings(adapter: ChannelAdapter, values: SettingValues) {
   };
 }
 
-/** A stored password must not follow a changed address, or an admin could have it sent to them. */
-export function mustReenterSecrets(
+/** Lays a change over the stored settings. `null` clears one; a secret that no longer applies goes too. */
+export function changeSettings(
   adapter: ChannelAdapter,
   stored: SettingValues,
   given: SettingValues,
-): void {
+): SettingValues {
+  const values = { ...stored, ...given };
+  const unused = fieldsOf(adapter).flatMap(([name, { secret, when }]) =>
+    secret && when && (values[when.setting] ?? when.is) !== when.is ? [name] : [],
+  );
+  const changed = Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => value !== null && !unused.includes(name)),
+  );
+  // A stored password must not follow a changed address, or an admin could have it sent to them.
   const moves = Object.entries(given).some(
     ([name, value]) => /(host|url)$/i.test(name) && value && value !== stored[name],
   );
-  const kept = enteredSecrets(adapter).find((name) => stored[name] && given[name] === undefined);
+  const kept = savedSecrets(adapter, changed).find((name) => given[name] === undefined);
   if (moves && kept)
     throw invalidField(kept, 'reenter_secret', 'Enter this again for the new server');
+  return changed;
 }
 
 export function guideOf(adapter: ChannelAdapter): ChannelTypeGuide {

@@ -16,9 +16,10 @@ import { ChannelDirectory } from './channel-directory';
 import { ChannelHealth } from './channel-health';
 import { ChannelRegistry } from './channel-registry';
 import {
+  changeSettings,
   checkSettings,
   generateSecrets,
-  mustReenterSecrets,
+  savedSecrets,
   settingsIn,
   type SettingValues,
 } from './channel-settings';
@@ -69,9 +70,8 @@ export class ChannelsService {
   update(actor: Actor, id: string, changes: ChannelChanges, body: SettingValues): Promise<Channel> {
     return this.change(actor, id, changes, (adapter, stored) => {
       const given = settingsIn(adapter, body);
-      mustReenterSecrets(adapter, stored, given);
       const connects = hasChanges(given) || body.simulated === false;
-      return connects ? this.configure(adapter, { ...stored, ...given }) : undefined;
+      return connects ? this.configure(adapter, changeSettings(adapter, stored, given)) : undefined;
     });
   }
 
@@ -168,11 +168,13 @@ export class ChannelsService {
       const { secrets, settings, createdAt, ...facts } = channel;
       const shared = { ...facts, createdAt: createdAt.toISOString() };
       if (actor.role !== 'admin')
-        return { ...shared, settings: {}, webhookUrl: null, health: null };
-      const hasWebhook = !channel.simulated && this.registry.of(channel)?.webhook;
+        return { ...shared, settings: {}, savedSecrets: [], webhookUrl: null, health: null };
+      const adapter = this.registry.of(channel);
+      const hasWebhook = !channel.simulated && adapter?.webhook;
       return {
         ...shared,
         settings,
+        savedSecrets: adapter ? savedSecrets(adapter, this.directory.settingsOf(channel)) : [],
         webhookUrl: hasWebhook ? this.directory.webhookUrl(channel) : null,
         health: {
           lastMessageAt: health?.lastMessageAt?.toISOString() ?? null,

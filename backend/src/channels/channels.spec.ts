@@ -54,6 +54,23 @@ it('seals secrets, shows generated ones once, and keeps them over a change', asy
   await handshake(renewed.generated.verifyToken).expect(200);
 });
 
+it('clears an optional secret with null, but never a required one', async () => {
+  const { admin } = await server.company();
+  const secrets = { password: 'one', clientSecret: 'two', refreshToken: 'three' };
+  const { id, savedSecrets } = await admin.post('/channels', {
+    ...{ type: 'email', name: 'Mail', enabled: false, address: 'help@example.com' },
+    ...{ imapHost: '127.0.0.1', smtpHost: '127.0.0.1', ...secrets },
+    ...{ signIn: 'oauth', clientId: 'app', tokenUrl: 'https://127.0.0.1/token' },
+  });
+  expect(savedSecrets).toEqual(Object.keys(secrets));
+
+  // The password is of no use with OAuth, so it goes as well.
+  const changed = await admin.patch(`/channels/${id}`, { clientSecret: null });
+  expect(changed.savedSecrets).toEqual(['refreshToken']);
+  const refused = await admin.request('patch', `/channels/${id}`, { refreshToken: null });
+  expect(Object.keys(refused.body.fields)).toEqual(['refreshToken']);
+});
+
 it("registers Telegram's webhook, and finds a dead token by the daily check", async () => {
   const { admin, channel, health } = await connect('telegram');
   const registration = telegram.calls.find(({ path }) => path.endsWith('setWebhook'));
