@@ -46,3 +46,11 @@ export async function networkOf(page: Page) {
     },
   };
 }
+
+/** Adds a file to the draft through the browser's picker. */
+export async function attach(page: Page, file: { name: string; mimeType: string; buffer: Buffer }) {
+  const { button } = inboxOf(page);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button('Attach').click()]);
+  await chooser.setFiles(file);
+  await expect(button(`Remove ${file.name}`)).toBeVisible();
+}
