@@ -1,4 +1,5 @@
 import { Numeric, Optional, Text } from './fields';
+import type { FieldProblem } from './validate';
 
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 100;
@@ -22,6 +23,8 @@ export interface ErrorBody {
   message: string;
   /** What is wrong with each field, by its dotted path. */
   fields?: Record<string, string>;
+  /** The same, with each field's own code, where the fields are refused for different reasons. */
+  problems?: Record<string, FieldProblem>;
   /** The values in `message`, for a client that translates by `code`. */
   params?: Record<string, string | number>;
 }

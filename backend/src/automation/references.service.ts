@@ -3,9 +3,9 @@ import { eq } from 'drizzle-orm';
 import { Actors } from '../organization/actors.service';
 import { departments } from '../organization/organization.tables';
 import type { Db } from '../platform/database/database';
-import { Refusal } from '../platform/errors';
+import { invalidInput } from '../platform/http/input.pipe';
 import { TicketSetups } from '../tickets/setup/ticket-setup.cache';
-import type { References } from './rules/checks';
+import type { Problems, References } from './rules/checks';
 import { webhooks } from './webhooks/webhooks.tables';
 
 @Injectable()
@@ -16,7 +16,7 @@ export class ReferenceCheck {
   ) {}
 
   /** Refuses with whatever `problemsOf` finds, given what the organisation has. */
-  async pass(db: Db, orgId: string, problemsOf: (known: References) => Record<string, string>) {
+  async pass(db: Db, orgId: string, problemsOf: (known: References) => Problems) {
     const idsIn = async (table: typeof departments | typeof webhooks) =>
       (await db.select({ id: table.id }).from(table).where(eq(table.orgId, orgId))).map(
         ({ id }) => id,
@@ -27,9 +27,8 @@ export class ReferenceCheck {
       webhookIds: await idsIn(webhooks),
       fields: (await this.setups.of(db, orgId)).fields,
     };
-    const fields = problemsOf(known);
-    const [first] = Object.entries(fields);
-    if (!first) return known;
-    throw new Refusal(422, { code: 'invalid_input', message: first.join(': '), fields });
+    const problems = problemsOf(known);
+    if (Object.keys(problems).length > 0) throw invalidInput(problems);
+    return known;
   }
 }

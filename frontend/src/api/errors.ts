@@ -9,7 +9,7 @@ export class ApiError extends Error {
     readonly status: number,
     readonly body: ErrorBody,
   ) {
-    super(refusalText(body));
+    super(status === 0 ? body.message : refusalText(body));
   }
 }
 

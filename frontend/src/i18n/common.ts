@@ -1,4 +1,5 @@
 import { defineTexts, translateRefusals } from '.';
+import refusals from './refusals.zh';
 
 const en = {
   back: 'Back',
@@ -80,33 +81,4 @@ export const { useT: useCommonT, t: commonT } = defineTexts('common', en, {
   admin: '管理员',
 });
 
-translateRefusals({
-  required: '此项必填',
-  maxLength: '最多 {{max}} 个字符',
-  email: '请输入 name@example.com 这样的邮箱',
-  e164: '请输入 +8613800138000 这样的号码',
-  url: '请输入以 https:// 开头的地址',
-  instant: '请输入 2027-01-31 09:00 这样的时间',
-  uuid: '请选择一项',
-  oneOf: '请选择一项',
-  number: '请输入数字',
-  integer: '请输入整数',
-  min: '不能小于 {{min}}',
-  max: '不能大于 {{max}}',
-  minItems: '请至少添加 {{min}} 项',
-  maxItems: '最多 {{max}} 项',
-  not_found: '找不到该记录',
-  signed_out: '请重新登录',
-  account_disabled: '账号已停用，请联系管理员',
-  admins_only: '只有管理员可以执行此操作',
-  supervisors_only: '只有主管或管理员可以执行此操作',
-  too_many_requests: '请求过多，请一分钟后重试',
-  file_too_large: '文件不能超过 25 MB',
-  file_empty: '文件是空的',
-  unknown_department: '部门不存在',
-  private_address: '这是内网地址，需由运维人员通过 ALLOWED_PRIVATE_NETWORKS 允许',
-  bad_value: '有一个值无法使用',
-  unreadable: '无法读取该请求',
-  unavailable: '服务器暂时不可用，请稍后重试',
-  internal: '服务器出错了',
-});
+translateRefusals(refusals);

@@ -23,7 +23,7 @@ import {
   TICKET_STATUSES,
   TicketChanges,
 } from '@contact-center/contract/tickets';
-import { validateInput } from '@contact-center/contract/validate';
+import { validateInput, type FieldProblem } from '@contact-center/contract/validate';
 import { splitWords } from './conditions';
 
 /** What an organisation's rules and macros may refer to. */
@@ -35,23 +35,34 @@ export interface References {
 }
 
 /** The member that is wrong, and why. */
-type Fault = [member: string, message: string] | undefined;
+type Fault = [member: string, problem: FieldProblem] | undefined;
+export type Problems = Record<string, FieldProblem>;
 
-const REQUIRED = 'This is required';
+const REQUIRED = { code: 'required', message: 'This is required' };
+const NOT_LISTED = { code: 'oneOf', message: 'Choose one of the listed values' };
+const RULES_ONLY = { code: 'rules_only', message: 'Only rules can do this' };
+const NEEDS_UPDATE = {
+  code: 'needs_update',
+  message: 'Only a rule that runs on updates sees changes',
+};
+const NEEDS_COMMENT = {
+  code: 'needs_comment',
+  message: 'Only a rule that runs on updates or replies sees a comment',
+};
 
 const among = (member: string, allowed: readonly string[], given?: string | null): Fault =>
-  allowed.includes(given ?? '') ? undefined : [member, 'Choose one of the listed values'];
+  allowed.includes(given ?? '') ? undefined : [member, NOT_LISTED];
 
 const fitting = (field: TicketField, value?: string): Fault =>
   readFieldValue(field, value) === undefined
-    ? ['value', FIELD_VALUE_PROBLEMS[field.type]]
+    ? ['value', { code: `bad_field_${field.type}`, message: FIELD_VALUE_PROBLEMS[field.type] }]
     : undefined;
 
 function conditionFault({ field, operator, value }: Condition, known: References): Fault {
   const custom = known.fields.find(({ id }) => id === customFieldIdOf(field));
   const builtIn = new Map<string, readonly Operator[]>(Object.entries(CONDITION_FIELDS));
   const operators = custom ? CUSTOM_FIELD_OPERATORS[custom.type] : builtIn.get(field);
-  if (!operators) return ['field', 'Choose one of the listed values'];
+  if (!operators) return ['field', NOT_LISTED];
   const misfit = among('operator', operators, operator);
   if (misfit || !takesValue(operator)) return misfit;
   if (splitWords(value).length === 0) return ['value', REQUIRED];
@@ -68,7 +79,7 @@ function conditionFault({ field, operator, value }: Condition, known: References
 
 function actionFault({ type, target, value }: Action, known: References, inMacro: boolean): Fault {
   const hasText: Fault = value ? undefined : ['value', REQUIRED];
-  if (inMacro && among('type', MACRO_ACTION_TYPES, type)) return ['type', 'Only rules can do this'];
+  if (inMacro && among('type', MACRO_ACTION_TYPES, type)) return ['type', RULES_ONLY];
   switch (type) {
     case 'status':
       return among('value', TICKET_STATUSES, value);
@@ -82,7 +93,7 @@ function actionFault({ type, target, value }: Action, known: References, inMacro
     case 'add_tags':
     case 'remove_tags': {
       const { problems } = validateInput(TicketChanges, { tags: splitWords(value) });
-      return problems?.tags ? ['value', problems.tags.message] : hasText;
+      return problems?.tags ? ['value', problems.tags] : hasText;
     }
     case 'field': {
       const field = known.fields.find(({ id }) => id === target);
@@ -98,29 +109,27 @@ function actionFault({ type, target, value }: Action, known: References, inMacro
   }
 }
 
-function byPath(list: string, faults: Fault[]): Record<string, string> {
+function byPath(list: string, faults: Fault[]): Problems {
   return Object.fromEntries(
     faults.flatMap((fault, index) => (fault ? [[`${list}.${index}.${fault[0]}`, fault[1]]] : [])),
   );
 }
 
-export function macroProblems({ actions }: MacroInput, known: References): Record<string, string> {
+export function macroProblems({ actions }: MacroInput, known: References): Problems {
   return byPath(
     'actions',
     actions.map((action) => actionFault(action, known, true)),
   );
 }
 
-export function ruleProblems(rule: RuleInput, known: References): Record<string, string> {
+export function ruleProblems(rule: RuleInput, known: References): Problems {
   const { trigger, afterMinutes, conditions = [], actions } = rule;
   const neverHolds = ({ field, operator }: Condition): Fault => {
     if (operator === 'changed' && trigger !== 'updated') {
-      return ['operator', 'Only a rule that runs on updates sees changes'];
+      return ['operator', NEEDS_UPDATE];
     }
     const hasComment = trigger === 'updated' || trigger === 'customer_replied';
-    return field === 'comment' && !hasComment
-      ? ['field', 'Only a rule that runs on updates or replies sees a comment']
-      : undefined;
+    return field === 'comment' && !hasComment ? ['field', NEEDS_COMMENT] : undefined;
   };
   return {
     ...(trigger === 'elapsed' && !afterMinutes && { afterMinutes: REQUIRED }),

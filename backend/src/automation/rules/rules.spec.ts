@@ -98,7 +98,7 @@ describe('checks', () => {
 
   it('keeps webhooks out of macros', () => {
     expect(macroProblems({ name: 'x', actions: [{ type: 'webhook' }] }, known)).toEqual({
-      'actions.0.type': 'Only rules can do this',
+      'actions.0.type': { code: 'rules_only', message: 'Only rules can do this' },
     });
   });
 

@@ -1,21 +1,27 @@
 import type { InputClass } from '@contact-center/contract/field-schema';
-import { validateInput } from '@contact-center/contract/validate';
+import { validateInput, type FieldProblem } from '@contact-center/contract/validate';
 import type { ArgumentMetadata, PipeTransform } from '@nestjs/common';
 import { Refusal } from '../errors';
 
-/** The tidied input, or a 422 that says what is wrong with each field. */
-export function checkInput<Input extends object>(input: InputClass<Input>, plain: unknown): Input {
-  const { value, problems } = validateInput(input, plain);
-  if (!problems) return value;
+/** A 422 that says what is wrong with each field. */
+export function invalidInput(problems: Record<string, FieldProblem>): Refusal {
   const fields = Object.entries(problems).map(([path, { message }]) => [path, message] as const);
-  throw new Refusal(422, {
+  return new Refusal(422, {
     code: 'invalid_input',
     message: fields
       .slice(0, 5)
       .map(([path, message]) => `${path}: ${message}`)
       .join('; '),
     fields: Object.fromEntries(fields),
+    problems,
   });
+}
+
+/** The tidied input, or a refusal. */
+export function checkInput<Input extends object>(input: InputClass<Input>, plain: unknown): Input {
+  const { value, problems } = validateInput(input, plain);
+  if (problems) throw invalidInput(problems);
+  return value;
 }
 
 const UNCHECKED: unknown[] = [undefined, Object, String, Buffer];

@@ -1,5 +1,5 @@
 import type { InputClass } from '@contact-center/contract/field-schema';
-import { validateInput } from '@contact-center/contract/validate';
+import { validateInput, type FieldProblem } from '@contact-center/contract/validate';
 import { useRef } from 'react';
 import {
   useForm as useHookForm,
@@ -57,24 +57,20 @@ export function useForm<Values extends object>(
     }
   };
 
+  const showProblems = (problems: Record<string, FieldProblem>) =>
+    show(Object.entries(problems).map(([path, problem]) => [path, refusalText(problem)]));
+
   const checkAndSave = async (typed: Values) => {
     const { value, problems } = validateTyped(input, typed);
-    if (problems)
-      return show(Object.entries(problems).map(([path, problem]) => [path, refusalText(problem)]));
+    if (problems) return showProblems(problems);
     try {
       await save(value, opened.current);
       opened.current = value;
-      form.reset(undefined, { keepValues: true, keepDirty: false });
+      form.reset(typed, { keepValues: true });
     } catch (error) {
-      const { fields, code } =
-        error instanceof ApiError ? error.body : { fields: undefined, code: '' };
-      const messages = Object.entries(fields ?? { root: '' });
-      show(
-        messages.map(([path, message]) => [
-          path,
-          code === 'invalid_input' ? message : errorText(error),
-        ]),
-      );
+      const body = error instanceof ApiError ? error.body : undefined;
+      if (body?.problems) return showProblems(body.problems);
+      show(Object.keys(body?.fields ?? { root: '' }).map((path) => [path, errorText(error)]));
     }
   };
 

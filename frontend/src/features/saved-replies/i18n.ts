@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 
 export const { useT } = defineTexts(
   'savedReplies',
@@ -31,9 +31,3 @@ export const { useT } = defineTexts(
     deleteTitle: '删除 /{{shortcut}}？',
   },
 );
-
-translateRefusals({
-  shortcut_taken: '已有快捷回复使用这个快捷词',
-  shared_reply: '只有主管和管理员可以修改共享的快捷回复',
-  too_many_saved_replies: '最多 {{max}} 条快捷回复',
-});

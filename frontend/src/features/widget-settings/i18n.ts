@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 
 export const { useT } = defineTexts(
   'widgetSettings',
@@ -27,9 +27,3 @@ export const { useT } = defineTexts(
     client: '聊天客户端',
   },
 );
-
-translateRefusals({
-  color: '请输入类似 #3d4743 的颜色',
-  origin: '请输入类似 https://shop.example.com 的网站',
-  secretLength: '至少需要 32 个字符',
-});

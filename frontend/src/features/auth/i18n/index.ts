@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 
 export const { useT } = defineTexts(
   'auth',
@@ -54,19 +54,3 @@ export const { useT } = defineTexts(
     create: '创建公司',
   },
 );
-
-translateRefusals({
-  companyCode: '只能使用字母、数字和连字符',
-  emailCode: '请输入六位数字',
-  wrong_code: '验证码不正确',
-  code_expired: '验证码已过期，请重新获取',
-  too_many_codes: '获取验证码过于频繁，请稍后再试',
-  passkey_refused: '通行密钥未被接受，请使用邮箱验证码',
-  code_taken: '此公司代码已被使用',
-  link_used: '此链接已使用或已过期',
-  already_set_up: '此服务器已完成设置，请直接登录',
-  bad_setup_link: '请打开服务器显示的设置链接',
-  country: '请输入两位字母的国家代码',
-  unknown_country: '国家代码无效',
-  timeZone: '请选择时区，例如 Asia/Shanghai',
-});

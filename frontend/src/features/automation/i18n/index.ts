@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 import { en } from './en';
 
 export const { useT } = defineTexts('automation', en, {
@@ -112,10 +112,4 @@ export const { useT } = defineTexts('automation', en, {
   'source.widget': '网页留言',
   'source.email': '邮件',
   'source.import': '导入',
-});
-
-translateRefusals({
-  no_room: '最多 {{max}} 个，请先删除一个',
-  unknown_ticket: '没有这个工单',
-  nobody_to_assign: '该部门没有可分配的员工',
 });

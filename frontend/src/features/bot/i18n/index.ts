@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 import { en } from './en';
 
 export const { useT } = defineTexts('bot', en, {
@@ -77,13 +77,4 @@ export const { useT } = defineTexts('bot', en, {
   edited: '修改后发送',
   ignored: '未采用',
   bySource: '采用的来源',
-});
-
-translateRefusals({
-  bot_full: '机器人最多保存 {{answers}} 个答案和 {{questions}} 个示例问题',
-  language_twice: '每种语言只能有一个版本',
-  lead_needs_contact: '线索需要邮箱或电话',
-  unknown_answer: '没有这个答案',
-  already_taught: '这些问题已经处理过了',
-  has_blanks: '请替换每个 […]',
 });

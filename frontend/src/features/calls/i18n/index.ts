@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 import { en } from './en';
 
 export const { useT, t } = defineTexts('calls', en, {
@@ -83,19 +83,4 @@ export const { useT, t } = defineTexts('calls', en, {
   countries: '允许拨打的国家和地区',
   countriesHint: '{{country}}之外。',
   defaultLine: '默认线路',
-});
-
-translateRefusals({
-  voice_off: '你的语音功能已关闭，请联系管理员',
-  call_gone: '此通话已结束或已转给他人',
-  already_in_call: '请先结束当前通话',
-  invalid_number: '这不是有效的电话号码',
-  country_not_allowed: '不允许拨打该国家或地区，管理员可在“线路”中开启',
-  not_available: '对方当前无法接听',
-  not_your_line: '这不是你的线路',
-  unknown_line: '请选择已启用的线路',
-  number_taken: '已有线路使用此号码',
-  real_line: '此线路已配置中继，请用电话拨打',
-  no_audio: '真实通话需要麦克风',
-  sipText: '含有不能使用的字符',
 });

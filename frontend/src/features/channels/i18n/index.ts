@@ -1,5 +1,5 @@
 import type { Wording } from '@contact-center/contract/channel-setup';
-import { defineTexts, translateRefusals, useLanguage } from '@/i18n';
+import { defineTexts, useLanguage } from '@/i18n';
 
 const en = {
   channels: 'Channels',
@@ -125,15 +125,6 @@ export const { useT } = defineTexts('channels', en, {
   sender_bot: '机器人',
   sender_agent: '客服',
   sender_system: '自动消息',
-});
-
-translateRefusals({
-  digits: '只能输入数字',
-  channel_off: '此渠道已关闭',
-  nothing_to_test: '此渠道没有可测试的连接',
-  not_a_chat: '此渠道不支持聊天',
-  channel_in_use: '此渠道已有会话，请改为关闭',
-  reenter_secret: '服务器已更改，请重新输入',
 });
 
 /** Picks the user's language from a text that the server sends in both. */

@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 
 const en = {
   timeLeft: '{{time}} left to reply',
@@ -38,12 +38,4 @@ export const { useT: useWritingT } = defineTexts('channelWriting', en, {
   subject: '主题',
   cc: '抄送',
   message: '消息',
-});
-
-translateRefusals({
-  unknown_template: '请选择已审核的模板',
-  template_values: '请填写模板的所有变量',
-  cannot_write_first: '无法通过此渠道联系该客户',
-  with_another_team: '其他团队正在此渠道与该客户会话',
-  address_of_another: '另一位客户已在使用此地址，请合并两位客户，或联系那位客户',
 });

@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 
 const en = {
   customers: 'Customers',
@@ -85,11 +85,4 @@ export const { useT } = defineTexts('customers', en, {
   eraseTitle: '清除{{name}}？',
   eraseHint: '其资料、会话、工单、通话、消息和文件，以及建议回复从中学到的内容，都将永久删除。',
   erased: '客户已清除',
-});
-
-translateRefusals({
-  needs_contact: '请先填写电话或邮箱',
-  bad_phone: '请输入 +8613800138000 这样的电话号码',
-  same_customer: '请选择另一位客户',
-  unknown_employee: '员工不存在',
 });

@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 import { en } from './en';
 
 export const { useT, t } = defineTexts('imports', en, {
@@ -52,25 +52,4 @@ export const { useT, t } = defineTexts('imports', en, {
   done: '导入完成',
   stopped: '导入已中止',
   downloadFailed: '下载这些行',
-});
-
-translateRefusals({
-  workbook: '这是工作簿文件，请先另存为“CSV UTF-8”',
-  noRows: '文件的标题行下没有数据',
-  openQuote: '第 {{row}} 行的引号没有闭合',
-  tooManyRows: '文件最多 {{max}} 行',
-  tooManyColumns: '文件最多 {{max}} 列',
-  encoding: '第 {{row}} 行不是 UTF-8 文字，请选择文件的编码',
-  missingColumn: '请选择此字段所在的列',
-  dateOrder: '第 {{row}} 行的 {{value}} 可能日在前，也可能月在前，请选择',
-  decimalMark: '第 {{row}} 行的 {{value}} 可能是小数，也可能带千位分隔符，请选择小数点',
-  extraCells: '此行的单元格比标题多，请给含逗号的文字加上引号',
-  shortenedNumber: '表格软件截断了号码，请将该列设为文本格式',
-  formulaError: '单元格里是公式错误，而不是值',
-  yesOrNo: '请填写“是”或“否”',
-  dateSpelling: '请写成 2027-01-31 或 2027-01-31 09:00 这样的日期',
-  unknownChoice: '请填写其中之一：{{choices}}',
-  unknownName: '找不到此员工或部门，请先添加，或不导入此列',
-  sharedName: '有多个同名的员工或部门',
-  future: '不能是将来的时间',
 });

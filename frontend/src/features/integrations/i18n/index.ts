@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 import { en } from './en';
 
 export const { useT } = defineTexts('integrations', en, {
@@ -48,5 +48,3 @@ export const { useT } = defineTexts('integrations', en, {
   'ticket.commented': '工单公开回复',
   'rule.matched': '规则调用',
 });
-
-translateRefusals({ not_with_api_key: '此操作需要登录，不能使用 API 密钥' });

@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 
 const en = {
   lead: 'Lead',
@@ -63,5 +63,3 @@ export const { useT } = defineTexts('leads', en, {
   autoAssign: '自动分配',
   autoAssignHint: '没有负责人的新线索将轮流分配给在职客服。',
 });
-
-translateRefusals({ already_converted: '此线索已转化' });

@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 
 const en = {
   me: 'Me',
@@ -58,5 +58,3 @@ export const { useT } = defineTexts('me', en, {
   thisDevice: '本设备',
   unknownDevice: '未知设备',
 });
-
-translateRefusals({ idNumber: '请输入完整的证件号码', already_submitted: '你的资料已提交' });

@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 
 const en = {
   organization: 'Organisation',
@@ -117,13 +117,4 @@ export const { useT } = defineTexts('organization', en, {
   deleted: '{{name}}删除了',
   exported: '{{name}}导出了',
   erased: '{{name}}清除了',
-});
-
-translateRefusals({
-  email_taken: '已有员工使用此邮箱',
-  last_admin: '请先将其他人设为管理员',
-  already_reviewed: '其他人刚刚已审核',
-  department_cycle: '部门不能移到自己之下',
-  department_has_children: '请先移走或删除其下级部门',
-  department_has_employees: '请先移走该部门的员工',
 });

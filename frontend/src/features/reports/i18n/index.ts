@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 import { en } from './en';
 
 export const { useT } = defineTexts('reports', en, {
@@ -41,10 +41,4 @@ export const { useT } = defineTexts('reports', en, {
   noAgent: '无负责人',
   noDepartment: '无部门',
   showAll: '显示全部 {{count}} 项',
-});
-
-translateRefusals({
-  day: '请输入 2027-01-31 这样的日期',
-  period_reversed: '结束日期早于开始日期',
-  period_too_long: '最多选择 366 天',
 });

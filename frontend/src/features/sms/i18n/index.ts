@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 
 const en = {
   title: 'SMS',
@@ -168,15 +168,4 @@ export const { useT } = defineTexts('sms', en, {
   both: '已接通和未接的通话',
   dailyCap: '每日上限',
   dailyCapHint: '来电号码可能被伪造，此上限用于控制每日费用。',
-});
-
-translateRefusals({
-  template_not_approved: '此模板尚未通过审核，请联系管理员',
-  template_approved: '只有管理员可以修改已审核的模板',
-  template_changed: '模板已被他人修改，请重新查看',
-  template_in_use: '挂机短信正在使用此模板',
-  too_many_recipients: '每批最多 {{max}} 个收件人，当前有 {{count}} 个',
-  no_sms_channel: '没有已开启的短信渠道',
-  invalid_sms_number: '不是有效的电话号码',
-  sms_already_sent: '此请求已发送过另一条短信，请查看发送记录',
 });

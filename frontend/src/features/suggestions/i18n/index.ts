@@ -1,4 +1,4 @@
-import { defineTexts, translateRefusals } from '@/i18n';
+import { defineTexts } from '@/i18n';
 
 export const { useT } = defineTexts(
   'suggestions',
@@ -41,8 +41,3 @@ export const { useT } = defineTexts(
     use: '填入回复框',
   },
 );
-
-translateRefusals({
-  model_off: '此服务器没有配置语言模型',
-  model_unavailable: '语言模型没有给出可用的文字，请重试或自行撰写',
-});
