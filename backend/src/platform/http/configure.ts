@@ -10,6 +10,7 @@ import { ErrorFilter } from './error.filter';
 import { InputPipe } from './input.pipe';
 import { Metrics } from './metrics';
 import { serveApiReference } from './openapi';
+import { rememberValidationRules } from './validation-rules';
 
 /** Routes that controllers serve outside /api. Every other path belongs to the app. */
 const PAGES = ['chat/{*path}', 't/{*path}', '.well-known/{*path}', 'widget.js'];
@@ -26,6 +27,7 @@ export function configureHttp(app: NestExpressApplication): void {
   app.use(bodyParser());
   app.use(webApp());
   app.setGlobalPrefix('api', { exclude: PAGES });
+  rememberValidationRules();
   app.useGlobalPipes(new InputPipe()).useGlobalFilters(new ErrorFilter());
   app.useWebSocketAdapter(new WsAdapter(app));
   serveApiReference(app);
