@@ -1,7 +1,7 @@
 import { ACCOUNT_DISABLED_MESSAGE } from '@contact-center/contract/auth';
 import type { Me, SignedIn, SignedInDevice } from '@contact-center/contract/auth';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gt, isNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, lt } from 'drizzle-orm';
 import { Actors, type Account } from '../organization/actors.service';
 import { AgentStatuses } from '../organization/agent-statuses.service';
 import { EmployeeDisabled } from '../organization/organization.events';
@@ -9,6 +9,7 @@ import { employees, organizations } from '../organization/organization.tables';
 import { toEmployee, toOrganization } from '../organization/organization.views';
 import type { Actor } from '../platform/access/policy';
 import { Clock, DAY, HOUR, MINUTE } from '../platform/clock';
+import { inBatches, isListedIn } from '../platform/database/batches';
 import { Database, only, type Db, type Tx } from '../platform/database/database';
 import { forbidden, found, unauthorized } from '../platform/errors';
 import { OnEvent } from '../platform/events/events';
@@ -30,9 +31,10 @@ const toMe = ({ employee, organization }: Account): Me => ({
   organization: toOrganization(organization),
 });
 
-const prepareLookup = (db: Db) =>
-  db
+function prepareLookup(db: Db) {
+  const statement = db
     .select({
+      hash: sessions.tokenHash,
       session: { id: sessions.id, lastUsedAt: sessions.lastUsedAt, keyName: sessions.keyName },
       employee: employees,
       organization: organizations,
@@ -40,8 +42,18 @@ const prepareLookup = (db: Db) =>
     .from(sessions)
     .innerJoin(employees, eq(employees.id, sessions.employeeId))
     .innerJoin(organizations, eq(organizations.id, sessions.orgId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('hash')), eq(employees.active, true)))
-    .prepare('session_by_token');
+    .where(and(isListedIn(sessions.tokenHash, 'hashes'), eq(employees.active, true)))
+    .prepare('sessions_by_token');
+  const together = async (hashes: readonly string[]) => {
+    const rows = await statement.execute({ hashes: JSON.stringify(hashes) });
+    return hashes.map((hash) => rows.find((row) => row.hash === hash));
+  };
+  return inBatches({
+    maxBatchSize: 64,
+    together,
+    alone: async (hash: string) => (await together([hash]))[0],
+  });
+}
 
 @Injectable()
 export class Sessions {
@@ -75,7 +87,7 @@ export class Sessions {
 
   /** Asks the database every time, so that a revocation holds at once on every server. */
   async authenticate(token: string | undefined): Promise<Authenticated> {
-    const [row] = token ? await this.lookup.execute({ hash: hashToken(token) }) : [];
+    const row = token && (await this.lookup(hashToken(token)));
     if (!row || (!row.session.keyName && row.session.lastUsedAt < this.clock.ago(IDLE_LIFE))) {
       throw unauthorized('signed_out', 'Sign in to continue');
     }

@@ -22,56 +22,69 @@ export interface Appended {
   message: MessageRow;
 }
 
-const value = (name: string, type: string) => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
+/** A message, and what `whichConversation` needs to find its place. */
+export interface Addressed {
+  draft: Draft;
+  to: { conversationId: string } | { channelId: string; externalId: string };
+}
+
+const INCOMING = {
+  ...{ conversationId: 'uuid', channelId: 'uuid', externalId: 'text' },
+  ...{ id: 'uuid', sender: 'text', authorId: 'uuid', authorName: 'text', clientId: 'uuid' },
+  ...{ providerId: 'text', body: 'text', private: 'boolean', attachments: 'jsonb' },
+  ...{ extras: 'jsonb', search: 'tsvector', sentAt: 'timestamptz', deliveryState: 'text' },
+  ...{ preview: 'jsonb', fromCustomer: 'boolean', answers: 'boolean' },
+};
+const INCOMING_COLUMNS = Object.entries(INCOMING).map(([name, type]) => `"${name}" ${type}`);
+
+/** A field of the message that is being stored. */
+export const incoming = (name: keyof typeof INCOMING) => sql.raw(`incoming."${name}"`);
 
 /**
- * One statement that takes the next sequence number, stores the message and enqueues the
- * follow-up. A copy breaks a unique index, which undoes all three, so numbers have no gaps.
+ * One statement that takes the next sequence numbers, stores the messages and enqueues the
+ * follow-ups. A copy breaks a unique index, which undoes all three, so numbers have no gaps.
+ * It stores one message for each conversation, and gives nothing for those that it left.
  */
-export function prepareAppend(db: Db, name: string, whichConversation: SQL | undefined) {
-  const sentAt = value('sentAt', 'timestamptz');
-  const preview = value('preview', 'jsonb');
-  const fromCustomer = value('fromCustomer', 'boolean');
-  const answers = value('answers', 'boolean');
-  const awaitsAnswer = sql`${fromCustomer} and state <> 'closed'`;
-
+export function prepareAppend(
+  db: Db,
+  name: string,
+  whichConversation: SQL | undefined,
+  ifLocked: 'wait' | 'skip' = 'wait',
+) {
+  const placed = db.$with('incoming', {}).as(sql`
+    select distinct on (target) target, incoming.*
+    from jsonb_to_recordset(${sql.placeholder('batch')}::jsonb)
+        incoming(${sql.raw(INCOMING_COLUMNS.join())}),
+      lateral (select id target from conversations where ${whichConversation}
+        for no key update ${sql.raw(ifLocked === 'skip' ? 'skip locked' : '')}) locked
+    order by target, incoming.id`);
   const bumped = db.$with('bumped').as(
     db
       .update(conversations)
-      .set({
-        version: sql`version + 1`,
-        lastSeq: sql`last_seq + 1`,
-        lastMessage: sql`coalesce(${preview}, last_message)`,
-        lastMessageAt: sql`case when ${preview} is null then last_message_at else ${sentAt} end`,
-        followUpSeq: sql`coalesce(follow_up_seq, case when ${fromCustomer} then last_seq + 1 end)`,
-        readSeq: sql`case when ${answers} then last_seq + 1 else read_seq end`,
-        unreadCount: sql`case when ${answers} then 0 else unread_count + (${awaitsAnswer})::int end`,
-        waitingSince: sql`case when ${answers} then null
-          when ${awaitsAnswer} then coalesce(waiting_since, ${sentAt}) else waiting_since end`,
-        snoozed: sql`snoozed and not ${fromCustomer}`,
-        snoozedUntil: sql`case when not ${fromCustomer} then snoozed_until end`,
-        firstResponseAt: sql`coalesce(first_response_at, case when ${answers} then ${sentAt} end)`,
-      })
-      .where(whichConversation)
-      .returning(conversationFields),
+      .set(afterMessage())
+      .from(sql`incoming`)
+      // The planner expects 100 rows and might scan the table for them; an array keeps it to the index.
+      .where(
+        sql`${conversations.id} = target
+        and ${conversations.id} = any(array(select target from incoming))`,
+      )
+      .returning({ ...conversationFields, messageId: incoming('id').as('message_id') }),
   );
   const stored = db.$with('stored', {}).as(sql`
     insert into messages (id, org_id, conversation_id, channel_id, seq, sender, author_id,
       author_name, client_id, provider_id, body, private, attachments, extras, search, sent_at,
       delivery_state)
-    select ${value('id', 'uuid')}, org_id, id, channel_id, last_seq, ${value('sender', 'text')},
-      ${value('authorId', 'uuid')}, ${value('authorName', 'text')}, ${value('clientId', 'uuid')},
-      ${value('providerId', 'text')}, ${value('body', 'text')}, ${value('private', 'boolean')},
-      ${value('attachments', 'jsonb')}, ${value('extras', 'jsonb')}, ${value('search', 'tsvector')},
-      ${sentAt}, ${value('deliveryState', 'text')}
-    from bumped`);
+    select incoming.id, org_id, target, channel_id, last_seq, sender, "authorId",
+      "authorName", "clientId", "providerId", body, private, attachments, extras, search, "sentAt",
+      "deliveryState"
+    from bumped join incoming on incoming.id = message_id`);
   const followUp = addJob(
     FollowUp,
     sql`json_build_object('conversationId', id)`,
     sql`case state when 'bot' then 0 else ${FOLLOW_UP_PAUSE_MS} end`,
   );
   const statement = db
-    .with(bumped, stored)
+    .with(placed, bumped, stored)
     .select({
       ...bumped._.selectedFields,
       job: sql`case when follow_up_seq = last_seq then ${followUp} end`,
@@ -79,16 +92,46 @@ export function prepareAppend(db: Db, name: string, whichConversation: SQL | und
     .from(bumped)
     .prepare(name);
 
-  return async (draft: Draft, now: Date, keys: object): Promise<Appended | undefined> => {
-    const content = contentOf(draft, now);
-    const [conversation] = await statement.execute({
+  return async (batch: readonly Addressed[], now: Date): Promise<(Appended | undefined)[]> => {
+    const contents = batch.map(({ draft }) => contentOf(draft, now));
+    const records = contents.map((content, index) => ({
       ...content,
-      ...parametersOf(content),
-      ...keys,
+      ...effectsOf(content),
+      ...batch[index]?.to,
+    }));
+    const rows = await statement.execute({ batch: JSON.stringify(records, storable) });
+    return contents.map((content) => {
+      const conversation = rows.find(({ messageId }) => messageId === content.id);
+      if (!conversation) return undefined;
+      const { id: conversationId, orgId, channelId, lastSeq: seq } = conversation;
+      return { conversation, message: { ...content, conversationId, orgId, channelId, seq } };
     });
-    if (!conversation) return undefined;
-    const { id: conversationId, orgId, channelId, lastSeq: seq } = conversation;
-    return { conversation, message: { ...content, conversationId, orgId, channelId, seq } };
+  };
+}
+
+const storable = (_: string, member: unknown) =>
+  typeof member === 'string' ? storableText(member) : member;
+
+/** What a new message changes in its conversation. */
+function afterMessage() {
+  const sentAt = incoming('sentAt');
+  const preview = incoming('preview');
+  const fromCustomer = incoming('fromCustomer');
+  const answers = incoming('answers');
+  const awaitsAnswer = sql`${fromCustomer} and state <> 'closed'`;
+  return {
+    version: sql`version + 1`,
+    lastSeq: sql`last_seq + 1`,
+    lastMessage: sql`coalesce(${preview}, last_message)`,
+    lastMessageAt: sql`case when ${preview} is null then last_message_at else ${sentAt} end`,
+    followUpSeq: sql`coalesce(follow_up_seq, case when ${fromCustomer} then last_seq + 1 end)`,
+    readSeq: sql`case when ${answers} then last_seq + 1 else read_seq end`,
+    unreadCount: sql`case when ${answers} then 0 else unread_count + (${awaitsAnswer})::int end`,
+    waitingSince: sql`case when ${answers} then null
+      when ${awaitsAnswer} then coalesce(waiting_since, ${sentAt}) else waiting_since end`,
+    snoozed: sql`snoozed and not ${fromCustomer}`,
+    snoozedUntil: sql`case when not ${fromCustomer} then snoozed_until end`,
+    firstResponseAt: sql`coalesce(first_response_at, case when ${answers} then ${sentAt} end)`,
   };
 }
 
@@ -112,18 +155,14 @@ function contentOf(draft: Draft, sentAt: Date) {
   };
 }
 
-function parametersOf(content: ReturnType<typeof contentOf>) {
+function effectsOf(content: ReturnType<typeof contentOf>) {
   const { sender, body, attachments, extras } = content;
   const fileNames = attachments.map(({ name }) => name).join(', ');
   const isShown = !content.private && sender !== 'system';
   return {
     fromCustomer: sender === 'customer',
     answers: sender === 'agent' && !content.private,
-    preview: isShown ? JSON.stringify({ sender, excerpt: excerpt(body || fileNames) }) : null,
+    preview: isShown ? { sender, excerpt: excerpt(body || fileNames) } : null,
     search: sender === 'system' ? '' : searchVector(body, fileNames, extras.email?.subject),
-    attachments: JSON.stringify(attachments),
-    extras: JSON.stringify(extras, (_, member: unknown) =>
-      typeof member === 'string' ? storableText(member) : member,
-    ),
   };
 }

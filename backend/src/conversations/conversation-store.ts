@@ -3,7 +3,8 @@ import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { IdentityRow } from '../customers/customers.tables';
 import { canSee, type Actor } from '../platform/access/policy';
 import { Clock } from '../platform/clock';
-import { only, perConnection, type Db, type Tx } from '../platform/database/database';
+import { newId } from '../platform/database/columns';
+import { only, perConnection, placeholders, type Db, type Tx } from '../platform/database/database';
 import { found } from '../platform/errors';
 import { Events } from '../platform/events/events';
 import { Announcer } from './announcer';
@@ -13,6 +14,9 @@ import { conversationFields } from './conversations.views';
 import type { ChannelFacts } from './inbound';
 
 export type ConversationChanges = Partial<typeof conversations.$inferInsert>;
+
+type Opening = Pick<ConversationRow, 'state'> &
+  Pick<ConversationChanges, 'assigneeId' | 'language' | 'simulated'>;
 
 export const AWAKE = { snoozed: false, snoozedUntil: null };
 
@@ -25,6 +29,20 @@ const findById = perConnection((db) => selectById(db).prepare('conversation'));
 const lockById = perConnection((db) =>
   selectById(db).for('no key update').prepare('lock_conversation'),
 );
+
+const insert = perConnection((db) => {
+  const { now } = placeholders('now');
+  return db
+    .insert(conversations)
+    .values({
+      ...placeholders('id', 'orgId', 'channelId', 'channelType', 'customerId', 'identityId'),
+      ...placeholders('state', 'departmentId', 'assigneeId', 'language', 'simulated'),
+      ...placeholders('startedWithBot', 'firstQueuedAt', 'closedAt'),
+      ...{ lastMessageAt: now, stateSince: now, createdAt: now },
+    })
+    .returning(conversationFields)
+    .prepare('open_conversation');
+});
 
 /** Reads, locks and changes conversations. Every change goes through here and is announced. */
 @Injectable()
@@ -71,25 +89,23 @@ export class ConversationStore {
     tx: Tx,
     channel: ChannelFacts,
     identity: IdentityRow,
-    values: ConversationChanges & Pick<ConversationRow, 'state'>,
+    opening: Opening,
   ): Promise<ConversationRow> {
     const now = this.clock.now();
-    const rows = await tx
-      .insert(conversations)
-      .values({
-        orgId: channel.orgId,
-        channelId: channel.id,
-        channelType: channel.type,
-        departmentId: channel.departmentId,
-        customerId: identity.customerId,
-        identityId: identity.id,
-        startedWithBot: values.state === 'bot',
-        firstQueuedAt: values.state === 'queued' ? now : null,
-        ...{ lastMessageAt: now, stateSince: now, createdAt: now },
-        ...values,
-      })
-      .returning(conversationFields);
-    return this.publish(tx, null, only(rows), values.assigneeId ?? null);
+    const { state, assigneeId = null, language, simulated = false } = opening;
+    const rows = await insert(tx).execute({
+      ...{ id: newId(), state, assigneeId, language, simulated, now },
+      orgId: channel.orgId,
+      channelId: channel.id,
+      channelType: channel.type,
+      departmentId: channel.departmentId,
+      customerId: identity.customerId,
+      identityId: identity.id,
+      startedWithBot: state === 'bot',
+      firstQueuedAt: state === 'queued' ? now : null,
+      closedAt: state === 'closed' ? now : null,
+    });
+    return this.publish(tx, null, only(rows), assigneeId);
   }
 
   /** Hold the conversation's lock. What a new state implies is filled in. */

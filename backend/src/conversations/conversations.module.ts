@@ -9,6 +9,7 @@ import { ConversationSearch } from './conversation-search';
 import { ConversationStore } from './conversation-store';
 import { ConversationsController } from './conversations.controller';
 import { CustomerRecords } from './customer-records';
+import { FollowUps } from './follow-ups';
 import { Handover } from './handover.service';
 import { Inbox } from './inbox.service';
 import { Intake } from './intake.service';
@@ -35,7 +36,15 @@ const services = [
   imports: [AuthModule, CustomersModule, NotificationsModule, OrganizationModule],
   // `labels` must be matched before `:id`.
   controllers: [ActionsController, ConversationsController, SavedRepliesController],
-  providers: [...services, Announcer, ConversationSearch, CustomerRecords, Handover, Triage],
+  providers: [
+    ...services,
+    Announcer,
+    ConversationSearch,
+    CustomerRecords,
+    FollowUps,
+    Handover,
+    Triage,
+  ],
   exports: services,
 })
 export class ConversationsModule {}

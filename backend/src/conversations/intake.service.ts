@@ -1,19 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gte, ne, sql } from 'drizzle-orm';
-import { identities } from '../customers/customers.tables';
-import { Identities, isIdentity } from '../customers/identities.service';
+import { and, eq, sql } from 'drizzle-orm';
+import { Identities } from '../customers/identities.service';
 import { Clock } from '../platform/clock';
-import { Database, only, perConnection, violates, type Tx } from '../platform/database/database';
+import { inBatches } from '../platform/database/batches';
+import { Database, only, violates, type Tx } from '../platform/database/database';
+import { rootCause } from '../platform/errors';
 import { Events } from '../platform/events/events';
-import { OnJob } from '../platform/jobs/jobs';
 import { Announcer } from './announcer';
-import { FollowUp, prepareAppend, type Appended } from './append-statement';
+import { incoming, prepareAppend, type Addressed, type Appended } from './append-statement';
 import { reopens } from './conversation-rules';
 import { ConversationStore } from './conversation-store';
-import { ConversationOpening, ConversationReopening, CustomerWrote } from './conversations.events';
-import { conversations, messages } from './conversations.tables';
-import type { ConversationRow, MessageRow } from './conversations.tables';
-import { messageFields } from './conversations.views';
+import { ConversationOpening, ConversationReopening } from './conversations.events';
+import { messages, type ConversationRow, type MessageRow } from './conversations.tables';
 import type { Inbound } from './inbound';
 import { MessageLog } from './message-log';
 
@@ -23,36 +21,17 @@ export interface Received {
   isCopy: boolean;
 }
 
-/** The customer's messages from `seq` on, which it marks as followed up. */
-const takeWritten = perConnection((db) => {
-  const conversationId = sql.placeholder('conversationId');
-  const marked = db
-    .$with('marked')
-    .as(
-      db
-        .update(conversations)
-        .set({ followUpSeq: null })
-        .where(eq(conversations.id, conversationId)),
-    );
-  return db
-    .with(marked)
-    .select(messageFields)
-    .from(messages)
-    .where(
-      and(
-        eq(messages.conversationId, conversationId),
-        gte(messages.seq, sql.placeholder('seq')),
-        eq(messages.sender, 'customer'),
-      ),
-    )
-    .orderBy(messages.seq)
-    .prepare('take_written');
-});
+// The state is a literal, so that the prepared plan can use the partial index.
+const isSendersOpen = sql`state <> 'closed' and identity_id = (select id from identities
+  where identities.channel_id = ${incoming('channelId')} and external_id = ${incoming('externalId')})`;
+
+/** PostgreSQL's classes for a statement that it undid because of what it held, such as a copy. */
+const UNDONE = /^(22|23|40|54)/;
 
 /** Stores customers' messages, each exactly once. Acknowledge only after `receive` resolves. */
 @Injectable()
 export class Intake {
-  private readonly appendToOpen: ReturnType<typeof prepareAppend>;
+  private readonly appendToOpen: (addressed: Addressed) => Promise<Appended | undefined>;
 
   constructor(
     private readonly database: Database,
@@ -63,7 +42,18 @@ export class Intake {
     private readonly events: Events,
     private readonly clock: Clock,
   ) {
-    this.appendToOpen = prepareAppend(database.db, 'append_to_open', openConversationOf(database));
+    // A batch passes over a locked conversation, so that one customer never holds up the others.
+    const appendMany = prepareAppend(database.db, 'append_many_to_open', isSendersOpen, 'skip');
+    const appendOne = prepareAppend(database.db, 'append_to_open', isSendersOpen);
+    this.appendToOpen = inBatches({
+      maxBatchSize: 32,
+      together: (batch) =>
+        appendMany(batch, clock.now()).catch((error: unknown) => {
+          if (!UNDONE.test(rootCause(error).code ?? '')) throw error;
+          return [];
+        }),
+      alone: async (addressed: Addressed) => (await appendOne([addressed], clock.now()))[0],
+    });
   }
 
   /** `alongside` writes more, such as a job to fetch media, in the message's own transaction. */
@@ -89,28 +79,10 @@ export class Intake {
     }
   }
 
-  @OnJob(FollowUp)
-  followUp({ conversationId }: (typeof FollowUp)['payload']): Promise<void> {
-    return this.database.transaction(async (tx) => {
-      const conversation = await this.store.lock(tx, conversationId);
-      if (!conversation?.followUpSeq) return;
-      const written = await takeWritten(tx).execute({
-        conversationId,
-        seq: conversation.followUpSeq,
-      });
-      if (conversation.blocked) return;
-      await this.events.emit(tx, new CustomerWrote(conversation, written));
-    });
-  }
-
-  /** The common case, a message in an open conversation, costs one round trip. */
+  /** The common case, a message in an open conversation, costs one round trip at most. */
   private async storeInOneStatement(inbound: Inbound): Promise<Appended | undefined> {
-    const keys = { channelId: inbound.channel.id, externalId: inbound.contact.externalId };
-    const stored = await this.appendToOpen(
-      { ...inbound, sender: 'customer' },
-      this.clock.now(),
-      keys,
-    );
+    const to = { channelId: inbound.channel.id, externalId: inbound.contact.externalId };
+    const stored = await this.appendToOpen({ draft: { ...inbound, sender: 'customer' }, to });
     if (stored) this.announcer.message('new', stored.conversation, stored.message);
     return stored;
   }
@@ -137,13 +109,4 @@ export class Intake {
     const state = startsWithBot ? 'bot' : 'queued';
     return this.store.open(tx, channel, identity, { state, language, simulated });
   }
-}
-
-function openConversationOf({ db }: Database) {
-  const identity = db
-    .select({ id: identities.id })
-    .from(identities)
-    .where(isIdentity(sql.placeholder('channelId'), sql.placeholder('externalId')));
-  // A literal, so that the prepared plan can use the partial index.
-  return and(eq(conversations.identityId, identity), ne(conversations.state, sql`'closed'`));
 }

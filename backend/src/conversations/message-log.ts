@@ -15,7 +15,7 @@ import { Events } from '../platform/events/events';
 import { Files } from '../platform/files/files.service';
 import { searchVector } from '../platform/search/tokens';
 import { Announcer } from './announcer';
-import { prepareAppend, type Appended, type Draft } from './append-statement';
+import { incoming, prepareAppend, type Appended, type Draft } from './append-statement';
 import { DELIVERY_FOLLOWS } from './conversation-rules';
 import { ConversationStore } from './conversation-store';
 import { MessageAwaitsDelivery, MessageChanged } from './conversations.events';
@@ -35,7 +35,7 @@ type MessageChanges = Partial<
 >;
 
 const appendById = perConnection((db) =>
-  prepareAppend(db, 'append_by_id', eq(conversations.id, sql.placeholder('conversationId'))),
+  prepareAppend(db, 'append_by_id', eq(conversations.id, incoming('conversationId'))),
 );
 
 /** A conversation's messages. Callers have checked access and state. */
@@ -56,10 +56,8 @@ export class MessageLog {
 
   /** Anything not private and not from the customer goes out to them. */
   async append(tx: Tx, conversationId: string, draft: Draft): Promise<Appended> {
-    const appended = found(
-      await appendById(tx)(draft, this.clock.now(), { conversationId }),
-      'Conversation',
-    );
+    const [stored] = await appendById(tx)([{ draft, to: { conversationId } }], this.clock.now());
+    const appended = found(stored, 'Conversation');
     const { conversation, message } = appended;
     tx.afterCommit(() => this.announcer.message('new', conversation, message));
     if (message.deliveryState === 'sending' && !message.private) {

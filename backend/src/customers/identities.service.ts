@@ -1,8 +1,9 @@
 import { excerpt, storableText } from '@contact-center/contract/text';
 import { Injectable } from '@nestjs/common';
-import { and, eq, type Placeholder } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder } from 'drizzle-orm';
 import { Clock } from '../platform/clock';
-import { lockName, only, type Tx } from '../platform/database/database';
+import { newId } from '../platform/database/columns';
+import { lockName, perConnection, placeholders, type Tx } from '../platform/database/database';
 import { contactSearch } from './contact-search';
 import { customers, identities, type IdentityRow } from './customers.tables';
 
@@ -21,6 +22,24 @@ export const isIdentity = (channelId: string | Placeholder, externalId: string |
 export const lockIdentity = (tx: Tx, channelId: string, externalId: string) =>
   lockName(tx, `identity ${channelId} ${externalId}`);
 
+const findIdentity = perConnection((db) =>
+  db
+    .select()
+    .from(identities)
+    .where(isIdentity(sql.placeholder('channelId'), sql.placeholder('externalId')))
+    .prepare('identity'),
+);
+
+const addCustomerWithIdentity = perConnection((db) => {
+  const profile = placeholders('orgId', 'name', 'phone', 'email', 'search', 'createdAt');
+  const customer = db.insert(customers).values({ ...profile, id: sql.placeholder('customerId') });
+  return db
+    .with(db.$with('customer').as(customer))
+    .insert(identities)
+    .values(placeholders('id', 'orgId', 'customerId', 'channelId', 'externalId'))
+    .prepare('add_customer_with_identity');
+});
+
 @Injectable()
 export class Identities {
   constructor(private readonly clock: Clock) {}
@@ -34,18 +53,16 @@ export class Identities {
     const { id: channelId, orgId } = channel;
     const { externalId, phone, email } = contact;
     await lockIdentity(tx, channelId, externalId);
-    const [known] = await tx.select().from(identities).where(isIdentity(channelId, externalId));
+    const [known] = await findIdentity(tx).execute({ channelId, externalId });
     if (known) return { ...known, isNew: false };
 
     const name = excerpt(storableText(contact.name), 120);
-    const search = contactSearch({ name, email, phone });
-    const { customerId } = only(
-      await tx
-        .insert(customers)
-        .values({ orgId, name, phone, email, search, createdAt: this.clock.now() })
-        .returning({ customerId: customers.id }),
-    );
-    const values = { orgId, customerId, channelId, externalId };
-    return { ...only(await tx.insert(identities).values(values).returning()), isNew: true };
+    const identity = { customerId: newId(), id: newId(), orgId, channelId, externalId };
+    await addCustomerWithIdentity(tx).execute({
+      ...{ ...identity, name, phone, email },
+      search: contactSearch({ name, email, phone }),
+      createdAt: this.clock.now(),
+    });
+    return { ...identity, isNew: true };
   }
 }

@@ -74,8 +74,7 @@ export class InboundMessages {
       await link?.(tx, identity.id);
       const [latest] = await this.store.latestOf(tx, identity.id).for('no key update');
       if (latest?.state === 'bot') return this.store.change(tx, latest, { state: 'queued' });
-      const closed = { state: 'closed', closedAt: this.clock.now() } as const;
-      return latest ?? this.store.open(tx, channel, identity, closed);
+      return latest ?? this.store.open(tx, channel, identity, { state: 'closed' });
     });
   }
 

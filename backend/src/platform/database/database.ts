@@ -1,5 +1,5 @@
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { Pool, PoolClient } from 'pg';
 import { Installation } from '../config/installation';
@@ -106,3 +106,10 @@ export function perConnection<Statement>(prepare: (db: Db) => Statement) {
     return statement;
   };
 }
+
+/** A prepared insert's values, each from the parameter of its own name. */
+export const placeholders = <Name extends string>(...names: Name[]) =>
+  Object.fromEntries(names.map((name) => [name, sql`${sql.placeholder(name)}`])) as Record<
+    Name,
+    SQL
+  >;
