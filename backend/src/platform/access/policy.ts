@@ -1,6 +1,6 @@
 /** The one access policy. Lists use `visibleTo`; single records and sockets use `canSee`. */
 import type { Role } from '@contact-center/contract/organization';
-import { and, arrayContains, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 /** The employee on whose behalf something is done. */
@@ -53,7 +53,8 @@ export function visibleTo(
           isNull(table.departmentId),
           inArray(table.departmentId, actor.departments),
           eq(table.assigneeId, actor.id),
-          arrayContains(table.participantIds, [actor.id]),
+          // The first half lets a partial index serve the second.
+          and(sql`${table.participantIds} <> '{}'`, arrayContains(table.participantIds, [actor.id])),
         ),
   );
 }
