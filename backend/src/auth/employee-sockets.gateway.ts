@@ -10,12 +10,9 @@ import type { Actor } from '../platform/access/policy';
 import { MINUTE } from '../platform/clock';
 import { ClusterBus, Resync } from '../platform/events/cluster-bus';
 import { checkInput } from '../platform/http/input.pipe';
+import { encodeFrame } from '../platform/realtime/frame-writer';
 import { AccessChanged, isInAudience, ToEmployees } from '../platform/realtime/realtime';
-import {
-  encodeFrame,
-  SOCKET_OPTIONS,
-  SocketConnection,
-} from '../platform/realtime/socket-connection';
+import { SOCKET_OPTIONS, SocketConnection } from '../platform/realtime/socket-connection';
 import { Sessions } from './sessions.service';
 
 interface Listener {

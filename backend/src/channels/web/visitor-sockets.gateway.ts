@@ -10,11 +10,8 @@ import { identities } from '../../customers/customers.tables';
 import { isIdentity } from '../../customers/identities.service';
 import { Database } from '../../platform/database/database';
 import { ClusterBus, Resync } from '../../platform/events/cluster-bus';
-import {
-  encodeFrame,
-  SOCKET_OPTIONS,
-  SocketConnection,
-} from '../../platform/realtime/socket-connection';
+import { encodeFrame } from '../../platform/realtime/frame-writer';
+import { SOCKET_OPTIONS, SocketConnection } from '../../platform/realtime/socket-connection';
 import { ChannelSaved } from '../channels.events';
 import { VisitorAccess, type Visitor } from './visitor-access';
 import { toVisitorMessage } from './visitor.views';

@@ -54,7 +54,10 @@ export function visibleTo(
           inArray(table.departmentId, actor.departments),
           eq(table.assigneeId, actor.id),
           // The first half lets a partial index serve the second.
-          and(sql`${table.participantIds} <> '{}'`, arrayContains(table.participantIds, [actor.id])),
+          and(
+            sql`${table.participantIds} <> '{}'`,
+            arrayContains(table.participantIds, [actor.id]),
+          ),
         ),
   );
 }

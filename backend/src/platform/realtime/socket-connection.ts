@@ -1,22 +1,17 @@
 import { SocketCloseCode } from '@contact-center/contract/socket';
 import { Logger } from '@nestjs/common';
 import type { IncomingMessage } from 'node:http';
-import type { Socket } from 'node:net';
 import type { WebSocket } from 'ws';
 import { SECOND } from '../clock';
 import { describeError, Refusal } from '../errors';
+import { encodeFrame, FrameWriter } from './frame-writer';
 
 /** Give this to `@WebSocketGateway`, with a path. */
 export const SOCKET_OPTIONS = { maxPayload: 16 * 1024 };
 
 const CHECK_MS = 20 * SECOND;
 const MAX_FRAMES_PER_CHECK = 400;
-const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
-const GATHER_MS = 15;
 const POLICY_VIOLATION = 1008;
-
-export const encodeFrame = (event: string, data: unknown) =>
-  Buffer.from(JSON.stringify({ event, data }));
 
 export interface SocketSession {
   onFrame?(event: string, data: unknown): unknown;
@@ -29,10 +24,8 @@ export interface SocketSession {
  */
 export class SocketConnection {
   private static readonly logger = new Logger(SocketConnection.name);
-  private readonly transport: Socket;
+  private readonly writer: FrameWriter;
   private session?: Promise<SocketSession | undefined>;
-  private corked = false;
-  private flushedAt = 0;
   private alive = true;
   private frames = 0;
 
@@ -41,7 +34,7 @@ export class SocketConnection {
     request: IncomingMessage,
     private readonly open: (token: string, connection: SocketConnection) => Promise<SocketSession>,
   ) {
-    this.transport = request.socket;
+    this.writer = new FrameWriter(socket, request.socket);
     const timer = setInterval(() => this.check(), CHECK_MS);
     socket
       .on('error', () => socket.terminate())
@@ -53,26 +46,13 @@ export class SocketConnection {
       });
   }
 
-  /** A quiet socket sends at once. A busy one gathers frames, as system calls are most of the cost. */
+  /** Takes what `encodeFrame` made. */
   send(frame: Buffer): void {
-    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) return this.socket.terminate();
-    if (!this.corked) {
-      this.corked = true;
-      this.transport.cork();
-      const wait = Math.ceil(this.flushedAt + GATHER_MS - performance.now());
-      if (wait > 0) setTimeout(this.flush, wait);
-      else setImmediate(this.flush);
-    }
-    this.socket.send(frame, { binary: false });
+    this.writer.add(frame);
   }
 
-  private readonly flush = () => {
-    this.corked = false;
-    this.flushedAt = performance.now();
-    this.transport.uncork();
-  };
-
   close(code: number): void {
+    this.writer.flush();
     this.socket.close(code);
   }
 
