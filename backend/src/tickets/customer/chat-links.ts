@@ -60,7 +60,7 @@ export class ChatLinks {
       ticket = await this.replies.receive(tx, ticket, {
         ...{ customerId, name: customerName, conversationId: id },
         text: body,
-        files: attachments,
+        keepFiles: () => attachments,
         details: { via: channelType, automatic: extras.automatic },
       });
     }

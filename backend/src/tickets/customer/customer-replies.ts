@@ -22,7 +22,8 @@ export interface CustomerReply {
   name: string | null;
   text: string;
   clientId?: string;
-  files?: StoredFile[];
+  /** Not called for a repeat, whose files then belong to nothing and are swept away. */
+  keepFiles: () => StoredFile[] | Promise<StoredFile[]>;
   details: TicketEventDetails;
   /** Where a follow-up would be answered. */
   replyTo?: string | null;
@@ -65,7 +66,7 @@ export class CustomerReplies {
 
   /** `answered` is locked. Returns the ticket that took the reply. */
   async receive(tx: Tx, answered: TicketRow, reply: CustomerReply): Promise<TicketRow> {
-    const { customerId, name, text, clientId = null, files = [] } = reply;
+    const { customerId, name, text, clientId = null } = reply;
     const ticket = await this.currentOf(tx, answered, customerId, (id) => this.store.lock(tx, id));
     if (clientId && ticket.clientId === clientId) return ticket;
     if (await this.tickets.alreadyStored(tx, ticket, clientId)) return ticket;
@@ -75,6 +76,7 @@ export class CustomerReplies {
     if (ticket.status === 'closed' && !details.automatic) {
       return this.followUp(tx, ticket, actor, reply);
     }
+    const files = await reply.keepFiles();
     const event = only(
       await this.store.save(tx, ticket, details.automatic ? {} : { awaitsReply: true }, actor, [
         { kind: 'comment', public: true, text, clientId, attachments: files, details },
@@ -91,14 +93,14 @@ export class CustomerReplies {
   @OnEvent(MailForTicket)
   async takeMail(tx: Tx, event: MailForTicket): Promise<void> {
     const { orgId, customerId, departmentId, from, subject, automatic, ...mail } = event.mail;
-    const files = await storedFiles(tx, mail.fileIds);
+    const keepFiles = () => storedFiles(tx, mail.fileIds);
     const name = from.name || from.address;
     const answered = mail.ticketId && (await this.store.lock(tx, mail.ticketId));
     // A first mail is often a forward, whose substance is the quoted part.
     const whole = [mail.text, mail.quotedText].filter(Boolean).join('\n\n');
     const ticket = answered
       ? await this.receive(tx, answered, {
-          ...{ customerId, name, files, replyTo: from.address },
+          ...{ customerId, name, keepFiles, replyTo: from.address },
           text: mail.text || whole,
           details: { via: 'email', automatic: automatic || undefined, quoted: mail.quotedText },
         })
@@ -107,7 +109,8 @@ export class CustomerReplies {
           orgId,
           { kind: 'customer', id: customerId, name },
           {
-            ...{ customerId, departmentId, files, automatic, replyTo: from.address },
+            ...{ customerId, departmentId, automatic, replyTo: from.address },
+            files: await keepFiles(),
             source: 'email',
             title: excerpt(subject || whole || name, MAX_TICKET_TITLE / 2),
             description: whole,
@@ -153,7 +156,8 @@ export class CustomerReplies {
 
   private async followUp(tx: Tx, closed: TicketRow, actor: TicketActor, reply: CustomerReply) {
     const { orgId, departmentId, priority, tags, language } = closed;
-    const { customerId, clientId, files, replyTo, conversationId, text } = reply;
+    const { customerId, clientId, replyTo, conversationId, text } = reply;
+    const files = await reply.keepFiles();
     const [assignee] = closed.assigneeId
       ? await this.actors.active(tx, orgId, [closed.assigneeId])
       : [];

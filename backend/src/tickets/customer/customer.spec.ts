@@ -1,3 +1,4 @@
+import { MAX_FILE_BYTES } from '@contact-center/contract/files';
 import { randomUUID } from 'node:crypto';
 import { TicketRequested } from '../../conversations/ticket-requests.events';
 import {
@@ -122,6 +123,39 @@ describe("the customer's page", () => {
     await page.post({ text: ' ' }).expect(422);
     expect(await ticketOf(company.admin, ticket)).toMatchObject({ status: 'open', rating: 4 });
     expect(await textsOf(company.admin, ticket)).toEqual(['Not yet']);
+  });
+
+  it('takes files with a reply, and keeps those of a repeat nowhere', async () => {
+    const company = await server.company();
+    const ticket = await ticketOfNewCustomer(company, 'Li');
+    const page = await pageOf(company.admin, ticket);
+    const form = { text: 'See these', clientId: randomUUID() };
+    const files = { '发票.txt': 'Invoice', 'b.txt': 'Box' };
+    await page.postWithFiles(form, files).expect(303);
+    await page.postWithFiles(form, files).expect(303);
+
+    const { attachments } = (await eventsOf(company.admin, ticket)).at(-1);
+    expect(attachments.map(({ name }) => name)).toEqual(['发票.txt', 'b.txt']);
+    expect(await (await fetch(server.url + attachments[0].url)).text()).toBe('Invoice');
+    expect((await page.open()).text).toContain('发票.txt');
+    const kept = 'select from files where org_id = $1 and attached';
+    expect((await server.database.pool.query(kept, [company.id])).rowCount).toBe(2);
+  });
+
+  it('refuses a reply with an empty, huge or eleventh file, and gives its text back', async () => {
+    const company = await server.company();
+    const ticket = await ticketOfNewCustomer(company, 'Li');
+    const page = await pageOf(company.admin, ticket);
+    const eleven = Object.fromEntries([...'abcdefghijk'].map((name) => [name, name]));
+    for (const files of [{ a: '' }, { a: Buffer.alloc(MAX_FILE_BYTES + 2 ** 20), b: 'b' }, eleven]) {
+      const { text } = await page.postWithFiles({ text: 'Do not lose me' }, files).expect(422);
+      expect(text).toMatch(/Do not lose me<[^]*Choose up to 10 files/);
+    }
+    const cutOff = '--x\r\nContent-Disposition: form-data; name="files"; filename="a"\r\n\r\nHalf';
+    for (const type of ['multipart/form-data; boundary=x', 'multipart/form-data']) {
+      await page.post().type(type).send(cutOff).expect(422);
+    }
+    expect(await textsOf(company.admin, ticket)).toEqual([]);
   });
 
   it('keeps two customers apart through a merge, an export and an erasure', async () => {

@@ -6,6 +6,7 @@ import type { Request, Response } from 'express';
 import { Public } from '../../platform/access/decorators';
 import { RateLimit } from '../../platform/http/rate-limit';
 import { CustomerPage } from './customer-page.service';
+import { readPageForm } from './page-form';
 import { goneHtml, pageHtml } from './page-html';
 import { pageLanguage } from './page-text';
 
@@ -34,7 +35,7 @@ export class CustomerPageController {
   async post(@Param('token') token: string, @Req() request: Request, @Res() response: Response) {
     const ticket = await this.page.ticketOf(token);
     if (!ticket) return send(response, 404, goneHtml(languageOf(request)));
-    const form = (request.body ?? {}) as Record<string, unknown>;
+    const { fields: form, files } = await readPageForm(request, this.page.uploadsTo(ticket));
     // Browsers count a line break as one character, and send it as two.
     const typed = typeof form.text === 'string' ? form.text.replaceAll('\r\n', '\n') : undefined;
     const { value } = validateInput(TicketPagePost, { ...form, text: typed });
@@ -42,12 +43,11 @@ export class CustomerPageController {
       await this.page.rate(ticket, value.rating);
       return response.redirect(303, `${token}#end`);
     }
-    if (value?.text) {
-      return response.redirect(
-        303,
-        `${await this.page.reply(ticket, value.text, value.clientId)}#end`,
-      );
+    if (value?.text && files) {
+      const shownOn = await this.page.reply(ticket, value.text, files, value.clientId);
+      return response.redirect(303, `${shownOn}#end`);
     }
-    send(response, 422, pageHtml(await this.page.view(ticket), languageOf(request), typed ?? ''));
+    const refused = { text: typed ?? '', reason: files ? 'empty' : 'badFiles' } as const;
+    send(response, 422, pageHtml(await this.page.view(ticket), languageOf(request), refused));
   }
 }

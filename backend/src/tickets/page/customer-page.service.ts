@@ -4,12 +4,13 @@ import { and, desc, eq } from 'drizzle-orm';
 import { organizations } from '../../organization/organization.tables';
 import { Database, only, type Db, type Tx } from '../../platform/database/database';
 import { found } from '../../platform/errors';
-import { Files } from '../../platform/files/files.service';
+import { Files, type StoredFile } from '../../platform/files/files.service';
 import { sameSecret } from '../../platform/secrets';
 import { CustomerReplies } from '../customer/customer-replies';
 import { pageToken, ticketIdIn } from '../customer/page-token';
 import { TicketStore } from '../ticket-store';
 import { ticketEvents, type TicketRow } from '../tickets.tables';
+import type { StoreUpload } from './page-form';
 import type { CustomerView } from './page-html';
 
 const MAX_MESSAGES_SHOWN = 500;
@@ -68,13 +69,19 @@ export class CustomerPage {
     };
   }
 
+  uploadsTo(linked: CustomersTicket): StoreUpload {
+    return (file, bytes) =>
+      this.files.store({ ...file, orgId: linked.orgId, uploader: linked.customerId }, bytes);
+  }
+
   /** Gives the token of the page that shows the reply: a follow-up has its own. */
-  reply(linked: CustomersTicket, text: string, clientId?: string): Promise<string> {
-    const { customerId, customerName: name, replyTo, conversationId } = linked;
+  reply(linked: CustomersTicket, text: string, uploads: StoredFile[], clientId?: string): Promise<string> {
+    const { orgId, customerId, customerName: name, replyTo, conversationId } = linked;
     return this.database.transaction(async (tx) => {
       const taker = await this.replies.receive(tx, await this.lock(tx, linked), {
         ...{ customerId, name, replyTo, conversationId, text, clientId },
         details: { via: 'page' },
+        keepFiles: () => this.files.attach(tx, orgId, customerId, uploads.map(({ id }) => id)),
       });
       return pageToken(taker.customerId === customerId ? taker : linked);
     });

@@ -46,6 +46,8 @@ const STYLE = markup`
   textarea{font:inherit;width:100%;padding:12px;border:1px solid #8A938F;border-radius:8px}
   button{font:inherit;font-weight:500;min-width:48px;min-height:44px;padding:0 16px;border:0;border-radius:8px;background:#1F2623;color:#fff;cursor:pointer;justify-self:end}
   button[aria-pressed=false]{background:#EEF0EF;color:inherit} button:active{opacity:.8}
+  input{font:inherit;font-size:14px;width:100%}
+  ::file-selector-button{font:inherit;font-weight:500;min-height:44px;padding:0 16px;margin-inline-end:12px;border:0;border-radius:8px;background:#EEF0EF;color:inherit;cursor:pointer}
   [role=alert]{color:#B4453C}`;
 
 function document(language: CustomerLanguage, title: string, body: Markup): string {
@@ -69,8 +71,13 @@ function ratingForm({ rating }: CustomerView, words: PageText): Markup {
 ${rating !== null && markup`<small>${words.thanks}</small>`}</form>`;
 }
 
-/** `refused` is a reply that was not taken, shown again so that it is not lost. */
-export function pageHtml(view: CustomerView, language: CustomerLanguage, refused?: string): string {
+/** A reply that was not taken, shown again so that it is not lost. */
+interface RefusedReply {
+  text: string;
+  reason: 'empty' | 'badFiles';
+}
+
+export function pageHtml(view: CustomerView, language: CustomerLanguage, refused?: RefusedReply): string {
   const words = pageText(language);
   const time = new Intl.DateTimeFormat(language, {
     ...{ year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
@@ -88,10 +95,11 @@ ${files.map(({ url, name }) => markup`<a href="${url}">${name}</a>`)}</article>`
     markup`<header><small>${view.company} · #${view.number}</small><h1 dir="auto">${view.title}</h1>
 <span class="status">${words[view.status]}</span></header>${messages}
 ${view.canRate && isSettled(view.status) && ratingForm(view, words)}
-<form id="end" method="post" action="#end"><input type="hidden" name="clientId" value="${randomUUID()}">
+<form id="end" method="post" action="#end" enctype="multipart/form-data"><input type="hidden" name="clientId" value="${randomUUID()}">
 <label for="text">${words.reply}</label>
-<textarea id="text" name="text" dir="auto" rows="5" maxlength="${MAX_TICKET_TEXT}" required>${refused ?? ''}</textarea>
-${refused !== undefined && markup`<p role="alert">${words.empty}</p>`}
+<textarea id="text" name="text" dir="auto" rows="5" maxlength="${MAX_TICKET_TEXT}" required>${refused?.text ?? ''}</textarea>
+<label for="files">${words.attach}</label><input id="files" name="files" type="file" multiple>
+${refused !== undefined && markup`<p role="alert">${words[refused.reason]}</p>`}
 ${view.status === 'closed' && markup`<small>${words.followUp}</small>`}
 <button>${words.send}</button></form>`,
   );

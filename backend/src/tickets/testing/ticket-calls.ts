@@ -28,6 +28,11 @@ export async function pageOf(client, { id }) {
   return {
     path,
     open: () => supertest(client.url).get(path),
-    post: (form) => supertest(client.url).post(path).type('form').send(form),
+    post: (form?) => supertest(client.url).post(path).type('form').send(form),
+    postWithFiles: (form, files: Record<string, string | Buffer>) =>
+      Object.entries(files).reduce(
+        (request, [name, bytes]) => request.attach('files', Buffer.from(bytes), name),
+        supertest(client.url).post(path).field(form),
+      ),
   };
 }
