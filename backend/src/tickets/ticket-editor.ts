@@ -1,3 +1,4 @@
+import type { SlaPolicy } from '@contact-center/contract/ticket-sla';
 import {
   MAX_TICKET_FOLLOWERS,
   MAX_TICKET_TAGS,
@@ -67,10 +68,7 @@ export class TicketEditor {
     if (isUnmoved || after.source === 'import') return after;
 
     const { policies } = await this.setups.of(db, after.orgId);
-    const calendarOf = (ticket: TicketRow) =>
-      policyFor(policies, ticket)?.aroundTheClock
-        ? AROUND_THE_CLOCK
-        : this.routing.calendarFor(ticket.orgId, ticket.departmentId, db);
+    const calendarOf = (ticket: TicketRow) => this.calendarOf(db, ticket, policyFor(policies, ticket));
     // Time so far counts on the calendar under which it passed.
     const stopped = resolutionClockAt(
       { ...after, status: 'pending' },
@@ -85,6 +83,12 @@ export class TicketEditor {
       ...targetsFor(running, policy, calendar),
       ...resolutionClockAt(running, calendar, now),
     };
+  }
+
+  calendarOf(db: Db, { orgId, departmentId }: TicketRow, policy: SlaPolicy | undefined) {
+    return policy?.aroundTheClock
+      ? AROUND_THE_CLOCK
+      : this.routing.calendarFor(orgId, departmentId, db);
   }
 
   /** Refuses unless all of these are active employees. */

@@ -16,6 +16,7 @@ import { TicketQueueController } from './queue/ticket-queue.controller';
 import { TicketSetups } from './setup/ticket-setup.cache';
 import { TicketSetupController } from './setup/ticket-setup.controller';
 import { TicketSetupService } from './setup/ticket-setup.service';
+import { SlaRetimer } from './sla/sla-retimer';
 import { TicketTimers } from './sla/ticket-timers';
 import { TicketDesk } from './ticket-desk';
 import { TicketEditor } from './ticket-editor';
@@ -39,7 +40,8 @@ const shared = [TicketsService, TicketStore, TicketSetups, TicketQueries, Public
   ],
   providers: [
     ...shared,
-    ...[TicketDesk, TicketEditor, TicketOpener, TicketRelations, TicketNotices, TicketTimers],
+    ...[TicketDesk, TicketEditor, TicketOpener, TicketRelations, TicketNotices],
+    ...[TicketTimers, SlaRetimer],
     ...[CustomerReplies, ChatLinks, CustomerRecords, CustomerPage],
     ...[SavedFilters, SimilarTicketFinder, TicketSetupService],
   ],

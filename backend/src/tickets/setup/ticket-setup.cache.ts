@@ -4,7 +4,7 @@ import type { SlaPolicy, TicketSettings } from '@contact-center/contract/ticket-
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { merge } from 'rxjs';
-import type { Db, Tx } from '../../platform/database/database';
+import { lockName, type Db, type Tx } from '../../platform/database/database';
 import { ClusterBus, Resync, Topic } from '../../platform/events/cluster-bus';
 import { slaPolicies, ticketFields, ticketSettings } from './ticket-setup.tables';
 
@@ -37,7 +37,13 @@ export class TicketSetups {
     tx.afterCommit(() => this.bus.publish(SetupChanged, null));
   }
 
-  async load(db: Db, orgId: string): Promise<TicketSetup> {
+  /** As stored, and unchanged by others until the transaction ends. */
+  async lock(tx: Tx, orgId: string): Promise<TicketSetup> {
+    await lockName(tx, `ticket setup ${orgId}`);
+    return this.load(tx, orgId);
+  }
+
+  private async load(db: Db, orgId: string): Promise<TicketSetup> {
     const fields = await db
       .select()
       .from(ticketFields)

@@ -1,15 +1,17 @@
 import { MAX_TICKET_FIELDS } from '@contact-center/contract/ticket-fields';
 import type { NewTicketField, TicketField } from '@contact-center/contract/ticket-fields';
 import type { TicketFieldChanges } from '@contact-center/contract/ticket-fields';
-import { DEFAULT_WARNING_PERCENT } from '@contact-center/contract/ticket-sla';
+import { DEFAULT_WARNING_PERCENT, type SlaPolicy } from '@contact-center/contract/ticket-sla';
 import type { SlaPolicyInput, TicketSettingsChanges } from '@contact-center/contract/ticket-sla';
 import { Injectable } from '@nestjs/common';
 import { and, eq, sql } from 'drizzle-orm';
 import { departments } from '../../organization/organization.tables';
 import { ownRecord } from '../../platform/access/policy';
 import { newId } from '../../platform/database/columns';
-import { Database, lockName, type Tx } from '../../platform/database/database';
+import { Database, type Tx } from '../../platform/database/database';
 import { found, invalid, invalidField } from '../../platform/errors';
+import { Jobs } from '../../platform/jobs/jobs';
+import { RetimeTickets } from '../sla/sla-retimer';
 import { union } from '@contact-center/contract/ticket-diff';
 import { HAS_FIELDS, tickets } from '../tickets.tables';
 import { TicketSetups, type TicketSetup } from './ticket-setup.cache';
@@ -27,6 +29,7 @@ export class TicketSetupService {
   constructor(
     private readonly database: Database,
     private readonly setups: TicketSetups,
+    private readonly jobs: Jobs,
   ) {}
 
   read(orgId: string): Promise<TicketSetup> {
@@ -91,6 +94,7 @@ export class TicketSetupService {
         .insert(slaPolicies)
         .values(policy)
         .onConflictDoUpdate({ target: slaPolicies.id, set: policy });
+      await this.retime(tx, orgId, policies);
       return policy;
     });
   }
@@ -98,6 +102,7 @@ export class TicketSetupService {
   removePolicy(orgId: string, id: string): Promise<void> {
     return this.editing(orgId, async (tx, { policies }) => {
       await tx.delete(slaPolicies).where(eq(slaPolicies.id, withId(policies, id, 'Policy').id));
+      await this.retime(tx, orgId, policies);
     });
   }
 
@@ -136,11 +141,14 @@ export class TicketSetupService {
     return field;
   }
 
+  private retime(tx: Tx, orgId: string, formerPolicies: SlaPolicy[]): Promise<void> {
+    return this.jobs.enqueue(tx, RetimeTickets, { orgId, formerPolicies, afterNumber: 0 });
+  }
+
   private editing<Result>(orgId: string, edit: (tx: Tx, setup: TicketSetup) => Promise<Result>) {
     return this.database.transaction(async (tx) => {
-      await lockName(tx, `ticket setup ${orgId}`);
       this.setups.changed(tx);
-      return edit(tx, await this.setups.load(tx, orgId));
+      return edit(tx, await this.setups.lock(tx, orgId));
     });
   }
 }

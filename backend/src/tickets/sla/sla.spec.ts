@@ -1,9 +1,17 @@
 import { DAY, MINUTE } from '../../platform/clock';
+import { withConnection } from '../../platform/database/connection';
+import { eventually } from '../../testing/eventually';
+import { ServerProcess } from '../../testing/program';
 import { TestServer, useServer } from '../../testing/test-server';
 import { edit, eventsOf, note, noticesOf, reply, ticketOf } from '../testing/ticket-calls';
 import { TicketTimers } from './ticket-timers';
 
 const server = useServer();
+afterAll(() => ServerProcess.stopAll());
+
+/** Makes a server process run its ten-second sweeps at once. */
+const SWEEP_SOON = `--import=data:text/javascript,${encodeURIComponent(`const every = setInterval;
+  globalThis.setInterval = (work, wait) => every(work, wait === 10000 ? 100 : wait);`)}`;
 
 async function companyWithPolicy(policy) {
   const company = await server.company();
@@ -37,6 +45,37 @@ describe('SLA', () => {
     ]);
     expect(await noticesOf(supervisor)).toEqual(['ticket_sla_breach']);
   });
+
+  it('sends an alert once when the server is killed in the middle of sending it', async () => {
+    const { admin } = await companyWithPolicy({ firstResponseMinutes: 60, warningPercent: 50 });
+    const ticket = await admin.post('/tickets', { title: 'Slow', assigneeId: admin.id });
+    await server.stop();
+
+    await withConnection(server.environment.DATABASE_URL, async (database) => {
+      await database.query(
+        `update tickets set timer_at = now(), first_response_warn_at = now() where id = $1`,
+        [ticket.id],
+      );
+      // The alert is written to the ticket first, and then waits here to notify.
+      await database.query('begin; lock notifications in share mode');
+      const doomed = await ServerProcess.start({ ...server.environment, NODE_OPTIONS: SWEEP_SOON });
+      await eventually(async () => {
+        const { rows } = await database.query(`select from pg_locks waiting join pg_locks held using (pid)
+          where not waiting.granted and waiting.relation = 'notifications'::regclass
+            and held.relation = 'ticket_events'::regclass
+            and held.database = (select oid from pg_database where datname = current_database())`);
+        expect(rows).not.toEqual([]);
+      });
+      await doomed.stop('SIGKILL');
+    });
+
+    await server.start();
+    await server.advance(MINUTE);
+    await server.advance(MINUTE);
+    const again = await server.signIn(admin.id);
+    expect(await alertsOf(again, ticket)).toEqual(['first_response_warning']);
+    expect(await noticesOf(again)).toEqual(['ticket_sla_warning']);
+  }, 120_000);
 
   it('counts a public reply as the first response, and a note not', async () => {
     const { admin } = await companyWithPolicy({ firstResponseMinutes: 60 });
@@ -83,6 +122,77 @@ describe('SLA', () => {
       priority: 'urgent',
     });
     expect(Date.parse(deadlineAt) - Date.parse(createdAt)).toBe(30 * MINUTE);
+  });
+
+  describe('after a change of policy', () => {
+    const minutesAllowed = ({ dueAt }, { createdAt }) =>
+      Math.round((Date.parse(dueAt) - Date.parse(createdAt)) / MINUTE);
+
+    async function company(targets) {
+      const { admin } = await server.company();
+      const { id } = await admin.post('/sla-policies', { name: 'Standard', ...targets });
+      const setPolicy = async (changed) => {
+        await admin.put(`/sla-policies/${id}`, { name: 'Standard', ...changed });
+        await server.settle();
+      };
+      return { admin, id, setPolicy };
+    }
+
+    it('retimes unsettled tickets, and leaves finished clocks and other policies alone', async () => {
+      const { admin, id, setPolicy } = await company({ firstResponseMinutes: 60 });
+      await admin.post('/sla-policies', { name: 'Urgent', priority: 'urgent', firstResponseMinutes: 10 });
+      const [waiting, answered, urgent] = await Promise.all(
+        ['normal', 'normal', 'urgent'].map((priority) => admin.post('/tickets', { title: 'A', priority })),
+      );
+      await server.advance(50 * MINUTE);
+      await reply(admin, answered, 'Hello');
+
+      await setPolicy({ firstResponseMinutes: 100, resolutionMinutes: 500 });
+      const { sla } = await ticketOf(admin, waiting);
+      expect(minutesAllowed(sla.firstResponse, waiting)).toBe(100);
+      expect(minutesAllowed(sla.resolution, waiting)).toBe(500);
+      expect((await ticketOf(admin, urgent)).sla).toMatchObject({
+        firstResponse: { state: 'breached' },
+        resolution: null,
+      });
+      await server.advance(31 * MINUTE);
+      expect(await alertsOf(admin, waiting)).toEqual(Array(2).fill('first_response_warning'));
+
+      await admin.delete(`/sla-policies/${id}`);
+      await server.settle();
+      expect((await ticketOf(admin, waiting)).deadlineAt).toBeNull();
+      expect((await ticketOf(admin, answered)).sla.firstResponse.state).toBe('met');
+    });
+
+    it('sends no alert for targets moved into the past, and lets a mistake be undone', async () => {
+      const { admin, setPolicy } = await company({ resolutionMinutes: 600 });
+      const [running, paused] = [
+        await admin.post('/tickets', { title: 'Runs' }),
+        await admin.post('/tickets', { title: 'Waits' }),
+      ];
+      await server.advance(30 * MINUTE);
+      await edit(admin, paused, { status: 'pending' });
+      const states = () =>
+        Promise.all([running, paused].map(async (one) => (await ticketOf(admin, one)).sla.resolution.state));
+
+      await setPolicy({ resolutionMinutes: 6 });
+      await server.advance(MINUTE);
+      expect(await states()).toEqual(['breached', 'breached']);
+      expect(await noticesOf(admin)).toEqual([]);
+
+      await setPolicy({ resolutionMinutes: 60 });
+      expect(await states()).toEqual(['running', 'paused']);
+      await server.advance(30 * MINUTE);
+      expect(await alertsOf(admin, running)).toEqual(['resolution_warning', 'resolution_breach']);
+    });
+
+    it('reaches a backlog of more than one batch', async () => {
+      const { admin } = await server.company();
+      await Promise.all(Array.from({ length: 101 }, () => admin.post('/tickets', { title: 'Old' })));
+      await admin.post('/sla-policies', { name: 'First', resolutionMinutes: 30 });
+      await server.settle();
+      expect((await admin.get('/tickets/counts')).views.due_soon).toBe(101);
+    });
   });
 
   it('closes a resolved ticket after the set time', async () => {
