@@ -45,13 +45,14 @@ export const insertTicket = perConnection((db) =>
 
 export const updateTicket = perConnection((db) => {
   const { id, orgId, ...changeable } = everyColumn;
+  const grown = sql`words || ${value('keys')}::tsvector
+    || case when length(words) < ${MAX_INDEXED_WORDS} then ${value('words')}::tsvector else '' end`;
   return withEvents(
     db,
     'ticket_update',
     db.$with('saved').as(db.update(tickets).set(changeable).where(eq(tickets.id, id))),
-    sql`update ticket_search set words = words || ${value('words')}::tsvector
-      where ticket_id = ${id} and length(words) < ${MAX_INDEXED_WORDS}
-        and length(words || ${value('words')}::tsvector) > length(words)`,
+    sql`update ticket_search set words = ${grown}
+      where ticket_id = ${id} and length(${grown}) > length(words)`,
   );
 });
 

@@ -1,13 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 import { insertMany } from '../imports/insert-many';
+import { DepartmentRemoving } from '../organization/organization.events';
+import { departments } from '../organization/organization.tables';
 import { canSee, scopeOf, type Actor, type RecordScope } from '../platform/access/policy';
 import { Clock } from '../platform/clock';
 import { only, type Db, type Tx } from '../platform/database/database';
 import { found } from '../platform/errors';
+import { OnEvent } from '../platform/events/events';
 import { Files } from '../platform/files/files.service';
 import { Realtime } from '../platform/realtime/realtime';
+import { everyoneKey, ticketKeys } from './rules/search-keys';
 import { addedWords, ticketWords } from './rules/search-words';
 import { union } from '@contact-center/contract/ticket-diff';
 import { newEvent, type EventDraft } from './rules/ticket-life';
@@ -67,7 +71,7 @@ export class TicketStore {
 
   async insert(tx: Tx, ticket: TicketRow, actor: TicketActor, created: EventDraft): Promise<void> {
     const events = [newEvent(ticket, actor, created, ticket.createdAt)];
-    await this.write(tx, insertTicket, ticket, events, ticketWords(ticket, events));
+    await this.write(tx, insertTicket, ticket, events, ticketWords);
     this.announce(tx, ticket, events);
   }
 
@@ -102,7 +106,7 @@ export class TicketStore {
       : ticket.updatedAt;
     Object.assign(ticket, changes, { revision: ticket.revision + 1, updatedAt });
     const events = drafts.map((draft) => newEvent(ticket, actor, draft, now));
-    await this.write(tx, updateTicket, ticket, events, addedWords(ticket, events));
+    await this.write(tx, updateTicket, ticket, events, addedWords);
     this.announce(tx, ticket, events, scopeBefore);
     return events;
   }
@@ -118,6 +122,18 @@ export class TicketStore {
       .update(ticketSearch)
       .set({ words: ticketWords(ticket, written) })
       .where(eq(ticketSearch.ticketId, ticket.id));
+  }
+
+  /** Its tickets are about to have no department, and so to be seen by everyone. */
+  @OnEvent(DepartmentRemoving)
+  async indexForEveryone(tx: Tx, { orgId, departmentId }: DepartmentRemoving): Promise<void> {
+    // The lock keeps further tickets from joining it meanwhile.
+    await tx.select().from(departments).where(eq(departments.id, departmentId)).for('update');
+    const its = tx.select({ id: tickets.id }).from(tickets).where(eq(tickets.departmentId, departmentId));
+    await tx
+      .update(ticketSearch)
+      .set({ words: sql`words || ${everyoneKey(orgId)}::tsvector` })
+      .where(inArray(ticketSearch.ticketId, its));
   }
 
   async findEvent(db: Db, where: SQL | undefined): Promise<TicketEventRow | undefined> {
@@ -142,14 +158,15 @@ export class TicketStore {
     statement: typeof updateTicket,
     ticket: TicketRow,
     events: TicketEventRow[],
-    words: string,
+    wordsOf: typeof addedWords,
   ): Promise<void> {
     const { settings } = await this.setups.of(tx, ticket.orgId);
     Object.assign(ticket, nextTimes(ticket, settings.autoCloseDays));
     ticket.participantIds = union(ticket.followerIds, ticket.mentionedIds);
     const logged = await statement(tx).execute({
       ...ticket,
-      words,
+      words: wordsOf(ticket, events),
+      keys: ticketKeys(ticket),
       events: JSON.stringify(events),
     });
     events.forEach((event, index) => Object.assign(event, logged[index]));

@@ -115,6 +115,8 @@ export const tickets = pgTable(
       index('tickets_assignee')
         .on(table.assigneeId, ...newest)
         .where(sparse(table.assigneeId)),
+      index('tickets_department').on(table.departmentId, table.orgId),
+      index('tickets_participants').using('gin', table.participantIds).where(sql`participant_ids <> '{}'`),
       index('tickets_held')
         .on(table.assigneeId, ...newest)
         .where(sql`assignee_id is not null and ${UNSETTLED}`),

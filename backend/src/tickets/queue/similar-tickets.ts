@@ -8,7 +8,7 @@ import { Database } from '../../platform/database/database';
 import { searchTokens } from '../../platform/search/tokens';
 import { tickets } from '../tickets.tables';
 import { referenceColumns } from '../tickets.views';
-import { firstWithWords } from './word-match';
+import { firstWithWords, type Listing } from './word-match';
 
 const STOP_WORDS = new Set([...eng, 'not', 'no', 'please', 're', 'fwd', 'fw']);
 const MAX_KEY_WORDS = 8;
@@ -28,10 +28,9 @@ function likeness(a: string[], b: string[]): number {
 /** Matches a text that has any two of the words. */
 function anyTwoOf(words: string[]): string {
   const telling = words.toSorted((a, b) => b.length - a.length).slice(0, MAX_KEY_WORDS);
-  const pairs = telling.flatMap((a, index) =>
-    telling.slice(index + 1).map((b) => `'${a}' & '${b}'`),
-  );
-  return pairs.join(' | ') || `'${telling[0]}'`;
+  const quoted = telling.map((word) => `'${word}'`);
+  const pairs = quoted.slice(1).map((word, index) => `${word} & (${quoted.slice(0, index + 1).join(' | ')})`);
+  return pairs.join(' | ') || quoted.join();
 }
 
 /** Tickets whose titles resemble one: open ones may be duplicates, resolved ones hold an answer. */
@@ -43,7 +42,9 @@ export class SimilarTicketFinder {
     const words = keyWords(query.title);
     if (words.length === 0) return { duplicates: [], resolved: [] };
     const { db } = this.database;
-    const listing = {
+    const listing: Listing = {
+      actor,
+      first: 'newest',
       where: and(
         visibleTo(actor, tickets),
         isNull(tickets.mergedIntoId),

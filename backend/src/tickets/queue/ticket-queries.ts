@@ -5,14 +5,15 @@ import type { TicketFilter, TicketQuery } from '@contact-center/contract/ticket-
 import type { TicketSort, TicketView } from '@contact-center/contract/ticket-views';
 import type { Ticket } from '@contact-center/contract/tickets';
 import { Injectable } from '@nestjs/common';
-import { and, arrayContains, desc, eq, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { pageOfContacts } from '../../customers/contact-search';
 import { customers } from '../../customers/customers.tables';
 import { visibleTo, type Actor } from '../../platform/access/policy';
 import { Clock, HOUR } from '../../platform/clock';
 import { Database } from '../../platform/database/database';
 import { paging, wholeList, type Order } from '../../platform/database/paging';
 import { invalidField } from '../../platform/errors';
-import { matchesSearch, searchQuery } from '../../platform/search/tokens';
+import { searchQuery } from '../../platform/search/tokens';
 import { customerWord } from '../rules/search-words';
 import { TicketSetups } from '../setup/ticket-setup.cache';
 import { TicketStore } from '../ticket-store';
@@ -71,15 +72,18 @@ export class TicketQueries {
         ? []
         : await this.store.select(db, and(filtered, eq(number, typed)));
     const byDeadline = query.view === 'due_soon' || query.view === 'overdue';
+    const { sort = byDeadline ? 'deadline' : 'newest' } = query;
     const pages = paging(
       { ...query, limit: Math.max(1, (query.limit ?? DEFAULT_PAGE_SIZE) - exact.length) },
-      ORDERS[query.sort ?? (byDeadline ? 'deadline' : 'newest')],
+      ORDERS[sort],
     );
     const others = typed === undefined ? undefined : ne(number, typed);
     const where = and(filtered, others, pages.after);
     const words = query.q && (await this.wordsOf(actor, query.q));
     if (query.q && !words) return wholeList(exact.map(toTicket));
-    const matching = words ? await firstWithWords(db, words, { ...pages, where }) : undefined;
+    const first = sort === 'newest' || sort === 'oldest' ? sort : undefined;
+    const matching = words
+ ? await firstWithWords(db, words, { ...pages, actor, where, first }) : undefined;
     const rows = await this.store
       .select(db, and(where, matching))
       .orderBy(...pages.orderBy)
@@ -95,7 +99,7 @@ export class TicketQueries {
     const typed = numberIn(filter.q);
     const exact = typed === undefined ? undefined : eq(number, typed);
     const words = await this.wordsOf(actor, filter.q);
-    return and(filtered, or(exact, words ? hasWords(words) : sql`false`));
+    return and(filtered, or(exact, words ? hasWords(actor, words) : sql`false`));
   }
 
   private async filtered(actor: Actor, filter: TicketFilter): Promise<SQL | undefined> {
@@ -134,13 +138,14 @@ export class TicketQueries {
   private async wordsOf(actor: Actor, q: string): Promise<string | undefined> {
     const words = searchQuery(q);
     if (!words || (/^[#＃]/.test(q) && numberIn(q) !== undefined)) return undefined;
-    const named = await this.database.db
-      .select({ id: customers.id })
-      .from(customers)
-      .where(and(eq(customers.orgId, actor.orgId), matchesSearch(customers.search, q)))
-      .orderBy(desc(customers.id))
-      .limit(MAX_MATCHING_CUSTOMERS);
-    return [`(${words})`, ...named.map(({ id }) => customerWord(id))].join(' | ');
+    const named = await pageOfContacts(
+      this.database.db,
+      customers,
+      eq(customers.orgId, actor.orgId),
+      { q, limit: MAX_MATCHING_CUSTOMERS },
+      ({ id }) => customerWord(id),
+    );
+    return [`(${words})`, ...named.items].join(' | ');
   }
 }
 

@@ -1,6 +1,7 @@
 import type { FieldChange } from '@contact-center/contract/ticket-events';
 import { searchVector } from '../../platform/search/tokens';
 import type { TicketEventRow, TicketRow } from '../tickets.tables';
+import { ticketKeys } from './search-keys';
 
 type Written = Pick<TicketEventRow, 'kind' | 'text' | 'attachments'>;
 
@@ -16,7 +17,8 @@ export function ticketWords(ticket: TicketRow, events: Written[]): string {
   const { title, description, tags, fields, replyTo, externalId, customerId } = ticket;
   const values = Object.values(fields).filter((value) => value !== true);
   const texts = [title, replyTo, externalId, ...tags, ...values, description, ...textsOf(events)];
-  return `${searchVector(texts.join(' '))} ${customerId ? customerWord(customerId) : ''}`;
+  const customer = customerId ? customerWord(customerId) : '';
+  return `${searchVector(texts.join(' '))} ${customer} ${ticketKeys(ticket)}`;
 }
 
 const isIndexed = ({ field }: FieldChange) =>

@@ -1,0 +1,93 @@
+/** Searches among more tickets than a walk tries, so that every way through the index is taken. */
+import { readdirSync, readFileSync } from 'node:fs';
+import { HOUR } from '../../platform/clock';
+import { packagePath } from '../../platform/paths';
+import { useServer } from '../../testing/test-server';
+import { edit, note, titles } from '../testing/ticket-calls';
+import { SYSTEM } from '../tickets.events';
+import { TicketsService } from '../tickets.service';
+import { RARE_AT_MOST, WALKED_AT_MOST } from './word-match';
+
+const server = useServer();
+const OLD = RARE_AT_MOST + 300;
+const COUNT = OLD + WALKED_AT_MOST + 300;
+
+let admin, agent, otherTeam, stored;
+
+beforeAll(async () => {
+  const company = await server.company();
+  admin = company.admin;
+  const team = (await admin.post('/departments', { name: 'Own' })).id;
+  otherTeam = (await admin.post('/departments', { name: 'Other' })).id;
+  agent = await company.hire({ departmentId: team });
+  stored = Array.from({ length: COUNT }, (_, age) => ({
+    title: [
+      `Case${age}x`,
+      age >= COUNT - OLD ? 'retired' : 'current',
+      age % 97 === 0 ? '退款 sometimes' : '',
+    ].join(' ').trim(),
+    departmentId: age % 20 === 0 ? otherTeam : age % 20 === 1 ? null : team,
+    createdAt: server.clock.ago((age + 1) * 2 * HOUR),
+  }));
+  // As in an import, neither ids nor numbers follow the tickets' age.
+  await server.database.transaction((tx) =>
+    server.app.get(TicketsService).createMany(tx, company.id, SYSTEM, stored),
+  );
+}, 60_000);
+
+async function twoPages(client, query) {
+  const path = encodeURI(`/tickets?limit=40&${query}`);
+  const { items, nextCursor } = await client.get(path);
+  const more = nextCursor ? await client.list(`${path}&cursor=${nextCursor}`) : [];
+  return [...items, ...more].map(({ title }) => title);
+}
+
+it.each(['current', 'retir', 'sometimes', '退款', 'retired 退款', 'case400', 'nowhere'])(
+  'lists exactly the matches of "%s" that each reader sees, in order',
+  async (q) => {
+    const matches = stored.filter(({ title }) =>
+      q.split(' ').every((word) => title.toLowerCase().includes(word)),
+    );
+    const seen = matches.filter(({ departmentId }) => departmentId !== otherTeam);
+    for (const [reader, expected] of [[admin, matches], [agent, seen]]) {
+      const newest = expected.map(({ title }) => title);
+      expect(await twoPages(reader, `q=${q}`)).toEqual(newest.slice(0, 80));
+      expect(await twoPages(reader, `q=${q}&sort=updated`)).toEqual(newest.slice(0, 80));
+      expect(await twoPages(reader, `q=${q}&sort=oldest`)).toEqual(newest.reverse().slice(0, 80));
+    }
+  },
+);
+
+it('finds an old look-alike', async () => {
+  const { duplicates } = await agent.get('/tickets/similar?title=Case4002x+retired');
+  expect(duplicates).toMatchObject([{ title: 'Case4002x retired' }]);
+});
+
+it('gives tickets that an earlier release indexed the same keys as new ones', async () => {
+  const [ticket] = await admin.list('/tickets?q=Case3x');
+  await edit(admin, ticket, { assigneeId: agent.id, followerIds: [admin.id] });
+  const { pool } = server.database;
+  const index = async () => (await pool.query('select * from ticket_search order by 1')).rows;
+  const current = await index();
+  await pool.query(`update ticket_search set words = ts_delete(words,
+    array(select word from unnest(tsvector_to_array(words)) word where word like '@%'))`);
+  const folder = packagePath('backend/migrations');
+  const file = readdirSync(folder).find((name) => name.endsWith('_ticket_search_keys.sql'));
+  await pool.query(readFileSync(`${folder}/${file}`, 'utf8'));
+  expect(await index()).toEqual(current);
+});
+
+it("follows an old ticket into and out of an agent's sight", async () => {
+  const found = (age) => titles(agent, `q=Case${age}x`);
+  const ticketAt = async (age) => (await admin.list(`/tickets?q=Case${age}x`))[0];
+  expect(await found(4000)).toEqual([]);
+  await edit(admin, await ticketAt(4000), { assigneeId: agent.id, addTags: ['airship'] });
+  expect(await titles(agent, 'q=airship')).toEqual(['Case4000x retired']);
+  await edit(admin, await ticketAt(4000), { assigneeId: null });
+  expect(await found(4000)).toEqual([]);
+
+  await note(admin, await ticketAt(4020), 'Yours?', { mentionIds: [agent.id] });
+  expect(await found(4020)).toHaveLength(1);
+  await admin.delete(`/departments/${otherTeam}`);
+  expect(await found(4040)).toHaveLength(1);
+});
