@@ -1,8 +1,9 @@
 import type { Page, SearchQuery } from '@contact-center/contract/api';
-import { and, desc, eq, gte, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../platform/database/database';
 import { paging } from '../platform/database/paging';
+import { lookUp } from '../platform/search/lookup';
 import { matchesSearch, numberEndings, searchVector } from '../platform/search/tokens';
 import { spellingsOf } from './phone-numbers';
 
@@ -41,10 +42,8 @@ export function sharesDetails(
 ): SQL | undefined {
   const phones = contacts.flatMap(({ phone }) => (phone ? spellingsOf(phone) : []));
   const emails = contacts.flatMap(({ email }) => email ?? []);
-  return and(
-    eq(table.orgId, orgId),
-    or(inArray(table.phone, phones), inArray(table.email, emails)),
-  );
+  const own = eq(table.orgId, orgId);
+  return or(lookUp(table.phone, phones, own), lookUp(table.email, emails, own));
 }
 
 /**

@@ -9,8 +9,10 @@ import { ownRecord, type Actor } from '../platform/access/policy';
 import { Database, hasChanges, lockName, only } from '../platform/database/database';
 import type { Db, Tx } from '../platform/database/database';
 import { found, invalid, invalidField } from '../platform/errors';
+import { Events } from '../platform/events/events';
 import { Realtime } from '../platform/realtime/realtime';
 import { subtreeOf } from './department-tree';
+import { DepartmentRemoving } from './organization.events';
 import { departments, employees } from './organization.tables';
 
 @Injectable()
@@ -18,6 +20,7 @@ export class DepartmentsService {
   constructor(
     private readonly database: Database,
     private readonly realtime: Realtime,
+    private readonly events: Events,
   ) {}
 
   list(db: Db, orgId: string): Promise<Department[]> {
@@ -72,6 +75,7 @@ export class DepartmentsService {
       if (await tx.$count(employees, eq(employees.departmentId, id))) {
         throw invalid('department_has_employees', 'Move its employees out first');
       }
+      await this.events.emit(tx, new DepartmentRemoving(actor.orgId, id));
       await tx.delete(departments).where(eq(departments.id, id));
     });
   }

@@ -28,3 +28,11 @@ export class EmployeeDisabled {
 export class AgentStatusChanged {
   constructor(readonly employee: EmployeeRow) {}
 }
+
+/** Emitted before the department goes, while records still name it. */
+export class DepartmentRemoving {
+  constructor(
+    readonly orgId: string,
+    readonly departmentId: string,
+  ) {}
+}

@@ -68,7 +68,8 @@ export class TicketEditor {
     if (isUnmoved || after.source === 'import') return after;
 
     const { policies } = await this.setups.of(db, after.orgId);
-    const calendarOf = (ticket: TicketRow) => this.calendarOf(db, ticket, policyFor(policies, ticket));
+    const calendarOf = (ticket: TicketRow) =>
+      this.calendarOf(db, ticket, policyFor(policies, ticket));
     // Time so far counts on the calendar under which it passed.
     const stopped = resolutionClockAt(
       { ...after, status: 'pending' },

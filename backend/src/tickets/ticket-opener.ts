@@ -111,15 +111,15 @@ export class TicketOpener {
   async import(tx: Tx, orgId: string, actor: TicketActor, inputs: ImportedTicket[]): Promise<void> {
     const now = this.clock.now();
     const rows: TicketRow[] = [];
-    for (const { createdAt = now, resolvedAt, externalId = null, ...input } of inputs) {
+    for (const input of inputs) {
+      const { createdAt = now, resolvedAt, externalId = null } = input;
       // The importer found these in the organisation, so they are not looked up row by row.
       const { assigneeId = null, departmentId = null, customerId = null } = input;
-      const blank: TicketRow = {
-        ...blankTicket(orgId, createdAt),
-        ...{ source: 'import', externalId, assigneeId, departmentId, customerId },
-      };
+      const blank = blankTicket(orgId, createdAt);
+      Object.assign(blank, { source: 'import', externalId, assigneeId, departmentId, customerId });
       const row = await this.editor.edited(tx, blank, input, resolvedAt ?? createdAt);
-      rows.push({ ...row, sentAlerts: row.dueAt && row.dueAt < now ? ['overdue'] : [] });
+      if (row.dueAt && row.dueAt < now) row.sentAlerts = ['overdue'];
+      rows.push(row);
     }
     await this.store.insertQuietly(tx, orgId, rows, actor);
   }

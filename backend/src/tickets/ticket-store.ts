@@ -14,9 +14,9 @@ import { Realtime } from '../platform/realtime/realtime';
 import { everyoneKey, ticketKeys } from './rules/search-keys';
 import { addedWords, ticketWords } from './rules/search-words';
 import { union } from '@contact-center/contract/ticket-diff';
-import { newEvent, type EventDraft } from './rules/ticket-life';
+import { movedTo, newEvent, type EventDraft } from './rules/ticket-life';
 import { TicketSetups } from './setup/ticket-setup.cache';
-import { nextTimes } from './sla/sla-clocks';
+import { closesAt, nextTimes } from './sla/sla-clocks';
 import { findTicket, insertTicket, lockTicket } from './ticket-statements';
 import { takeNumbers, updateTicket } from './ticket-statements';
 import type { TicketActor } from './tickets.events';
@@ -79,14 +79,16 @@ export class TicketStore {
   async insertQuietly(tx: Tx, orgId: string, rows: TicketRow[], actor: TicketActor): Promise<void> {
     const first = await this.takeNumbers(tx, orgId, rows.length);
     const { settings } = await this.setups.of(tx, orgId);
-    const numbered = rows.map((row, index) => ({
-      ...row,
-      ...nextTimes(row, settings.autoCloseDays),
-      number: first + index,
-    }));
+    rows.forEach((row, index) => {
+      // Left to the timer, each would be announced to rules, webhooks and sockets as it closed.
+      const closing = closesAt(row, settings.autoCloseDays);
+      if (closing && closing <= this.clock.now())
+        Object.assign(row, movedTo(row, 'closed', closing));
+      Object.assign(row, nextTimes(row, settings.autoCloseDays)).number = first + index;
+    });
     const events = rows.map((row) => newEvent(row, actor, { kind: 'created' }, row.createdAt));
     const words = rows.map((row) => ({ ticketId: row.id, words: ticketWords(row, []) }));
-    await insertMany(tx, tickets, numbered);
+    await insertMany(tx, tickets, rows);
     await insertMany(tx, ticketEvents, events);
     await insertMany(tx, ticketSearch, words);
   }
@@ -129,7 +131,10 @@ export class TicketStore {
   async indexForEveryone(tx: Tx, { orgId, departmentId }: DepartmentRemoving): Promise<void> {
     // The lock keeps further tickets from joining it meanwhile.
     await tx.select().from(departments).where(eq(departments.id, departmentId)).for('update');
-    const its = tx.select({ id: tickets.id }).from(tickets).where(eq(tickets.departmentId, departmentId));
+    const its = tx
+      .select({ id: tickets.id })
+      .from(tickets)
+      .where(eq(tickets.departmentId, departmentId));
     await tx
       .update(ticketSearch)
       .set({ words: sql`words || ${everyoneKey(orgId)}::tsvector` })
@@ -164,10 +169,10 @@ export class TicketStore {
     Object.assign(ticket, nextTimes(ticket, settings.autoCloseDays));
     ticket.participantIds = union(ticket.followerIds, ticket.mentionedIds);
     const logged = await statement(tx).execute({
-      ...ticket,
       words: wordsOf(ticket, events),
       keys: ticketKeys(ticket),
       events: JSON.stringify(events),
+      ...ticket,
     });
     events.forEach((event, index) => Object.assign(event, logged[index]));
   }

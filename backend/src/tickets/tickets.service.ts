@@ -18,7 +18,7 @@ import { TicketStore } from './ticket-store';
 import { TicketChanged, TicketCommented, type TicketActor } from './tickets.events';
 import { ticketEvents, type TicketEventRow, type TicketRow } from './tickets.tables';
 
-export const CLOSED_IS_FINAL = 'This ticket is closed, and a closed ticket cannot change';
+const CLOSED_IS_FINAL = 'This ticket is closed, and a closed ticket cannot change';
 
 /**
  * What people, rules, macros and the bot do to tickets, within the caller's transaction. Callers

@@ -105,7 +105,7 @@ export const tickets = pgTable(
         .on(table.orgId, table.clientId)
         .where(sparse(table.clientId)),
       uniqueIndex('tickets_external_id')
-        .on(table.orgId, table.externalId)
+        .on(table.externalId, table.orgId)
         .where(sparse(table.externalId)),
       index('tickets_created').on(table.orgId, ...newest),
       index('tickets_updated').on(table.orgId, table.updatedAt, table.number),
@@ -116,7 +116,9 @@ export const tickets = pgTable(
         .on(table.assigneeId, ...newest)
         .where(sparse(table.assigneeId)),
       index('tickets_department').on(table.departmentId, table.orgId),
-      index('tickets_participants').using('gin', table.participantIds).where(sql`participant_ids <> '{}'`),
+      index('tickets_participants')
+        .using('gin', table.participantIds)
+        .where(sql`participant_ids <> '{}'`),
       index('tickets_held')
         .on(table.assigneeId, ...newest)
         .where(sql`assignee_id is not null and ${UNSETTLED}`),

@@ -57,10 +57,20 @@ export function toTicket(row: TicketRow): Ticket {
 }
 
 export function toTicketEvent(row: TicketEventRow, files: Files): TicketEvent {
-  const { orgId, customerId, details, ...shown } = row;
   return {
-    ...shown,
-    ...details,
+    id: row.id,
+    ticketId: row.ticketId,
+    position: row.position,
+    clientId: row.clientId,
+    kind: row.kind,
+    actorKind: row.actorKind,
+    actorId: row.actorId,
+    actorName: row.actorName,
+    text: row.text,
+    public: row.public,
+    deliveryState: row.deliveryState,
+    deliveryError: row.deliveryError,
+    ...row.details,
     attachments: row.attachments.map((file) => files.link(file)),
     at: row.at.toISOString(),
   };

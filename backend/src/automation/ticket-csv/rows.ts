@@ -82,14 +82,19 @@ export function ticketLineChecker({ employees, departments, fields, now }: Direc
     const resolved = opened && resolvedAt && resolvedAt < opened ? opened : resolvedAt;
 
     if (!checked.value || Object.keys(problems).length > 0) return { problems };
-    const { name, email, externalId = fingerprint(cells), ...ticket } = checked.value;
+    const { name, email, externalId = fingerprint(cells), status } = checked.value;
+    const { title, description, priority, tags, dueAt } = checked.value;
     return {
       value: {
         customer: { name, email },
         ticket: {
-          ...ticket,
+          title,
+          description,
+          priority,
+          tags,
+          dueAt,
           externalId,
-          status: ticket.status ?? (resolved ? 'resolved' : 'open'),
+          status: status ?? (resolved ? 'resolved' : 'open'),
           assigneeId: assignee?.active ? assignee.id : null,
           departmentId: department?.id ?? null,
           fields: values,

@@ -30,6 +30,7 @@ it("imports another tool's tickets quietly, once, with errors by row", async () 
   expect(printer).toMatchObject({
     ...{ priority: 'high', assigneeId: agent.id, customerId: ana.id },
     createdAt: '2025-01-31T09:00:00.000Z',
+    ...{ status: 'closed', closedAt: '2025-02-07T09:00:00.000Z', version: 1 },
   });
   expect(login).toMatchObject({ status: 'open', customerName: 'Ana' });
   expect(login.customerId).not.toBe(ana.id);

@@ -1,7 +1,7 @@
 import { TicketFilter } from '@contact-center/contract/ticket-views';
 import type { Ticket } from '@contact-center/contract/tickets';
 import { Controller, Get, Query } from '@nestjs/common';
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { customers } from '../../customers/customers.tables';
 import type { Cells, ExportColumn } from '../../imports/columns';
 import { csvDownload, everyPage } from '../../imports/csv-export';
@@ -10,6 +10,7 @@ import { CurrentActor } from '../../platform/access/decorators';
 import type { Actor } from '../../platform/access/policy';
 import { Database } from '../../platform/database/database';
 import { RateLimit } from '../../platform/http/rate-limit';
+import { lookUp } from '../../platform/search/lookup';
 import { TicketQueries } from '../../tickets/queue/ticket-queries';
 import { TicketSetups } from '../../tickets/setup/ticket-setup.cache';
 import { keyOfField, ticketCsvColumns } from './columns';
@@ -81,7 +82,7 @@ export class TicketExportController {
         await db
           .select({ id: customers.id, text: customers.email })
           .from(customers)
-          .where(inArray(customers.id, customerIds)),
+          .where(lookUp(customers.id, customerIds)),
       );
       yield page.map((ticket) => {
         const { title, description, status, priority, tags, createdAt, dueAt, resolvedAt } = ticket;

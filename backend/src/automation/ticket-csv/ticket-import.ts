@@ -4,11 +4,13 @@ import { and, eq, inArray, isNull, notExists, or } from 'drizzle-orm';
 import { contactSearch } from '../../customers/contact-search';
 import { customers, identities } from '../../customers/customers.tables';
 import { ImportRegistry, type OpenImporter } from '../../imports/importer';
+import { insertMany } from '../../imports/insert-many';
 import { departments, employees } from '../../organization/organization.tables';
 import type { Actor } from '../../platform/access/policy';
 import { Clock } from '../../platform/clock';
 import { newId } from '../../platform/database/columns';
 import { Database, type Db, type Tx } from '../../platform/database/database';
+import { lookUp } from '../../platform/search/lookup';
 import { TicketSetups } from '../../tickets/setup/ticket-setup.cache';
 import { asEmployee } from '../../tickets/tickets.events';
 import { TicketsService } from '../../tickets/tickets.service';
@@ -49,10 +51,9 @@ export class TicketImport implements OnModuleInit {
       storedKeys: (db, lines) => this.storedIds(db, orgId, lines),
       write: async (tx, lines) => {
         const idOf = await this.customersOf(tx, orgId, lines);
-        const rows = lines.map(({ ticket, customer }) => ({
-          ...ticket,
-          customerId: idOf.get(customerKey(customer)),
-        }));
+        for (const { ticket, customer } of lines)
+          ticket.customerId = idOf.get(customerKey(customer));
+        const rows = lines.map(({ ticket }) => ticket);
         await this.tickets.createMany(tx, orgId, asEmployee(actor), rows);
       },
     };
@@ -62,15 +63,11 @@ export class TicketImport implements OnModuleInit {
   private async storedIds(db: Db, orgId: string, lines: TicketLine[]): Promise<string[]> {
     const ids = lines.map(({ ticket }) => ticket.externalId);
     const own = ids.filter((id) => UUID_PATTERN.test(id));
+    const ours = eq(tickets.orgId, orgId);
     const rows = await db
       .select({ id: tickets.id, externalId: tickets.externalId })
       .from(tickets)
-      .where(
-        and(
-          eq(tickets.orgId, orgId),
-          or(inArray(tickets.externalId, ids), inArray(tickets.id, own)),
-        ),
-      );
+      .where(or(lookUp(tickets.externalId, ids, ours), lookUp(tickets.id, own, ours)));
     return rows.flatMap(({ id, externalId }) => [id, externalId ?? id]);
   }
 
@@ -79,18 +76,20 @@ export class TicketImport implements OnModuleInit {
     const wanted = lines.map(({ customer }) => customer);
     const emails = wanted.flatMap(({ email }) => email ?? []);
     const names = wanted.flatMap(({ name, email }) => (name && !email ? name : []));
+    const ours = eq(customers.orgId, orgId);
     const unreachable = and(
+      ours,
       inArray(customers.name, names),
       isNull(customers.email),
       isNull(customers.phone),
       notExists(tx.select().from(identities).where(eq(identities.customerId, customers.id))),
     );
     const idOf = new Map<string | undefined, string>();
-    for (const where of [inArray(customers.email, emails), unreachable]) {
+    for (const where of [lookUp(customers.email, emails, ours), unreachable]) {
       const stored = await tx
         .select({ id: customers.id, name: customers.name, email: customers.email })
         .from(customers)
-        .where(and(eq(customers.orgId, orgId), where));
+        .where(where);
       for (const customer of stored) idOf.set(customerKey(customer), customer.id);
     }
 
@@ -102,7 +101,7 @@ export class TicketImport implements OnModuleInit {
       const search = contactSearch({ name, email });
       return { id, orgId, name, email, search, createdAt: this.clock.now() };
     });
-    if (added.length > 0) await tx.insert(customers).values(added);
+    await insertMany(tx, customers, added);
     return idOf;
   }
 }

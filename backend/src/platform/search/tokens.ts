@@ -5,32 +5,33 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 const UNSPACED = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}ー`;
-const RUNS = new RegExp(String.raw`([${UNSPACED}]+)|(?:(?![${UNSPACED}])[\p{L}\p{N}\p{M}])+`, 'gu');
+const RUNS = new RegExp(String.raw`[${UNSPACED}]+|[[\p{L}\p{N}\p{M}]--[${UNSPACED}]]+`, 'gv');
+const IS_UNSPACED = new RegExp(`^[${UNSPACED}]`, 'u');
 const ACCENTS = /[\u0300-\u036f\u064b-\u0652]/g;
 const MAX_TOKEN_LENGTH = 40;
 const MAX_TOKENS = 10_000;
 const MAX_QUERY_TOKENS = 16;
 const MIN_DIGITS = 3;
 
-function runsOf(text: string): { characters: string[]; unspaced: boolean }[] {
+function runsOf(text: string): string[] {
   const folded = text.normalize('NFKD').replace(ACCENTS, '').normalize('NFC').toLowerCase();
-  return [...folded.matchAll(RUNS)].map(([run, unspaced]) => ({
-    characters: [...run],
-    unspaced: unspaced !== undefined,
-  }));
+  return folded.match(RUNS) ?? [];
 }
 
 /** The last character stands alone, so that every character starts a token. */
-const pairsOf = (characters: string[]) =>
-  characters.map((character, index) => character + (characters[index + 1] ?? ''));
+const pairsOf = (run: string) =>
+  [...run].map((character, index, all) => character + (all[index + 1] ?? ''));
 
-const wordOf = (characters: string[]) => characters.slice(0, MAX_TOKEN_LENGTH).join('');
+const wordOf = (run: string) =>
+  run.length > MAX_TOKEN_LENGTH ? [...run].slice(0, MAX_TOKEN_LENGTH).join('') : run;
 
 export function searchTokens(text: string): string[] {
-  const tokens = runsOf(text).flatMap(({ characters, unspaced }) =>
-    unspaced ? pairsOf(characters) : [wordOf(characters)],
-  );
-  return [...new Set(tokens)].slice(0, MAX_TOKENS);
+  const tokens = new Set<string>();
+  for (const run of runsOf(text)) {
+    if (IS_UNSPACED.test(run)) for (const pair of pairsOf(run)) tokens.add(pair);
+    else tokens.add(wordOf(run));
+  }
+  return [...tokens].slice(0, MAX_TOKENS);
 }
 
 /** The value for a `searchColumn`. Tokens hold only letters and digits, so quoting is enough. */
@@ -49,13 +50,11 @@ export function numberEndings(phone: string | null | undefined): string {
 /** A tsquery that wants every word, the last one as a prefix; undefined if there is no word. */
 export function searchQuery(text: string): string | undefined {
   const runs = runsOf(text);
-  const terms = runs.flatMap(({ characters, unspaced }, index) => {
-    if (unspaced && characters.length > 1) {
-      return pairsOf(characters)
-        .slice(0, -1)
-        .map((pair) => `'${pair}'`);
-    }
-    return [`'${wordOf(characters)}'${unspaced || index === runs.length - 1 ? ':*' : ''}`];
+  const terms = runs.flatMap((run, index) => {
+    const unspaced = IS_UNSPACED.test(run);
+    const pairs = unspaced ? pairsOf(run).slice(0, -1) : [];
+    if (pairs.length > 0) return pairs.map((pair) => `'${pair}'`);
+    return [`'${wordOf(run)}'${unspaced || index === runs.length - 1 ? ':*' : ''}`];
   });
   return [...new Set(terms)].slice(0, MAX_QUERY_TOKENS).join(' & ') || undefined;
 }

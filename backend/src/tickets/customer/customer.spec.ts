@@ -147,7 +147,11 @@ describe("the customer's page", () => {
     const ticket = await ticketOfNewCustomer(company, 'Li');
     const page = await pageOf(company.admin, ticket);
     const eleven = Object.fromEntries([...'abcdefghijk'].map((name) => [name, name]));
-    for (const files of [{ a: '' }, { a: Buffer.alloc(MAX_FILE_BYTES + 2 ** 20), b: 'b' }, eleven]) {
+    for (const files of [
+      { a: '' },
+      { a: Buffer.alloc(MAX_FILE_BYTES + 2 ** 20), b: 'b' },
+      eleven,
+    ]) {
       const { text } = await page.postWithFiles({ text: 'Do not lose me' }, files).expect(422);
       expect(text).toMatch(/Do not lose me<[^]*Choose up to 10 files/);
     }

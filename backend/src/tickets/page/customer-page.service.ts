@@ -75,13 +75,24 @@ export class CustomerPage {
   }
 
   /** Gives the token of the page that shows the reply: a follow-up has its own. */
-  reply(linked: CustomersTicket, text: string, uploads: StoredFile[], clientId?: string): Promise<string> {
+  reply(
+    linked: CustomersTicket,
+    text: string,
+    uploads: StoredFile[] = [],
+    clientId?: string,
+  ): Promise<string> {
     const { orgId, customerId, customerName: name, replyTo, conversationId } = linked;
     return this.database.transaction(async (tx) => {
       const taker = await this.replies.receive(tx, await this.lock(tx, linked), {
         ...{ customerId, name, replyTo, conversationId, text, clientId },
         details: { via: 'page' },
-        keepFiles: () => this.files.attach(tx, orgId, customerId, uploads.map(({ id }) => id)),
+        keepFiles: () =>
+          this.files.attach(
+            tx,
+            orgId,
+            customerId,
+            uploads.map(({ id }) => id),
+          ),
       });
       return pageToken(taker.customerId === customerId ? taker : linked);
     });

@@ -77,7 +77,11 @@ interface RefusedReply {
   reason: 'empty' | 'badFiles';
 }
 
-export function pageHtml(view: CustomerView, language: CustomerLanguage, refused?: RefusedReply): string {
+export function pageHtml(
+  view: CustomerView,
+  language: CustomerLanguage,
+  refused?: RefusedReply,
+): string {
   const words = pageText(language);
   const time = new Intl.DateTimeFormat(language, {
     ...{ year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },

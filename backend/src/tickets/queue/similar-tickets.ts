@@ -1,10 +1,11 @@
 import { isSettled } from '@contact-center/contract/tickets';
 import type { SimilarTickets, SimilarTicketsQuery } from '@contact-center/contract/tickets';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, desc, isNull, ne, type SQL } from 'drizzle-orm';
 import { eng } from 'stopword';
 import { visibleTo, type Actor } from '../../platform/access/policy';
 import { Database } from '../../platform/database/database';
+import { lookUp } from '../../platform/search/lookup';
 import { searchTokens } from '../../platform/search/tokens';
 import { tickets } from '../tickets.tables';
 import { referenceColumns } from '../tickets.views';
@@ -29,7 +30,9 @@ function likeness(a: string[], b: string[]): number {
 function anyTwoOf(words: string[]): string {
   const telling = words.toSorted((a, b) => b.length - a.length).slice(0, MAX_KEY_WORDS);
   const quoted = telling.map((word) => `'${word}'`);
-  const pairs = quoted.slice(1).map((word, index) => `${word} & (${quoted.slice(0, index + 1).join(' | ')})`);
+  const pairs = quoted
+    .slice(1)
+    .map((word, index) => `${word} & (${quoted.slice(0, index + 1).join(' | ')})`);
   return pairs.join(' | ') || quoted.join();
 }
 
@@ -57,11 +60,13 @@ export class SimilarTicketFinder {
       db
         .select({ ...referenceColumns, customerId: tickets.customerId })
         .from(tickets)
-        .where(and(listing.where, where))
+        .where(where)
         .orderBy(...listing.orderBy)
         .limit(listing.limit);
     const candidates = [
-      ...(query.customerId ? await newest(eq(tickets.customerId, query.customerId)) : []),
+      ...(query.customerId
+        ? await newest(lookUp(tickets.customerId, [query.customerId], listing.where))
+        : []),
       ...(await newest(await firstWithWords(db, anyTwoOf(words), listing))),
     ];
     const ranked = [...new Map(candidates.map((row) => [row.id, row])).values()]

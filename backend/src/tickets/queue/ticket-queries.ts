@@ -13,6 +13,7 @@ import { Clock, HOUR } from '../../platform/clock';
 import { Database } from '../../platform/database/database';
 import { paging, wholeList, type Order } from '../../platform/database/paging';
 import { invalidField } from '../../platform/errors';
+import { lookUp } from '../../platform/search/lookup';
 import { searchQuery } from '../../platform/search/tokens';
 import { customerWord } from '../rules/search-words';
 import { TicketSetups } from '../setup/ticket-setup.cache';
@@ -20,7 +21,7 @@ import { TicketStore } from '../ticket-store';
 import { DEADLINE, HAS_FIELDS, HAS_TAGS, tickets, UNSETTLED } from '../tickets.tables';
 import type { TicketRow } from '../tickets.tables';
 import { toTicket } from '../tickets.views';
-import { firstWithWords, hasWords } from './word-match';
+import { firstWithWords, idsWithWords } from './word-match';
 
 /** A search covers the tickets of this many customers whose details match it, newest first. */
 const MAX_MATCHING_CUSTOMERS = 100;
@@ -83,9 +84,10 @@ export class TicketQueries {
     if (query.q && !words) return wholeList(exact.map(toTicket));
     const first = sort === 'newest' || sort === 'oldest' ? sort : undefined;
     const matching = words
- ? await firstWithWords(db, words, { ...pages, actor, where, first }) : undefined;
+      ? await firstWithWords(db, words, { ...pages, actor, where, first })
+      : where;
     const rows = await this.store
-      .select(db, and(where, matching))
+      .select(db, matching)
       .orderBy(...pages.orderBy)
       .limit(pages.limit);
     const { items, nextCursor } = pages.page(rows, toTicket);
@@ -99,7 +101,7 @@ export class TicketQueries {
     const typed = numberIn(filter.q);
     const exact = typed === undefined ? undefined : eq(number, typed);
     const words = await this.wordsOf(actor, filter.q);
-    return and(filtered, or(exact, words ? hasWords(actor, words) : sql`false`));
+    return and(filtered, or(exact, lookUp(tickets.id, words ? idsWithWords(actor, words) : [])));
   }
 
   private async filtered(actor: Actor, filter: TicketFilter): Promise<SQL | undefined> {

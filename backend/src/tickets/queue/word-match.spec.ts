@@ -25,7 +25,9 @@ beforeAll(async () => {
       `Case${age}x`,
       age >= COUNT - OLD ? 'retired' : 'current',
       age % 97 === 0 ? '退款 sometimes' : '',
-    ].join(' ').trim(),
+    ]
+      .join(' ')
+      .trim(),
     departmentId: age % 20 === 0 ? otherTeam : age % 20 === 1 ? null : team,
     createdAt: server.clock.ago((age + 1) * 2 * HOUR),
   }));
@@ -49,7 +51,10 @@ it.each(['current', 'retir', 'sometimes', '退款', 'retired 退款', 'case400',
       q.split(' ').every((word) => title.toLowerCase().includes(word)),
     );
     const seen = matches.filter(({ departmentId }) => departmentId !== otherTeam);
-    for (const [reader, expected] of [[admin, matches], [agent, seen]]) {
+    for (const [reader, expected] of [
+      [admin, matches],
+      [agent, seen],
+    ]) {
       const newest = expected.map(({ title }) => title);
       expect(await twoPages(reader, `q=${q}`)).toEqual(newest.slice(0, 80));
       expect(await twoPages(reader, `q=${q}&sort=updated`)).toEqual(newest.slice(0, 80));

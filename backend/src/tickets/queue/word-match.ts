@@ -7,6 +7,7 @@ import { and, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import type { Actor } from '../../platform/access/policy';
 import type { Db } from '../../platform/database/database';
+import { lookUp } from '../../platform/search/lookup';
 import { keysSeenBy, monthKey } from '../rules/search-keys';
 import { tickets } from '../tickets.tables';
 
@@ -28,28 +29,28 @@ function indexed(...queries: (string | undefined)[]): SQL {
   return sql`select ticket_id from ticket_search where ${and(...conditions)}`;
 }
 
-/** The planner expects few ids from an array that it cannot see, so it fetches them one by one. */
-const among = (ids: SQL) => sql`tickets.id = any(array(${ids}))`;
-const amongIds = (ids: string[]) => among(sql`select unnest(${sql.param(ids)}::uuid[])`);
+/** The ids of the tickets that match the tsquery, leaving out most that the actor cannot see. */
+export const idsWithWords = (actor: Actor, query: string) => indexed(keysSeenBy(actor), query);
 
-/** Selects the tickets that match the tsquery, of those that the actor may see. */
-export const hasWords = (actor: Actor, query: string) => among(indexed(keysSeenBy(actor), query));
-
-/** As `hasWords`, but only sure to select the first `limit` matches of this listing. */
+/** Selects tickets of the listing that match the tsquery: at least the first `limit` of them. */
 export async function firstWithWords(db: Db, query: string, listing: Listing): Promise<SQL> {
-  const { ids, stoppedAt } = await walk(db, query, listing);
-  if (!stoppedAt) return amongIds(ids);
-  if (!listing.first) return hasWords(listing.actor, query);
-  // The index expands a prefix anew for every month, so a rare one is better asked for once.
-  const few = query.includes(':*') ? await allIfFew(db, query, listing.actor) : undefined;
-  return amongIds(few ?? (await monthByMonth(db, query, listing, ids, stoppedAt)));
+  return lookUp(tickets.id, await candidates(db, query, listing), listing.where);
 }
 
-function listed(db: Db, { where, orderBy }: Listing, more: SQL | undefined, limit: number) {
+async function candidates(db: Db, query: string, listing: Listing): Promise<string[] | SQL> {
+  const { ids, stoppedAt } = await walk(db, query, listing);
+  if (!stoppedAt) return ids;
+  if (!listing.first) return idsWithWords(listing.actor, query);
+  // The index expands a prefix anew for every month, so a rare one is better asked for once.
+  const few = query.includes(':*') ? await allIfFew(db, query, listing.actor) : undefined;
+  return few ?? monthByMonth(db, query, listing, ids, stoppedAt);
+}
+
+function listed(db: Db, { orderBy }: Listing, where: SQL | undefined, limit: number) {
   return db
     .select({ id: tickets.id, createdAt: tickets.createdAt })
     .from(tickets)
-    .where(and(where, more))
+    .where(where)
     .orderBy(...orderBy)
     .limit(limit);
 }
@@ -66,7 +67,7 @@ async function walk(db: Db, query: string, listing: Listing) {
     .from(
       sql`(select *, row_number() over () = ${WALKED_AT_MOST} as is_last,
         (select words @@ ${query}::tsquery from ticket_search where ticket_id = start.id) as matches
-      from ${listed(db, listing, undefined, WALKED_AT_MOST)} as start) as tried`,
+      from ${listed(db, listing, listing.where, WALKED_AT_MOST)} as start) as tried`,
     )
     .where(sql`matches or is_last`)
     .limit(listing.limit);
@@ -78,24 +79,24 @@ async function walk(db: Db, query: string, listing: Listing) {
 async function allIfFew(db: Db, query: string, actor: Actor): Promise<string[] | undefined> {
   // If it saw the limit, the planner would hope to reach it sooner without the index.
   const { rows } = await db.execute<{ ticket_id: string }>(sql`
-    with matching as materialized (${indexed(keysSeenBy(actor), query)})
+    with matching as materialized (${idsWithWords(actor, query)})
     select * from matching limit ${RARE_AT_MOST + 1}`);
   return rows.length > RARE_AT_MOST ? undefined : rows.map((row) => row.ticket_id);
 }
 
 async function monthByMonth(db: Db, query: string, listing: Listing, met: string[], from: Date) {
-  const { actor, limit, first } = listing;
+  const { actor, where, limit, first } = listing;
   const ids = new Set(met);
-  for (let time: Date | undefined = from; time && ids.size < limit; ) {
+  for (let time: Date | undefined = from; time && ids.size < limit;) {
     const month = DateTime.fromJSDate(time, { zone: 'utc' }).startOf('month');
     const beyond: SQL =
       first === 'newest'
         ? lt(tickets.createdAt, month.toJSDate())
         : gte(tickets.createdAt, month.plus({ months: 1 }).toJSDate());
-    const inMonth = among(indexed(monthKey(actor.orgId, time), keysSeenBy(actor), query));
+    const inMonth = indexed(monthKey(actor.orgId, time), keysSeenBy(actor), query);
     const [matches, [next]] = await Promise.all([
-      listed(db, listing, inMonth, limit),
-      listed(db, listing, beyond, 1),
+      listed(db, listing, lookUp(tickets.id, inMonth, where), limit),
+      listed(db, listing, and(where, beyond), 1),
     ]);
     for (const { id } of matches) ids.add(id);
     time = next?.createdAt;

@@ -7,21 +7,23 @@ import { newId } from '../../platform/database/columns';
 import type { TicketActor } from '../tickets.events';
 import { tickets, type TicketEventRow, type TicketRow } from '../tickets.tables';
 
-const COLUMN_DEFAULTS = Object.fromEntries(
-  Object.entries(getTableColumns(tickets)).map(([name, column]) => [name, column.default ?? null]),
-) as unknown as TicketRow;
+// It names every member, since copying an object is many times slower when the copy gains one.
+const DEFAULTS = Object.fromEntries([
+  ...Object.entries(getTableColumns(tickets)).map(([name, column]) => [
+    name,
+    column.default ?? null,
+  ]),
+  ...['assigneeName', 'customerName', 'customerEmail'].map((name) => [name, null]),
+]) as unknown as TicketRow;
 
 /** A ticket before it has a title or a number. Its lists are shared: replace them, never push. */
 export const blankTicket = (orgId: string, now: Date): TicketRow => ({
-  ...COLUMN_DEFAULTS,
+  ...DEFAULTS,
   id: newId(),
   orgId,
   pageKey: randomUUID(),
   status: 'open',
   priority: 'normal',
-  assigneeName: null,
-  customerName: null,
-  customerEmail: null,
   statusChangedAt: now,
   createdAt: now,
   updatedAt: now,
@@ -72,7 +74,7 @@ export function newEvent(
     at: now,
     ...draft,
     text: storableText(draft.text ?? ''),
-    details: { ...draft.details, macro },
+    details: { macro, ...draft.details },
   };
 }
 

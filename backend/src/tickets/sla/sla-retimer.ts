@@ -54,7 +54,11 @@ export class SlaRetimer {
       }
       const last = batch[BATCH - 1];
       if (!last) return;
-      await this.jobs.enqueue(tx, RetimeTickets, { orgId, formerPolicies, afterNumber: last.number });
+      await this.jobs.enqueue(tx, RetimeTickets, {
+        orgId,
+        formerPolicies,
+        afterNumber: last.number,
+      });
     });
   }
 }

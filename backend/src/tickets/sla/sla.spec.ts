@@ -60,7 +60,8 @@ describe('SLA', () => {
       await database.query('begin; lock notifications in share mode');
       const doomed = await ServerProcess.start({ ...server.environment, NODE_OPTIONS: SWEEP_SOON });
       await eventually(async () => {
-        const { rows } = await database.query(`select from pg_locks waiting join pg_locks held using (pid)
+        const { rows } =
+          await database.query(`select from pg_locks waiting join pg_locks held using (pid)
           where not waiting.granted and waiting.relation = 'notifications'::regclass
             and held.relation = 'ticket_events'::regclass
             and held.database = (select oid from pg_database where datname = current_database())`);
@@ -140,9 +141,15 @@ describe('SLA', () => {
 
     it('retimes unsettled tickets, and leaves finished clocks and other policies alone', async () => {
       const { admin, id, setPolicy } = await company({ firstResponseMinutes: 60 });
-      await admin.post('/sla-policies', { name: 'Urgent', priority: 'urgent', firstResponseMinutes: 10 });
+      await admin.post('/sla-policies', {
+        name: 'Urgent',
+        priority: 'urgent',
+        firstResponseMinutes: 10,
+      });
       const [waiting, answered, urgent] = await Promise.all(
-        ['normal', 'normal', 'urgent'].map((priority) => admin.post('/tickets', { title: 'A', priority })),
+        ['normal', 'normal', 'urgent'].map((priority) =>
+          admin.post('/tickets', { title: 'A', priority }),
+        ),
       );
       await server.advance(50 * MINUTE);
       await reply(admin, answered, 'Hello');
@@ -173,7 +180,9 @@ describe('SLA', () => {
       await server.advance(30 * MINUTE);
       await edit(admin, paused, { status: 'pending' });
       const states = () =>
-        Promise.all([running, paused].map(async (one) => (await ticketOf(admin, one)).sla.resolution.state));
+        Promise.all(
+          [running, paused].map(async (one) => (await ticketOf(admin, one)).sla.resolution.state),
+        );
 
       await setPolicy({ resolutionMinutes: 6 });
       await server.advance(MINUTE);
@@ -188,7 +197,9 @@ describe('SLA', () => {
 
     it('reaches a backlog of more than one batch', async () => {
       const { admin } = await server.company();
-      await Promise.all(Array.from({ length: 101 }, () => admin.post('/tickets', { title: 'Old' })));
+      await Promise.all(
+        Array.from({ length: 101 }, () => admin.post('/tickets', { title: 'Old' })),
+      );
       await admin.post('/sla-policies', { name: 'First', resolutionMinutes: 30 });
       await server.settle();
       expect((await admin.get('/tickets/counts')).views.due_soon).toBe(101);
