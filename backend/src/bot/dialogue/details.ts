@@ -16,7 +16,7 @@ function isSentence(text: string): boolean {
 
 const READERS: Record<DetailKind, (text: string) => string | undefined> = {
   name: (text) => {
-    const name = text.replace(INTRODUCTION, '').replace(/(です|입니다)?[.!。]*$/, '');
+    const name = text.replace(INTRODUCTION, '').replace(/(です|입니다)?[.!。]{0,9}$/, '');
     return name.length <= 80 && NAME.test(name) && !isSentence(name) ? name : undefined;
   },
   email: (text) =>

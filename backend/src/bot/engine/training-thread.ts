@@ -1,4 +1,4 @@
-import { parentPort, workerData } from 'node:worker_threads';
-import { type Entry, trainModel } from './model';
+import { serveThread } from '../../platform/thread';
+import { trainModel } from './model';
 
-parentPort?.postMessage(trainModel(workerData as Entry[]));
+serveThread(trainModel);

@@ -1,4 +1,4 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable, type OnApplicationShutdown, type OnModuleInit } from '@nestjs/common';
 import { found } from '../../platform/errors';
 import { AddressGuard } from '../../platform/outbound/address-guard';
 import type { ChannelAdapter, ChannelContext } from '../adapter/adapter';
@@ -11,8 +11,8 @@ import { ChannelRegistry } from '../channel-registry';
 import { guardedHosts } from '../guarded-host';
 import type { EmailSettings } from './email-settings';
 import { emailSetup } from './email-setup';
-import { fitMail } from './inbound/fit-mail';
 import { MailIntake } from './inbound/mail-intake';
+import { MailOpener } from './inbound/mail-opener';
 import { ConversationMail } from './outbound/conversation-mail';
 import { openFolder } from './transport/imap-client';
 import { MailboxReader } from './transport/mailbox-reader';
@@ -21,7 +21,9 @@ import { SmtpSender } from './transport/smtp-sender';
 type Context = ChannelContext<EmailSettings>;
 
 @Injectable()
-export class EmailAdapter implements ChannelAdapter<EmailSettings>, OnModuleInit {
+export class EmailAdapter
+  implements ChannelAdapter<EmailSettings>, OnModuleInit, OnApplicationShutdown
+{
   readonly type = 'email';
   readonly setup = emailSetup;
   readonly capabilities: Capabilities = {
@@ -33,6 +35,7 @@ export class EmailAdapter implements ChannelAdapter<EmailSettings>, OnModuleInit
     botOffByDefault: true,
     writeFirstTo: 'email',
   };
+  private readonly opener = new MailOpener();
 
   constructor(
     private readonly registry: ChannelRegistry,
@@ -44,6 +47,10 @@ export class EmailAdapter implements ChannelAdapter<EmailSettings>, OnModuleInit
 
   onModuleInit(): void {
     this.registry.register(this);
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.opener.close();
   }
 
   send(part: OutboundPart, context: Context): Promise<SendResult> {
@@ -62,7 +69,7 @@ export class EmailAdapter implements ChannelAdapter<EmailSettings>, OnModuleInit
     const folder = await openFolder(context, guardedHosts(this.guard));
     return MailboxReader.start(folder, context, createdAt, {
       mail: async (source, isCutShort) =>
-        this.intake.receive(await channel(), await fitMail(source, isCutShort)),
+        this.intake.receive(await channel(), await this.opener.open(source, isCutShort)),
       lost: (error) => listener.lost(error),
     });
   }

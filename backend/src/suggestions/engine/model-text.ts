@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from '@contact-center/contract/messages';
 
-const FACTS = /https?:\/\/[^\s)]*[^\s).,]|[\w.+-]{1,64}@[\w.-]*\w|\d{3,}/g;
+const FACTS = /https?:\/\/[^\s)]{0,2000}[^\s).,]|[\w.+-]{1,64}@[\w.-]{0,253}\w|\d{3,}/g;
 const LOOP = /(.{2,60}?)\1{5,}/su;
 
 /** Refuses a model's text that loops, is garbled, or has a number, address or link of its own. */

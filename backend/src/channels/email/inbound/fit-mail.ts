@@ -1,15 +1,14 @@
 import { storableText } from '@contact-center/contract/text';
 import { createHash } from 'node:crypto';
+import { headersOf } from '../reading/headers';
 import { readMail, type ReadMail } from '../reading/read-mail';
 
 /** What a message holds of a mail's text, of its quote and of its HTML. */
 const MAX_SHOWN_LENGTH = 50_000;
-const HEADERS_BYTES = 64 * 1024;
 
-/** A mail that the parser refuses must not hold up those behind it, nor vanish. */
-async function asAttachment(source: Buffer): Promise<ReadMail> {
-  const [head = ''] = source.toString('latin1', 0, HEADERS_BYTES).split(/\r?\n\r?\n/);
-  const headers = head.replace(/^content-type:/gim, 'x-content-type:');
+/** A mail that cannot be read must not hold up those behind it, nor vanish. */
+export async function unreadMail(source: Buffer): Promise<ReadMail> {
+  const headers = headersOf(source).replace(/^content-type:/gim, 'x-content-type:');
   return {
     ...(await readMail(Buffer.from(`${headers}\r\n\r\n`, 'latin1'))),
     fingerprint: createHash('sha256').update(source).digest('base64url'),
@@ -23,7 +22,7 @@ const cut = (text: string) =>
 
 /** Reads a mail into the size of a message. Text that does not fit becomes a file. */
 export async function fitMail(source: Buffer, isCutShort: boolean): Promise<ReadMail> {
-  const mail = await readMail(source).catch(() => asAttachment(source));
+  const mail = await readMail(source);
   const { text, quotedText, html, files } = mail;
   const whole = () => ({
     name: 'whole-text.txt',

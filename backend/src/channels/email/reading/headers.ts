@@ -7,6 +7,13 @@ export interface Mailbox {
 
 const ADDRESS = /^(?=.{3,254}$)[^\p{C}@]+@[^\p{C}\s]+$/u;
 
+const HEADERS_BYTES = 64 * 1024;
+
+/** The block of headers that opens a mail's source, a character a byte. */
+export function headersOf(source: Buffer): string {
+  return source.toString('latin1', 0, HEADERS_BYTES).split(/\r?\n\r?\n/)[0] ?? '';
+}
+
 /** A header's value as it was written, unfolded; undefined if the mail has no such header. */
 export function rawHeader(mail: ParsedMail, name: string): string | undefined {
   const line = mail.headerLines.find(({ key }) => key === name)?.line;

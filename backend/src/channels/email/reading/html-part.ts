@@ -1,7 +1,7 @@
 import { storableText } from '@contact-center/contract/text';
 import { safeHtml } from './mail-html';
 
-/** Cleaning takes about a second a megabyte, during which the server answers nobody. */
+/** Cleaning takes about a second a megabyte, during which other mail waits. */
 export const MAX_HTML_LENGTH = 500_000;
 const MAX_EMBEDDED_IMAGES = 50;
 const EMBEDDED_IMAGE = /["']data:image\/(png|jpeg|gif|webp);base64,([^"']*)["']/gi;

@@ -80,6 +80,16 @@ describe('reading a mail', () => {
     });
   });
 
+  it.each(['<b>', '<blockquote>', '<ul><li>', '<b <i>>', '<svg>'])(
+    'reads the text of HTML that nests %s without end, and nothing hidden',
+    async (opening) => {
+      const html = `<style>p{}</style>First${opening.repeat(300)}<script>x()</script><p>Last`;
+      const mail = await readMail(mailOf({ 'Content-Type': 'text/html' }, html));
+      expect(mail.text.match(/\w+/g)).toEqual(['First', 'Last']);
+      expect(mail.html.replaceAll('<br />', '').split('<').length).toBeLessThan(5);
+    },
+  );
+
   it('tells a copy from another mail, with or without a Message-ID', async () => {
     const print = async (id, body) =>
       (await readMail(mailOf({ 'Message-ID': id, Received: `by ${Math.random()}` }, body)))

@@ -6,6 +6,7 @@ import type { Verdict } from './filters/verdict';
 import { foldQuotes } from './fold-quotes';
 import {
   contentTypeOf,
+  headersOf,
   mailboxesIn,
   messageIdsIn,
   rawHeader,
@@ -34,6 +35,7 @@ export interface ReadMail {
 }
 
 const MAX_ANCESTORS = 50;
+const MAX_RECIPIENTS = 1000;
 const MAX_FOLDED_LENGTH = 500_000;
 const MAX_SUBJECT_LENGTH = 500;
 const FORWARD_SUBJECT = /^(fwd?|wg|tr|rv|enc|转发|轉寄|転送) ?[:：]/i;
@@ -43,6 +45,11 @@ const RETURNED_PART = /^(message\/|text\/rfc822-headers)/;
 function asTransmitted(source: Buffer): Buffer {
   const text = source.toString('latin1').replace(/^(\xEF\xBB\xBF)?\s*/, '');
   return Buffer.from(text.includes('\n') ? text : text.replaceAll('\r', '\n'), 'latin1');
+}
+
+/** Spares mailparser a rendering that `wholeText` would not use. */
+function isOnlyHtml(source: Buffer): boolean {
+  return /^content-type:\s{0,20}text\/html/im.test(headersOf(source));
 }
 
 function wholeText(mail: ParsedMail, html: string | undefined): string {
@@ -88,7 +95,9 @@ function fingerprintOf(mail: ParsedMail, text: string): string {
 
 /** Reads one mail as it came from the server or was saved to a file. It does no I/O. */
 export async function readMail(source: Buffer): Promise<ReadMail> {
-  const mail = await simpleParser(asTransmitted(source), {
+  const transmitted = asTransmitted(source);
+  const mail = await simpleParser(transmitted, {
+    skipHtmlToText: isOnlyHtml(transmitted),
     keepCidLinks: true,
     keepDeliveryStatus: true,
     skipTextToHtml: true,
@@ -108,7 +117,9 @@ export async function readMail(source: Buffer): Promise<ReadMail> {
     ancestors: ancestorsOf(mail, verdict, text),
     from: from && { address: from.address, name: storableText(from.name) },
     replyTo: mailboxesIn(mail.replyTo)[0]?.address,
-    recipients: [...mailboxesIn(mail.to), ...mailboxesIn(mail.cc)].map(({ address }) => address),
+    recipients: [...mailboxesIn(mail.to), ...mailboxesIn(mail.cc)]
+      .slice(0, MAX_RECIPIENTS)
+      .map(({ address }) => address),
     subject,
     ...(staysWhole ? { text: text.trim(), quotedText: '' } : foldQuotes(text)),
     html,
