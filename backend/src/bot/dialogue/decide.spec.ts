@@ -54,6 +54,13 @@ it('answers with follow-ups and asks whether it helped', () => {
   ]);
 });
 
+it('passes on only a question that is still unanswered when a person is asked for', () => {
+  const questionAfter = (...turns) => after(...turns, 'talk to a person').outcome.handoff.question;
+  expect(questionAfter('I want a refund')).toBeUndefined();
+  expect(questionAfter('ambiguous')).toBe('ambiguous');
+  expect(questionAfter('ambiguous', press('Refunds'))).toBeUndefined();
+});
+
 it('gives several quick messages one answer', () => {
   const { replies } = after({ texts: ['hi', 'I forgot', 'my password'] });
   expect(replies.map(({ body }) => body)).toEqual([SHOP_ANSWERS[3].answer]);

@@ -42,10 +42,7 @@ export function decide(memory: Memory, turn: Turn, knowledge: Knowledge): Decisi
 
   if (buttonId ? buttonId === PERSON_BUTTON : turn.texts.some(asksForPerson)) {
     const others = turn.texts.filter((other) => !asksForPerson(other) && !smallTalkOf(other));
-    return moves.handOff(
-      'asked_for_person',
-      others.join('\n') || memory.answered?.at(-1)?.question,
-    );
+    return moves.handOff('asked_for_person', others.join('\n') || openChoice(memory));
   }
   if (turn.unreadable) return moves.handOff('unreadable', text || undefined);
   const pressed = buttonId && onButton(scene, buttonId);
