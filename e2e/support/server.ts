@@ -5,17 +5,9 @@ import { mkdtempSync, openSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
-import { WEBHOOK_ADAPTERS } from '../../backend/dist/channels/webhook-adapters';
+import { NO_PROVIDERS } from '../../backend/dist/channels/no-providers';
 
 export const BIN = join(__dirname, '../../bin/contact-center.js');
-
-/** No test may reach a real provider. */
-const NO_PROVIDERS = Object.fromEntries(
-  WEBHOOK_ADAPTERS.flatMap(({ endpoints = {} }) => Object.keys(endpoints)).map((name) => [
-    name,
-    'about:blank',
-  ]),
-);
 
 /** The built server with its built-in database. Its output goes to a file, which every worker can read. */
 export class Server {

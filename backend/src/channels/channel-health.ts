@@ -41,7 +41,11 @@ export class ChannelHealth {
   }
 
   /** Records what an adapter threw. Anything but a `ChannelError` is a fault here, and is logged. */
-  async failed(channel: ChannelRow, thrown: unknown): Promise<ChannelError> {
+  async failed(
+    channel: ChannelRow,
+    thrown: unknown,
+    { tellAdmins = false } = {},
+  ): Promise<ChannelError> {
     if (!(thrown instanceof ChannelError)) this.logger.error(describeError(thrown));
     const error =
       thrown instanceof ChannelError ? thrown : new ChannelError('unknown', 'serverFault');
@@ -54,7 +58,7 @@ export class ChannelHealth {
         lastErrorAt: this.clock.now(),
         ...(isDown && { down: true }),
       });
-      if (!isDown || (notifiedAt && notifiedAt > this.clock.ago(DAY))) return;
+      if (!(isDown || tellAdmins) || (notifiedAt && notifiedAt > this.clock.ago(DAY))) return;
       await this.write(tx, channel.id, { notifiedAt: this.clock.now() });
       await this.notifications.send(tx, {
         orgId: channel.orgId,

@@ -13,6 +13,7 @@ import { ChannelsController } from './channels.controller';
 import { ChannelsService } from './channels.service';
 import { ChannelIntake } from './inbound/channel-intake';
 import { Echoes } from './inbound/echoes';
+import { HeldWebhooks } from './inbound/held-webhooks';
 import { InboundMedia } from './inbound/inbound-media';
 import { InboundMessages } from './inbound/inbound-messages';
 import { MessageChanges } from './inbound/message-changes';
@@ -45,7 +46,7 @@ const shared = [
   providers: [
     ...shared,
     ...[ChannelMemories, ChannelUpkeep, MessageEdits],
-    ...[Webhooks, InboundMessages, Echoes, MessageChanges, Senders, ProfileNames],
+    ...[Webhooks, HeldWebhooks, InboundMessages, Echoes, MessageChanges, Senders, ProfileNames],
     ...[Templates, Replies, FirstMessages, Simulator],
     ...[Delivery, Courier, PartQueue, PartContents],
   ],

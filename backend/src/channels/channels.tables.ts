@@ -68,4 +68,18 @@ export const channelAliases = pgTable(
   ],
 );
 
+/** Proved webhook requests with messages for an account that no channel has yet. */
+export const heldWebhooks = pgTable(
+  'held_webhooks',
+  {
+    id: primaryId(),
+    /** The channel at whose address it arrived. */
+    channelId: channelReference(),
+    accountId: text().notNull(),
+    sealedRequest: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('held_webhooks_account').on(table.channelId, table.accountId, table.id)],
+);
+
 export type ChannelRow = typeof channels.$inferSelect;

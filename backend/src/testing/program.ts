@@ -2,7 +2,7 @@ import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { NO_PROVIDERS } from '../channels/testing/no-providers';
+import { NO_PROVIDERS } from '../channels/no-providers';
 import { packagePath } from '../platform/paths';
 import { eventually } from './eventually';
 import { TestClient } from './test-client';

@@ -3,7 +3,7 @@ import { Test, type TestingModuleBuilder } from '@nestjs/testing';
 import { randomUUID } from 'node:crypto';
 import { AppModule } from '../app.module';
 import { Sessions } from '../auth/sessions.service';
-import { NO_PROVIDERS } from '../channels/testing/no-providers';
+import { NO_PROVIDERS } from '../channels/no-providers';
 import { OrganizationsService } from '../organization/organizations.service';
 import { Clock } from '../platform/clock';
 import { Installation } from '../platform/config/installation';

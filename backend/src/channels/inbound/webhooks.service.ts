@@ -3,15 +3,14 @@ import { and, desc, eq, not } from 'drizzle-orm';
 import { Database } from '../../platform/database/database';
 import { forbidden, invalid, notFound } from '../../platform/errors';
 import type { TakeReplies, WebhookReply, WebhookRequest } from '../adapter/adapter';
-import { ChannelError } from '../adapter/channel-error';
 import type { ChannelEvent } from '../adapter/events';
 import { UnreadableBody } from '../adapter/payload';
 import { ChannelDirectory } from '../channel-directory';
-import { ChannelHealth } from '../channel-health';
 import { ChannelRegistry } from '../channel-registry';
 import { channels, type ChannelRow } from '../channels.tables';
 import { Courier } from '../outbound/courier';
 import { ChannelIntake } from './channel-intake';
+import { HeldWebhooks } from './held-webhooks';
 import { Senders } from './senders';
 
 const unproved = () => forbidden('bad_signature', "The request is not proved to be the provider's");
@@ -25,7 +24,7 @@ export class Webhooks {
     private readonly intake: ChannelIntake,
     private readonly senders: Senders,
     private readonly courier: Courier,
-    private readonly health: ChannelHealth,
+    private readonly held: HeldWebhooks,
   ) {}
 
   async handshake(channelId: string, query: URLSearchParams): Promise<WebhookReply> {
@@ -91,13 +90,10 @@ export class Webhooks {
       await this.store(channel, theirs);
       left = left.filter(({ accountId }) => accountId !== account);
     }
-    // A mistyped account id would otherwise lose every message without a sign.
-    const stray = left.find(({ kind }) => kind === 'message');
-    if (!stray) return;
-    await this.health.failed(
-      from,
-      new ChannelError('permanent', 'unknownAccount', stray.accountId),
+    const unclaimed = left.flatMap(({ kind, accountId = '' }) =>
+      kind === 'message' ? accountId : [],
     );
+    for (const accountId of new Set(unclaimed)) await this.held.hold(from, accountId, request);
   }
 
   private async open(channelId: string) {

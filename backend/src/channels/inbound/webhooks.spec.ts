@@ -1,3 +1,4 @@
+import { MINUTE } from '../../platform/clock';
 import { eventually } from '../../testing/eventually';
 import { useProviders } from '../testing/connected-channel';
 import { PHOTO } from '../testing/stand-in';
@@ -110,6 +111,30 @@ it("routes a shared webhook by account, and says so when an account is nobody's"
   await admin.patch(`/channels/${sibling.id}`, { enabled: false });
   const whileOff = whatsapp.envelope({ messages: [text('1555', 'later', 'Hi')] }, '222');
   expect((await post(whatsapp.sign(whileOff))).status).toBe(403);
+});
+
+it('keeps the messages of an account that has no channel until it gets one', async () => {
+  const { admin, channel, hook } = await connect('whatsapp');
+  const write = (account, id) =>
+    hook(whatsapp.envelope({ messages: [text(`1555${account}`, id, id)] }, account));
+  for (const id of ['one', 'two', 'one']) await write('444', id);
+  await write('555', 'three');
+  await write('666', 'forged');
+  await server.advance(MINUTE);
+  expect(await admin.list('/conversations?view=queue')).toEqual([]);
+  expect(await admin.list('/notifications')).toMatchObject([{ kind: 'channel_down' }]);
+
+  await admin.patch(`/channels/${channel.id}`, { phoneNumberId: '444' });
+  const settings = { ...whatsapp.settings, type: 'whatsapp', name: 'Other' };
+  const added = await admin.post('/channels', { ...settings, phoneNumberId: '555' });
+  await admin.post('/channels', { ...settings, phoneNumberId: '666', appSecret: 'another-app' });
+  await server.advance(MINUTE);
+  const bodies = {};
+  for (const { id, channelId } of await admin.list('/conversations?view=queue')) {
+    const messages = await admin.list(`/conversations/${id}/messages`);
+    bodies[channelId] = messages.toSorted((a, b) => a.seq - b.seq).map(({ body }) => body);
+  }
+  expect(bodies).toEqual({ [channel.id]: ['one', 'two'], [added.id]: ['three'] });
 });
 
 it("shows a reply typed in the provider's app once, and the customer's name", async () => {

@@ -1,7 +1,7 @@
 import { eventually } from '../../testing/eventually';
 import { useServer, type TestServer } from '../../testing/test-server';
 import type { WebhookRequest } from '../adapter/adapter';
-import { NO_PROVIDERS } from './no-providers';
+import { NO_PROVIDERS } from '../no-providers';
 import { STAND_INS } from './providers';
 import { type CustomerMessage, nextNumber, type StandIn } from './stand-in';
 

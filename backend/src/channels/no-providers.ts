@@ -1,4 +1,4 @@
-import { WEBHOOK_ADAPTERS } from '../webhook-adapters';
+import { WEBHOOK_ADAPTERS } from './webhook-adapters';
 
 /** Settings under which a call to any provider fails without opening a socket. */
 export const NO_PROVIDERS = Object.fromEntries(
