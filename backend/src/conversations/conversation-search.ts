@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { customers } from '../customers/customers.tables';
-import { Database } from '../platform/database/database';
+import { Database, type Db } from '../platform/database/database';
 import { matchesSearch } from '../platform/search/tokens';
 import { excerptAround } from './conversation-rules';
 import { messages } from './conversations.tables';
@@ -41,6 +41,18 @@ export class ConversationSearch {
       union
       select own.id from customers c join conversations own on own.customer_id = c.id
         where c.org_id = ${orgId} and ${matchesSearch(sql`c.search`, text)}))`;
+  }
+
+  /**
+   * Runs a query that may hold `containing`. With PostgreSQL's usual 4 MB, a common prefix's matches
+   * overflow into whole pages, and a million rows are read to be tested again.
+   */
+  read<Rows>(text: string | undefined, query: (db: Db) => Promise<Rows>): Promise<Rows> {
+    if (!text) return query(this.database.db);
+    return this.database.transaction(async (tx) => {
+      await tx.execute(sql`set local work_mem = '64MB'`);
+      return query(tx);
+    });
   }
 
   /** The latest matching message of each of these conversations that has one. */

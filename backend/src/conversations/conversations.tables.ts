@@ -74,9 +74,13 @@ export const conversations = pgTable(
     index('conversations_customer').on(table.customerId),
     // No index holds a column that every message changes, so those updates touch no index.
     index('conversations_state').on(table.orgId, table.state, table.stateSince, table.id),
-    index('conversations_assignee')
-      .on(table.assigneeId)
-      .where(sql`state = 'active'`),
+    // These four serve a filter, or an agent's access, that leaves few of many conversations.
+    index('conversations_holder').on(table.assigneeId, table.state),
+    index('conversations_department').on(table.orgId, table.departmentId),
+    index('conversations_channel').on(table.channelId),
+    index('conversations_participants')
+      .using('gin', table.participantIds)
+      .where(sql`participant_ids <> '{}'`),
     index('conversations_created').on(table.orgId, table.createdAt),
     index('conversations_labelled').using('gin', table.labels),
   ],

@@ -71,10 +71,12 @@ export class Inbox {
       query.view && inView(actor)[query.view],
       pages.after,
     );
-    const rows = await this.store
-      .select(this.database.db, where)
-      .orderBy(...pages.orderBy)
-      .limit(pages.limit);
+    const rows = await this.search.read(query.q, (db) =>
+      this.store
+        .select(db, where)
+        .orderBy(...pages.orderBy)
+        .limit(pages.limit),
+    );
     const hits = query.q ? await this.search.hitsIn(rows, query.q) : undefined;
     return pages.page(rows, (row) => ({ ...toConversation(row), hit: hits?.get(row.id) }));
   }
@@ -83,8 +85,9 @@ export class Inbox {
     const count = (view: InboxView) =>
       sql<number>`count(*) filter (where ${inView(actor)[view]})::int`;
     const isOpen = inArray(conversations.state, ['bot', 'queued', 'active']);
-    return only(
-      await this.database.db
+    const where = and(await this.matching(actor, query), isOpen);
+    const rows = await this.search.read(query.q, (db) =>
+      db
         .select({
           mine: count('mine'),
           snoozed: count('snoozed'),
@@ -93,8 +96,9 @@ export class Inbox {
           team: count('team'),
         })
         .from(conversations)
-        .where(and(await this.matching(actor, query), isOpen)),
+        .where(where),
     );
+    return only(rows);
   }
 
   private async matching(actor: Actor, query: ConversationQuery) {
