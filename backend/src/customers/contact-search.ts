@@ -1,10 +1,11 @@
 import type { Page, SearchQuery } from '@contact-center/contract/api';
-import { and, desc, eq, gte, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../platform/database/database';
 import { paging } from '../platform/database/paging';
 import { lookUp } from '../platform/search/lookup';
 import { matchesSearch, numberEndings, searchVector } from '../platform/search/tokens';
+import { walk } from '../platform/search/walk';
 import { spellingsOf } from './phone-numbers';
 
 export type ContactTable = PgTable &
@@ -14,8 +15,6 @@ export interface Reachable {
   phone?: string | null;
   email?: string | null;
 }
-
-const RECENT_ROWS = 4000;
 
 export function contactSearch(
   contact: Reachable & { name: string; company?: string | null; tags?: string[] },
@@ -62,32 +61,24 @@ export async function pageOfContacts<Row extends { id: string }, Item>(
     direction: 'desc',
     of: ({ id }) => [id],
   });
-  const candidates = and(scope, after);
-  const read = async (where: SQL | undefined, order = orderBy) =>
+  const where = and(scope, after);
+  const read = async (those: SQL | undefined, order = orderBy) =>
     (await db
       .select()
       .from(table)
-      .where(and(candidates, where))
+      .where(those)
       .orderBy(...order)
       .limit(limit)) as Row[];
-  if (!query.q) return page(await read(undefined), toItem);
+  if (!query.q) return page(await read(where), toItem);
 
   // An address ends in words that most rows share, such as "com", which makes the text index slow.
-  const addressed = query.q.includes('@') ? await read(eq(table.email, query.q.toLowerCase())) : [];
+  const address = query.q.toLowerCase();
+  const addressed = address.includes('@') ? await read(lookUp(table.email, [address], where)) : [];
   if (addressed.length > 0) return page(addressed, toItem);
 
   const matches = matchesContact(table, query.q);
-  const oldestRecent = db
-    .select({ id: table.id })
-    .from(table)
-    .where(candidates)
-    .orderBy(desc(table.id))
-    .offset(RECENT_ROWS)
-    .limit(1);
-  // Wrapping a condition, or an order, in an expression keeps the planner off its index.
-  const recent = await read(and(gte(table.id, oldestRecent), sql`(${matches}) is true`));
-  return page(
-    recent.length === limit ? recent : await read(matches, [desc(sql`uuid_send(${table.id})`)]),
-    toItem,
-  );
+  const { ids, gaveUpAt } = await walk(db, table, { where, orderBy, limit }, matches);
+  if (!gaveUpAt) return page(await read(lookUp(table.id, ids, where)), toItem);
+  // Wrapping the order in an expression keeps the planner from walking on.
+  return page(await read(and(where, matches), [desc(sql`uuid_send(${table.id})`)]), toItem);
 }

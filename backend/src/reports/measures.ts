@@ -54,9 +54,10 @@ export async function breakDown<Figures extends { count: number }>(
   figures: Record<keyof Figures, SQL>,
 ) {
   const groupedBy = async (column: PgColumn, names: 'employees' | 'departments') => {
+    // The coalesce keeps the planner from reading every year's rows in the order of an index.
     const { rows } = await db.execute(sql`
       select figures.*, name
-      from (select ${column} as id, ${named(figures)} ${source} group by 1) as figures
+      from (select coalesce(${column}) as id, ${named(figures)} ${source} group by 1) as figures
       left join ${sql.identifier(names)} using (id)
       order by count desc, name`);
     return rows as unknown as Breakdown<Figures>;

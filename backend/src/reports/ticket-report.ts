@@ -34,14 +34,13 @@ export async function ticketReport(db: Db, scope: ReportScope): Promise<TicketRe
   const created = those(within(period, createdAt));
   const ageInDays = sql`date_part('epoch', ${now}::timestamptz - ${createdAt}) / 86400`;
 
-  const [opened, resolved, backlog] = await Promise.all([
+  const [opened, resolved, backlog, figures] = await Promise.all([
     tally(db, created, { day: localDay(period, createdAt), score: rating }),
     tally(db, those(within(period, resolvedAt)), { day: localDay(period, resolvedAt) }),
     tally(db, those(UNSETTLED), {
       band: sql`width_bucket(${ageInDays}, ${sql.param(BACKLOG_AGE_DAYS)}::float8[])`,
     }),
-  ]);
-  const figures = await breakDown<TicketFigures>(db, created, tickets, {
+  breakDown<TicketFigures>(db, created, tickets, {
     count: sql`count(*)::int`,
     firstResponseSeconds: medianSeconds(createdAt, firstRespondedAt),
     resolutionSeconds: medianSeconds(createdAt, resolvedAt),
@@ -51,7 +50,7 @@ export async function ticketReport(db: Db, scope: ReportScope): Promise<TicketRe
       countIf(sql`${reopenCount} > 0`),
       countIf(sql`${reopenCount} > 0 or ${resolvedAt} is not null`),
     ),
-  });
+  })]);
   return {
     ...figures,
     period: shownPeriod(scope),

@@ -1,7 +1,7 @@
 import { isSettled } from '@contact-center/contract/tickets';
 import type { SimilarTickets, SimilarTicketsQuery } from '@contact-center/contract/tickets';
 import { Injectable } from '@nestjs/common';
-import { and, desc, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne, type SQL } from 'drizzle-orm';
 import { eng } from 'stopword';
 import { visibleTo, type Actor } from '../../platform/access/policy';
 import { Database } from '../../platform/database/database';
@@ -9,7 +9,7 @@ import { lookUp } from '../../platform/search/lookup';
 import { searchTokens } from '../../platform/search/tokens';
 import { tickets } from '../tickets.tables';
 import { referenceColumns } from '../tickets.views';
-import { firstWithWords, type Listing } from './word-match';
+import { firstWithWords, type TicketSearch } from './word-match';
 
 const STOP_WORDS = new Set([...eng, 'not', 'no', 'please', 're', 'fwd', 'fw']);
 const MAX_KEY_WORDS = 8;
@@ -45,11 +45,12 @@ export class SimilarTicketFinder {
     const words = keyWords(query.title);
     if (words.length === 0) return { duplicates: [], resolved: [] };
     const { db } = this.database;
-    const listing: Listing = {
+    const search: TicketSearch = {
       actor,
+      words: anyTwoOf(words),
       first: 'newest',
       where: and(
-        visibleTo(actor, tickets),
+        eq(tickets.orgId, actor.orgId),
         isNull(tickets.mergedIntoId),
         query.exceptId ? ne(tickets.id, query.exceptId) : undefined,
       ),
@@ -61,13 +62,13 @@ export class SimilarTicketFinder {
         .select({ ...referenceColumns, customerId: tickets.customerId })
         .from(tickets)
         .where(where)
-        .orderBy(...listing.orderBy)
-        .limit(listing.limit);
+        .orderBy(...search.orderBy)
+        .limit(search.limit);
     const candidates = [
       ...(query.customerId
-        ? await newest(lookUp(tickets.customerId, [query.customerId], listing.where))
+        ? await newest(lookUp(tickets.customerId, [query.customerId], and(search.where, visibleTo(actor, tickets))))
         : []),
-      ...(await newest(await firstWithWords(db, anyTwoOf(words), listing))),
+      ...(await newest(await firstWithWords(db, search))),
     ];
     const ranked = [...new Map(candidates.map((row) => [row.id, row])).values()]
       .map(({ customerId, ...ticket }) => {

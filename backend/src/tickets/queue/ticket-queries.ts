@@ -15,6 +15,7 @@ import { paging, wholeList, type Order } from '../../platform/database/paging';
 import { invalidField } from '../../platform/errors';
 import { lookUp } from '../../platform/search/lookup';
 import { searchQuery } from '../../platform/search/tokens';
+import { firstVisible } from '../../platform/search/walk';
 import { customerWord } from '../rules/search-words';
 import { TicketSetups } from '../setup/ticket-setup.cache';
 import { TicketStore } from '../ticket-store';
@@ -67,11 +68,12 @@ export class TicketQueries {
   async list(actor: Actor, query: TicketQuery): Promise<Page<Ticket>> {
     const { db } = this.database;
     const filtered = await this.filtered(actor, query);
+    const visible = visibleTo(actor, tickets);
     const typed = numberIn(query.q);
     const exact =
       typed === undefined || query.cursor
         ? []
-        : await this.store.select(db, and(filtered, eq(number, typed)));
+        : await this.store.select(db, and(filtered, visible, eq(number, typed)));
     const byDeadline = query.view === 'due_soon' || query.view === 'overdue';
     const { sort = byDeadline ? 'deadline' : 'newest' } = query;
     const pages = paging(
@@ -82,10 +84,11 @@ export class TicketQueries {
     const where = and(filtered, others, pages.after);
     const words = query.q && (await this.wordsOf(actor, query.q));
     if (query.q && !words) return wholeList(exact.map(toTicket));
+    const listing = { ...pages, where };
     const first = sort === 'newest' || sort === 'oldest' ? sort : undefined;
     const matching = words
-      ? await firstWithWords(db, words, { ...pages, actor, where, first })
-      : where;
+      ? await firstWithWords(db, { ...listing, actor, words, first })
+      : actor.departments === 'all' ? where : await firstVisible(db, tickets, listing, visible);
     const rows = await this.store
       .select(db, matching)
       .orderBy(...pages.orderBy)
@@ -96,7 +99,7 @@ export class TicketQueries {
 
   /** The tickets that the actor may see and the filter selects. */
   async where(actor: Actor, filter: TicketFilter): Promise<SQL | undefined> {
-    const filtered = await this.filtered(actor, filter);
+    const filtered = and(await this.filtered(actor, filter), visibleTo(actor, tickets));
     if (!filter.q) return filtered;
     const typed = numberIn(filter.q);
     const exact = typed === undefined ? undefined : eq(number, typed);
@@ -104,13 +107,14 @@ export class TicketQueries {
     return and(filtered, or(exact, lookUp(tickets.id, words ? idsWithWords(actor, words) : [])));
   }
 
+  /** Of the whole organisation's tickets, whether or not the actor may see them. */
   private async filtered(actor: Actor, filter: TicketFilter): Promise<SQL | undefined> {
     const { fields } = await this.setups.of(this.database.db, actor.orgId);
     const ids = (['assigneeId', 'departmentId', 'customerId', 'conversationId'] as const).map(
       (name) => (filter[name] ? eq(tickets[name], filter[name]) : undefined),
     );
     return and(
-      visibleTo(actor, tickets),
+      eq(tickets.orgId, actor.orgId),
       this.inView(actor, filter.view ?? 'all'),
       filter.status?.length ? inArray(tickets.status, filter.status) : undefined,
       filter.priority?.length ? inArray(tickets.priority, filter.priority) : undefined,

@@ -2,21 +2,22 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { HOUR } from '../../platform/clock';
 import { packagePath } from '../../platform/paths';
+import { WALKED_AT_MOST } from '../../platform/search/walk';
 import { useServer } from '../../testing/test-server';
 import { edit, note, titles } from '../testing/ticket-calls';
 import { SYSTEM } from '../tickets.events';
 import { TicketsService } from '../tickets.service';
-import { RARE_AT_MOST, WALKED_AT_MOST } from './word-match';
+import { RARE_AT_MOST } from './word-match';
 
 const server = useServer();
-const OLD = RARE_AT_MOST + 300;
-const COUNT = OLD + WALKED_AT_MOST + 300;
+const OLD = RARE_AT_MOST + 200;
+const COUNT = OLD + WALKED_AT_MOST + 100;
 
-let admin, agent, otherTeam, stored;
+let admin, hire, agent, otherTeam, stored;
 
 beforeAll(async () => {
   const company = await server.company();
-  admin = company.admin;
+  ({ admin, hire } = company);
   const team = (await admin.post('/departments', { name: 'Own' })).id;
   otherTeam = (await admin.post('/departments', { name: 'Other' })).id;
   agent = await company.hire({ departmentId: team });
@@ -63,9 +64,17 @@ it.each(['current', 'retir', 'sometimes', '退款', 'retired 退款', 'case400',
   },
 );
 
+it('lists for an agent whose tickets all lie beyond a walk', async () => {
+  const { id: departmentId } = await admin.post('/departments', { name: 'Small' });
+  const specialist = await hire({ departmentId });
+  const [oldest] = await admin.list('/tickets?sort=oldest');
+  await edit(admin, oldest, { followerIds: [specialist.id] });
+  expect(await titles(specialist, `departmentId=${oldest.departmentId}`)).toEqual([oldest.title]);
+});
+
 it('finds an old look-alike', async () => {
-  const { duplicates } = await agent.get('/tickets/similar?title=Case4002x+retired');
-  expect(duplicates).toMatchObject([{ title: 'Case4002x retired' }]);
+  const { duplicates } = await agent.get('/tickets/similar?title=Case4502x+retired');
+  expect(duplicates).toMatchObject([{ title: 'Case4502x retired' }]);
 });
 
 it('gives tickets that an earlier release indexed the same keys as new ones', async () => {
@@ -85,14 +94,14 @@ it('gives tickets that an earlier release indexed the same keys as new ones', as
 it("follows an old ticket into and out of an agent's sight", async () => {
   const found = (age) => titles(agent, `q=Case${age}x`);
   const ticketAt = async (age) => (await admin.list(`/tickets?q=Case${age}x`))[0];
-  expect(await found(4000)).toEqual([]);
-  await edit(admin, await ticketAt(4000), { assigneeId: agent.id, addTags: ['airship'] });
-  expect(await titles(agent, 'q=airship')).toEqual(['Case4000x retired']);
-  await edit(admin, await ticketAt(4000), { assigneeId: null });
-  expect(await found(4000)).toEqual([]);
+  expect(await found(4500)).toEqual([]);
+  await edit(admin, await ticketAt(4500), { assigneeId: agent.id, addTags: ['airship'] });
+  expect(await titles(agent, 'q=airship')).toEqual(['Case4500x retired']);
+  await edit(admin, await ticketAt(4500), { assigneeId: null });
+  expect(await found(4500)).toEqual([]);
 
-  await note(admin, await ticketAt(4020), 'Yours?', { mentionIds: [agent.id] });
-  expect(await found(4020)).toHaveLength(1);
+  await note(admin, await ticketAt(4520), 'Yours?', { mentionIds: [agent.id] });
+  expect(await found(4520)).toHaveLength(1);
   await admin.delete(`/departments/${otherTeam}`);
-  expect(await found(4040)).toHaveLength(1);
+  expect(await found(4540)).toHaveLength(1);
 });

@@ -3,22 +3,21 @@
  * is met soonest by walking the list in order, a rare one through the index, and one in between,
  * or common only long ago, through the index a month at a time.
  */
-import { and, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { DateTime } from 'luxon';
-import type { Actor } from '../../platform/access/policy';
+import { visibleTo, type Actor } from '../../platform/access/policy';
 import type { Db } from '../../platform/database/database';
 import { lookUp } from '../../platform/search/lookup';
+import { walk, type Listing } from '../../platform/search/walk';
 import { keysSeenBy, monthKey } from '../rules/search-keys';
 import { tickets } from '../tickets.tables';
 
-export const WALKED_AT_MOST = 2500;
-export const RARE_AT_MOST = 2000;
+export const RARE_AT_MOST = 1500;
 
-export interface Listing {
+export interface TicketSearch extends Listing {
   actor: Actor;
-  where: SQL | undefined;
-  orderBy: SQL[];
-  limit: number;
+  /** A tsquery. */
+  words: string;
   /** Set if the order is by age. */
   first?: 'newest' | 'oldest';
 }
@@ -30,76 +29,56 @@ function indexed(...queries: (string | undefined)[]): SQL {
 }
 
 /** The ids of the tickets that match the tsquery, leaving out most that the actor cannot see. */
-export const idsWithWords = (actor: Actor, query: string) => indexed(keysSeenBy(actor), query);
+export const idsWithWords = (actor: Actor, words: string) => indexed(keysSeenBy(actor), words);
 
-/** Selects tickets of the listing that match the tsquery: at least the first `limit` of them. */
-export async function firstWithWords(db: Db, query: string, listing: Listing): Promise<SQL> {
-  return lookUp(tickets.id, await candidates(db, query, listing), listing.where);
-}
+const among = (ids: string[] | SQL, { actor, where }: TicketSearch) =>
+  lookUp(tickets.id, ids, and(where, visibleTo(actor, tickets)));
 
-async function candidates(db: Db, query: string, listing: Listing): Promise<string[] | SQL> {
-  const { ids, stoppedAt } = await walk(db, query, listing);
-  if (!stoppedAt) return ids;
-  if (!listing.first) return idsWithWords(listing.actor, query);
+/** Selects matching tickets that the actor may see: at least the listing's first `limit`. */
+export async function firstWithWords(db: Db, search: TicketSearch): Promise<SQL> {
+  const { actor, words, first } = search;
+  const matches = sql`(select words @@ ${words}::tsquery from ticket_search where ticket_id = tickets.id)`;
+  const { ids, gaveUpAt } = await walk(db, tickets, search, and(visibleTo(actor, tickets), matches));
+  if (!gaveUpAt) return among(ids, search);
+  if (!first) return among(idsWithWords(actor, words), search);
   // The index expands a prefix anew for every month, so a rare one is better asked for once.
-  const few = query.includes(':*') ? await allIfFew(db, query, listing.actor) : undefined;
-  return few ?? monthByMonth(db, query, listing, ids, stoppedAt);
+  const few = words.includes(':*') ? await allIfFew(db, search) : undefined;
+  return among(few ?? (await monthByMonth(db, search, ids, gaveUpAt)), search);
 }
 
-function listed(db: Db, { orderBy }: Listing, where: SQL | undefined, limit: number) {
-  return db
-    .select({ id: tickets.id, createdAt: tickets.createdAt })
-    .from(tickets)
-    .where(where)
-    .orderBy(...orderBy)
-    .limit(limit);
-}
-
-/** `stoppedAt` is the age of the last ticket tried, if the walk gave up. */
-async function walk(db: Db, query: string, listing: Listing) {
-  const rows = await db
-    .select({
-      id: sql<string>`id`,
-      matches: sql<boolean>`matches`,
-      createdAt: sql`created_at`.mapWith(tickets.createdAt),
-      isLast: sql<boolean>`is_last`,
-    })
-    .from(
-      sql`(select *, row_number() over () = ${WALKED_AT_MOST} as is_last,
-        (select words @@ ${query}::tsquery from ticket_search where ticket_id = start.id) as matches
-      from ${listed(db, listing, listing.where, WALKED_AT_MOST)} as start) as tried`,
-    )
-    .where(sql`matches or is_last`)
-    .limit(listing.limit);
-  const ids = rows.filter(({ matches }) => matches).map(({ id }) => id);
-  const last = rows.find(({ isLast }) => isLast);
-  return { ids, stoppedAt: ids.length < listing.limit ? last?.createdAt : undefined };
-}
-
-async function allIfFew(db: Db, query: string, actor: Actor): Promise<string[] | undefined> {
+async function allIfFew(db: Db, { actor, words }: TicketSearch): Promise<string[] | undefined> {
   // If it saw the limit, the planner would hope to reach it sooner without the index.
   const { rows } = await db.execute<{ ticket_id: string }>(sql`
-    with matching as materialized (${idsWithWords(actor, query)})
+    with matching as materialized (${idsWithWords(actor, words)})
     select * from matching limit ${RARE_AT_MOST + 1}`);
   return rows.length > RARE_AT_MOST ? undefined : rows.map((row) => row.ticket_id);
 }
 
-async function monthByMonth(db: Db, query: string, listing: Listing, met: string[], from: Date) {
-  const { actor, where, limit, first } = listing;
+async function monthByMonth(db: Db, search: TicketSearch, met: string[], fromId: string) {
+  const { actor, words, where, orderBy, limit, first } = search;
+  const firstOf = (those: SQL | undefined, count: number) =>
+    db
+      .select({ id: tickets.id, createdAt: tickets.createdAt })
+      .from(tickets)
+      .where(those)
+      .orderBy(...orderBy)
+      .limit(count);
+
   const ids = new Set(met);
-  for (let time: Date | undefined = from; time && ids.size < limit;) {
-    const month = DateTime.fromJSDate(time, { zone: 'utc' }).startOf('month');
-    const beyond: SQL =
+  let [next] = await firstOf(eq(tickets.id, fromId), 1);
+  while (next && ids.size < limit) {
+    const month = DateTime.fromJSDate(next.createdAt, { zone: 'utc' }).startOf('month');
+    const beyond =
       first === 'newest'
         ? lt(tickets.createdAt, month.toJSDate())
         : gte(tickets.createdAt, month.plus({ months: 1 }).toJSDate());
-    const inMonth = indexed(monthKey(actor.orgId, time), keysSeenBy(actor), query);
-    const [matches, [next]] = await Promise.all([
-      listed(db, listing, lookUp(tickets.id, inMonth, where), limit),
-      listed(db, listing, and(where, beyond), 1),
+    const inMonth = indexed(monthKey(actor.orgId, next.createdAt), keysSeenBy(actor), words);
+    const [matches, following] = await Promise.all([
+      firstOf(among(inMonth, search), limit),
+      firstOf(and(where, beyond), 1),
     ]);
     for (const { id } of matches) ids.add(id);
-    time = next?.createdAt;
+    [next] = following;
   }
   return [...ids];
 }

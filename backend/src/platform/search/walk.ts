@@ -1,0 +1,45 @@
+/**
+ * Asked for a page, PostgreSQL walks the list in order, and reads all of it if it guessed wrongly
+ * how many rows pass. These walk a bounded way first.
+ */
+import { and, getTableName, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Db } from '../database/database';
+import { lookUp } from './lookup';
+
+export const WALKED_AT_MOST = 4000;
+
+type Listed = PgTable & { id: PgColumn };
+
+export interface Listing {
+  /** The organisation and what was filtered by; not who may see it. */
+  where: SQL | undefined;
+  orderBy: SQL[];
+  limit: number;
+}
+
+const ordered = ({ orderBy }: Listing, limit: number) =>
+  sql`order by ${sql.join(orderBy, sql`, `)} limit ${limit}`;
+
+/** The first ids that pass the test. `gaveUpAt` is the last row tried, if more may follow it. */
+export async function walk(db: Db, table: Listed, listing: Listing, test: SQL | undefined) {
+  const { rows } = await db.execute<{ id: string; passes: boolean; last: boolean }>(sql`
+    select * from (
+      select id, ${test} as passes, row_number() over () = ${WALKED_AT_MOST} as last
+      from (select * from ${table} where ${listing.where} ${ordered(listing, WALKED_AT_MOST)})
+        as ${sql.identifier(getTableName(table))}
+    ) as tried where passes or last limit ${listing.limit}`);
+  const ids = rows.filter(({ passes }) => passes).map(({ id }) => id);
+  const gaveUpAt = ids.length < listing.limit ? rows.find(({ last }) => last)?.id : undefined;
+  return { ids, gaveUpAt };
+}
+
+/** Selects the listing's first `visible` rows, quickly both for those who see many and few. */
+export async function firstVisible(db: Db, table: Listed, listing: Listing, visible: SQL | undefined) {
+  const { ids, gaveUpAt } = await walk(db, table, listing, visible);
+  const where = and(listing.where, visible);
+  // The offset hides the order and the limit, so the planner gathers all that the reader sees.
+  const sorted = sql`select id from (select * from ${table} where ${where} offset 0)
+    as ${sql.identifier(getTableName(table))} ${ordered(listing, listing.limit)}`;
+  return lookUp(table.id, gaveUpAt ? sorted : ids, where);
+}
