@@ -40,17 +40,18 @@ export async function ticketReport(db: Db, scope: ReportScope): Promise<TicketRe
     tally(db, those(UNSETTLED), {
       band: sql`width_bucket(${ageInDays}, ${sql.param(BACKLOG_AGE_DAYS)}::float8[])`,
     }),
-  breakDown<TicketFigures>(db, created, tickets, {
-    count: sql`count(*)::int`,
-    firstResponseSeconds: medianSeconds(createdAt, firstRespondedAt),
-    resolutionSeconds: medianSeconds(createdAt, resolvedAt),
-    averageRating: sql`avg(${rating})::float8`,
-    slaMetRate: share(MET, sql`${MET} + ${MISSED}`),
-    reopenRate: share(
-      countIf(sql`${reopenCount} > 0`),
-      countIf(sql`${reopenCount} > 0 or ${resolvedAt} is not null`),
-    ),
-  })]);
+    breakDown<TicketFigures>(db, created, tickets, {
+      count: sql`count(*)::int`,
+      firstResponseSeconds: medianSeconds(createdAt, firstRespondedAt),
+      resolutionSeconds: medianSeconds(createdAt, resolvedAt),
+      averageRating: sql`avg(${rating})::float8`,
+      slaMetRate: share(MET, sql`${MET} + ${MISSED}`),
+      reopenRate: share(
+        countIf(sql`${reopenCount} > 0`),
+        countIf(sql`${reopenCount} > 0 or ${resolvedAt} is not null`),
+      ),
+    }),
+  ]);
   return {
     ...figures,
     period: shownPeriod(scope),

@@ -8,6 +8,7 @@ import type { Db } from '../database/database';
 import { lookUp } from './lookup';
 
 export const WALKED_AT_MOST = 4000;
+const FEW_IS_ONE_IN = 80;
 
 type Listed = PgTable & { id: PgColumn };
 
@@ -22,11 +23,17 @@ const ordered = ({ orderBy }: Listing, limit: number) =>
   sql`order by ${sql.join(orderBy, sql`, `)} limit ${limit}`;
 
 /** The first ids that pass the test. `gaveUpAt` is the last row tried, if more may follow it. */
-export async function walk(db: Db, table: Listed, listing: Listing, test: SQL | undefined) {
+export async function walk(
+  db: Db,
+  table: Listed,
+  listing: Listing,
+  test: SQL | undefined,
+  length = WALKED_AT_MOST,
+) {
   const { rows } = await db.execute<{ id: string; passes: boolean; last: boolean }>(sql`
     select * from (
-      select id, ${test} as passes, row_number() over () = ${WALKED_AT_MOST} as last
-      from (select * from ${table} where ${listing.where} ${ordered(listing, WALKED_AT_MOST)})
+      select id, ${test} as passes, row_number() over () = ${length} as last
+      from (select * from ${table} where ${listing.where} ${ordered(listing, length)})
         as ${sql.identifier(getTableName(table))}
     ) as tried where passes or last limit ${listing.limit}`);
   const ids = rows.filter(({ passes }) => passes).map(({ id }) => id);
@@ -35,8 +42,14 @@ export async function walk(db: Db, table: Listed, listing: Listing, test: SQL | 
 }
 
 /** Selects the listing's first `visible` rows, quickly both for those who see many and few. */
-export async function firstVisible(db: Db, table: Listed, listing: Listing, visible: SQL | undefined) {
-  const { ids, gaveUpAt } = await walk(db, table, listing, visible);
+export async function firstVisible(
+  db: Db,
+  table: Listed,
+  listing: Listing,
+  visible: SQL | undefined,
+) {
+  const length = Math.max(WALKED_AT_MOST, listing.limit * FEW_IS_ONE_IN);
+  const { ids, gaveUpAt } = await walk(db, table, listing, visible, length);
   const where = and(listing.where, visible);
   // The offset hides the order and the limit, so the planner gathers all that the reader sees.
   const sorted = sql`select id from (select * from ${table} where ${where} offset 0)

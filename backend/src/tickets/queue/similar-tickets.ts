@@ -66,7 +66,13 @@ export class SimilarTicketFinder {
         .limit(search.limit);
     const candidates = [
       ...(query.customerId
-        ? await newest(lookUp(tickets.customerId, [query.customerId], and(search.where, visibleTo(actor, tickets))))
+        ? await newest(
+            lookUp(
+              tickets.customerId,
+              [query.customerId],
+              and(search.where, visibleTo(actor, tickets)),
+            ),
+          )
         : []),
       ...(await newest(await firstWithWords(db, search))),
     ];

@@ -88,7 +88,9 @@ export class TicketQueries {
     const first = sort === 'newest' || sort === 'oldest' ? sort : undefined;
     const matching = words
       ? await firstWithWords(db, { ...listing, actor, words, first })
-      : actor.departments === 'all' ? where : await firstVisible(db, tickets, listing, visible);
+      : actor.departments === 'all'
+        ? where
+        : await firstVisible(db, tickets, listing, visible);
     const rows = await this.store
       .select(db, matching)
       .orderBy(...pages.orderBy)

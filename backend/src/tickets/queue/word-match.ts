@@ -38,7 +38,12 @@ const among = (ids: string[] | SQL, { actor, where }: TicketSearch) =>
 export async function firstWithWords(db: Db, search: TicketSearch): Promise<SQL> {
   const { actor, words, first } = search;
   const matches = sql`(select words @@ ${words}::tsquery from ticket_search where ticket_id = tickets.id)`;
-  const { ids, gaveUpAt } = await walk(db, tickets, search, and(visibleTo(actor, tickets), matches));
+  const { ids, gaveUpAt } = await walk(
+    db,
+    tickets,
+    search,
+    and(visibleTo(actor, tickets), matches),
+  );
   if (!gaveUpAt) return among(ids, search);
   if (!first) return among(idsWithWords(actor, words), search);
   // The index expands a prefix anew for every month, so a rare one is better asked for once.
