@@ -6,6 +6,7 @@ import { queryClient } from '@/api/queries';
 import { useSession } from '@/api/session';
 import { startApi } from '@/api/start';
 import { Toasts } from '@/components/Toasts';
+import { LanguageProvider } from '@/i18n';
 import { Root } from '@/platform/Root';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
@@ -18,18 +19,20 @@ export default function RootLayout() {
   if (!isReady) return null;
   return (
     <Root>
-      <QueryClientProvider client={queryClient}>
-        <ThemeProvider>
-          <StatusBar />
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="index" />
-            <Stack.Protected guard={Boolean(accountId)}>
-              <Stack.Screen name="(app)" />
-            </Stack.Protected>
-          </Stack>
-          <Toasts />
-        </ThemeProvider>
-      </QueryClientProvider>
+      <LanguageProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            <StatusBar />
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="index" />
+              <Stack.Protected guard={Boolean(accountId)}>
+                <Stack.Screen name="(app)" />
+              </Stack.Protected>
+            </Stack>
+            <Toasts />
+          </ThemeProvider>
+        </QueryClientProvider>
+      </LanguageProvider>
     </Root>
   );
 }

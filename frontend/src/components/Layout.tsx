@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { makeStyles, radius, space } from '@/theme';
 import { Text } from './Text';
 
@@ -11,20 +11,33 @@ interface BoxProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
 }
 
-export function Column({ gap = 'md', grow, wrap, align, justify, style, ...rest }: BoxProps) {
-  const layout: ViewStyle = {
-    gap: gap === 'none' ? 0 : space[gap],
-    alignItems: align,
-    justifyContent: justify,
-    ...(wrap && { flexWrap: 'wrap' }),
-    ...(grow && { flex: 1, minWidth: 0 }),
-  };
+/** A browser gets a class for a sheet's style, but has to work out an inline one at every render. */
+const boxes = new Map<string, ViewStyle>();
+
+function box(
+  flexDirection: 'row' | 'column',
+  { gap = 'md', grow, wrap, align, justify, style, ...rest }: BoxProps,
+) {
+  const key = `${flexDirection} ${gap} ${grow} ${wrap} ${align} ${justify}`;
+  const layout =
+    boxes.get(key) ??
+    StyleSheet.create({
+      layout: {
+        flexDirection,
+        gap: gap === 'none' ? 0 : space[gap],
+        alignItems: align,
+        justifyContent: justify,
+        ...(wrap && { flexWrap: 'wrap' }),
+        ...(grow && { flex: 1, minWidth: 0 }),
+      },
+    }).layout;
+  boxes.set(key, layout);
   return <View style={[layout, style]} {...rest} />;
 }
 
-export function Row({ style, ...rest }: BoxProps) {
-  return <Column gap="sm" align="center" style={[{ flexDirection: 'row' }, style]} {...rest} />;
-}
+export const Column = (props: BoxProps) => box('column', props);
+
+export const Row = (props: BoxProps) => box('row', { gap: 'sm', align: 'center', ...props });
 
 export function Card({ style, ...rest }: BoxProps) {
   return <Column style={[useStyles().card, style]} {...rest} />;

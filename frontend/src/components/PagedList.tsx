@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { LongList } from '@/platform/LongList';
 import { space } from '@/theme';
 import { Pending } from './States';
 
@@ -16,42 +15,32 @@ interface PagedListProps<Item> {
   keyOf?: (item: Item) => string;
   empty: ReactElement;
   header?: ReactElement;
-  /** Whatever else the rows depend on, such as the selection. */
-  extraData?: unknown;
 }
 
-const Gap = () => <View style={{ height: space.sm }} />;
+const NO_ITEMS: never[] = [];
+const ROW_HEIGHT = 72;
 
 /** Fills its parent and scrolls, so its screen must not. */
 export function PagedList<Item>(props: PagedListProps<Item>) {
-  const {
-    list,
-    renderItem,
-    keyOf = (item) => (item as { id: string }).id,
-    empty,
-    header,
-    extraData,
-  } = props;
+  const { list, renderItem, keyOf = (item) => (item as { id: string }).id, empty, header } = props;
   const [refreshing, setRefreshing] = useState(false);
   const pull = () => {
     setRefreshing(true);
     void Promise.resolve(list.reload()).finally(() => setRefreshing(false));
   };
   return (
-    <FlashList
-      data={list.items}
-      extraData={extraData}
-      keyExtractor={(item) => keyOf(item)}
-      renderItem={({ item }) => renderItem(item)}
-      ItemSeparatorComponent={Gap}
-      ListHeaderComponent={header}
-      ListEmptyComponent={list.items ? empty : <Pending query={list} />}
+    <LongList
+      items={list.items ?? NO_ITEMS}
+      keyOf={keyOf}
+      renderItem={renderItem}
+      rowHeight={ROW_HEIGHT}
+      gap={space.sm}
+      endPadding={space.lg}
+      header={header}
+      empty={list.items ? empty : <Pending query={list} />}
       onEndReached={() => void list.loadMore?.()}
       onRefresh={pull}
       refreshing={refreshing}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: space.lg }}
     />
   );
 }

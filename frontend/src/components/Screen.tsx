@@ -1,5 +1,5 @@
 import { hasRole, type Role } from '@contact-center/contract/organization';
-import { router, usePathname, type Href } from 'expo-router';
+import { router, useRoute, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Lock from 'lucide-react-native/icons/lock';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -112,7 +112,7 @@ export function Panes({
 
 /** Opens `<base>/<id>`. Beside an open record, it swaps the record and keeps the list as it is. */
 export function useOpenRecord(base: string) {
-  const isBesideRecord = usePathname().startsWith(`${base}/`);
+  const isBesideRecord = useRoute().name === `${base.slice(1)}/[id]`;
   return (id: string, params: Record<string, string | undefined> = {}) =>
     isBesideRecord
       ? router.setParams({ id, ...params })

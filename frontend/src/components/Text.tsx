@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { font, useColors, type Colors } from '@/theme';
+import { font, makeStyles, type Colors } from '@/theme';
 
 const variants = StyleSheet.create({
   title: { fontFamily: font.title, fontSize: 22, lineHeight: 28 },
@@ -19,6 +19,18 @@ const variants = StyleSheet.create({
   },
 });
 
+const layout = StyleSheet.create({ shrink: { flexShrink: 1 }, grow: { flex: 1 } });
+
+const useTones = makeStyles(
+  (colors) =>
+    Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])) as Record<
+      keyof Colors,
+      { color: string }
+    >,
+);
+
+const MUTED = new Set(['small', 'tiny', 'overline']);
+
 export interface TextProps extends ComponentProps<typeof NativeText> {
   variant?: keyof typeof variants;
   tone?: keyof Colors;
@@ -27,13 +39,12 @@ export interface TextProps extends ComponentProps<typeof NativeText> {
 }
 
 export function Text({ variant = 'body', tone, grow, style, ...rest }: TextProps) {
-  const color =
-    useColors()[tone ?? (['small', 'tiny', 'overline'].includes(variant) ? 'muted' : 'text')];
+  const ink = useTones()[tone ?? (MUTED.has(variant) ? 'muted' : 'text')];
   const level = { title: 1, heading: 2 }[variant as string];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[variants[variant], { color, flexShrink: 1 }, grow && { flex: 1 }, style]}
+      style={[variants[variant], ink, grow ? layout.grow : layout.shrink, style]}
       {...rest}
     />
   );

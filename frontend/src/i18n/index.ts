@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import moment from 'moment';
 import 'moment/locale/zh-cn';
+import { createContext, createElement, use, type PropsWithChildren } from 'react';
 import { initReactI18next, useTranslation } from 'react-i18next';
 
 export const LANGUAGES = { en: 'English', zh: '简体中文' } as const;
@@ -35,8 +36,12 @@ export function defineTexts<Texts extends Record<string, string>>(
   zh: Translated<Texts>,
 ) {
   i18next.addResourceBundle('en', feature, en).addResourceBundle('zh', feature, zh);
+  const inLanguage = {
+    en: i18next.getFixedT('en', feature) as Translate<Texts>,
+    zh: i18next.getFixedT('zh', feature) as Translate<Texts>,
+  };
   return {
-    useT: () => useTranslation(feature).t as Translate<Texts>,
+    useT: () => inLanguage[useLanguage()],
     t: i18next.getFixedT(null, feature) as Translate<Texts>,
   };
 }
@@ -60,6 +65,12 @@ export function refusalText({
     : message;
 }
 
-export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+const LanguageContext = createContext<Language>('en');
+
+/** The app's one `useTranslation`, which is too dear to call in every row of a list. */
+export function LanguageProvider({ children }: PropsWithChildren) {
+  const value = useTranslation().i18n.language as Language;
+  return createElement(LanguageContext, { value }, children);
 }
+
+export const useLanguage = (): Language => use(LanguageContext);

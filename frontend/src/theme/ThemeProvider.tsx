@@ -1,8 +1,8 @@
 import { useFonts } from 'expo-font';
 import { useMemo, type PropsWithChildren } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { configureFonts, ThemeProvider as PaperTheme, useTheme } from 'react-native-paper';
-import { DARK, font, useColors, type Colors } from '.';
+import { ColorsContext, DARK, font, LIGHT, type Colors } from '.';
 import { FONT_FILES } from './font-files';
 
 function paperTheme(colors: Colors) {
@@ -30,11 +30,15 @@ function paperTheme(colors: Colors) {
 }
 
 export function ThemeProvider({ children }: PropsWithChildren) {
-  const colors = useColors();
+  const colors = useColorScheme() === 'dark' ? DARK : LIGHT;
   // Merged over Paper's own theme: importing that by name would bundle the whole library.
   const theme = useTheme(useMemo(() => paperTheme(colors), [colors]));
   const [loaded, failure] = useFonts(FONT_FILES);
   // A browser swaps the fonts in when they come; a phone would keep the wrong ones.
   if (Platform.OS !== 'web' && !loaded && !failure) return null;
-  return <PaperTheme theme={theme}>{children}</PaperTheme>;
+  return (
+    <ColorsContext value={colors}>
+      <PaperTheme theme={theme}>{children}</PaperTheme>
+    </ColorsContext>
+  );
 }

@@ -1,9 +1,13 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
-import { DARK, LIGHT, space, type Colors } from './tokens';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { Dimensions, StyleSheet } from 'react-native';
+import { LIGHT, space, type Colors } from './tokens';
 
 export * from './tokens';
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? DARK : LIGHT);
+/** A context, as `useColorScheme` would cost every text on screen a listener of its own. */
+export const ColorsContext = createContext<Colors>(LIGHT);
+
+export const useColors = (): Colors => use(ColorsContext);
 
 /** Gives a hook for a style sheet that follows light and dark. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
@@ -18,7 +22,15 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-/** From here the app has a top bar and panes, instead of bottom tabs and full screens. */
-export const useIsWide = () => useWindowDimensions().width >= 960;
+function watchWindow(notify: () => void) {
+  const subscription = Dimensions.addEventListener('change', notify);
+  return () => subscription.remove();
+}
 
-export const usePagePadding = () => (useWindowDimensions().width < 720 ? space.lg : space.xxl);
+const useIsAtLeast = (width: number) =>
+  useSyncExternalStore(watchWindow, () => Dimensions.get('window').width >= width);
+
+/** From here the app has a top bar and panes, instead of bottom tabs and full screens. */
+export const useIsWide = () => useIsAtLeast(960);
+
+export const usePagePadding = () => (useIsAtLeast(720) ? space.xxl : space.lg);

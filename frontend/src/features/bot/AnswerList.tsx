@@ -58,7 +58,7 @@ export function AnswerList({ onEdit }: { onEdit: (answer?: BotAnswer) => void })
   return (
     <>
       <SearchField value={search} onChange={setSearch} label={t('searchAnswers')} />
-      <PagedList list={list} renderItem={renderAnswer} extraData={overlaps} empty={empty} />
+      <PagedList list={list} renderItem={renderAnswer} empty={empty} />
     </>
   );
 }

@@ -96,7 +96,6 @@ export function MissedList({ list }: { list: ReturnType<typeof useList<MissedGro
         list={list}
         keyOf={({ ids }) => ids[0] ?? ''}
         renderItem={renderGroup}
-        extraData={busy}
         empty={
           <Empty icon={CircleCheck} title={t('nothingMissed')} hint={t('nothingMissedHint')} />
         }

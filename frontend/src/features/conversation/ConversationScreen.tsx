@@ -3,7 +3,7 @@ import type { Message } from '@contact-center/contract/messages';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Info from 'lucide-react-native/icons/info';
-import { useDeferredValue, useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState, ScrollView, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { useChannelName } from '@/components/ChannelIcon';
@@ -13,6 +13,7 @@ import { Empty, Pending } from '@/components/States';
 import { Text } from '@/components/Text';
 import { InboxPane } from '@/features/inbox/InboxPane';
 import { useCommonT } from '@/i18n/common';
+import { useIsPainted } from '@/platform/after-paint';
 import { AboveKeyboard } from '@/platform/Root';
 import { useOutboxItems } from '@/sync/app-outbox';
 import { MESSAGE_KIND, type MessageWrite } from '@/sync/conversations/message-writes';
@@ -53,7 +54,7 @@ function OpenConversation({
   const isFocused = useIsFocused();
   const isWatching = isFocused && isInFront;
   // The menu brings other features' data, which can wait until the thread is drawn.
-  const isDrawn = useDeferredValue(true, false);
+  const isDrawn = useIsPainted();
   const { viewers, typists } = usePresence(id, customerName, isWatching);
   const [showsDetails, setShowsDetails] = useState(false);
   const presence = [

@@ -41,7 +41,7 @@ async function launch(path, conversation, messages = [messageWith(1)]) {
   await act(async () => void startLiveSync(FAKE_ME.id, FAKE_TOKEN, emitter.transport));
   await pass();
   act(() => emitter.accept());
-  await pass();
+  await pass(50);
   return { emitter, stored };
 }
 

@@ -1,5 +1,4 @@
 import type { Message } from '@contact-center/contract/messages';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import moment from 'moment';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,7 +6,6 @@ import { api } from '@/api/client';
 import { useAction } from '@/api/queries';
 import { useMe } from '@/api/session';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { PendingFiles } from '@/features/attachments/PendingFiles';
@@ -83,7 +81,7 @@ export const MessageBubble = memo(function MessageBubble({
     message.ticketId && t('viaTicket'),
     template && t('template', { name: template.name }),
     message.edited && t('edited'),
-    moment(message.sentAt).format('LT'),
+    moment(Date.parse(message.sentAt)).format('LT'),
     isOutgoing && t(deliveryState),
   ];
   return (
@@ -98,7 +96,9 @@ export const MessageBubble = memo(function MessageBubble({
           onPress={() => onMenu(message)}
           style={styles.menu}
         >
-          <Icon icon={Ellipsis} size={16} tone="muted" />
+          <Text aria-hidden variant="label" tone="muted">
+            ···
+          </Text>
         </Touchable>
       }
     >

@@ -1,12 +1,12 @@
 import { DEFAULT_PAGE_SIZE } from '@contact-center/contract/api';
 import type { Conversation } from '@contact-center/contract/conversations';
 import type { Message } from '@contact-center/contract/messages';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { View, type NativeScrollEvent } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Pending } from '@/components/States';
+import { LongList, type LongListHandle } from '@/platform/LongList';
 import { useOutboxItems } from '@/sync/app-outbox';
 import { MESSAGE_KIND, type MessageWrite } from '@/sync/conversations/message-writes';
 import { useCached, useConversationSync } from '@/sync/useLiveSync';
@@ -18,15 +18,8 @@ import { MessageMenu } from './MessageMenu';
 import { timelineOf, type TimelineRow } from './timeline';
 import { useReading } from './useReading';
 
-const FROM_THE_BOTTOM = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.25,
-  animateAutoScrollToBottom: false,
-};
 const CONTEXT_BEFORE_HIT = 20;
-
-const isFarFromEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) =>
-  contentSize.height - contentOffset.y > layoutMeasurement.height * 1.5;
+const ROW_HEIGHT = 84;
 
 interface ThreadProps {
   conversation: Conversation;
@@ -41,7 +34,7 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
   const styles = useStyles();
   const sync = useConversationSync();
   const { id, customerName, lastSeq } = conversation;
-  const list = useRef<FlashListRef<TimelineRow>>(null);
+  const list = useRef<LongListHandle>(null);
   const [menuFor, setMenuFor] = useState<Message>();
   const [isScrolledBack, setScrolledBack] = useState(false);
   const error = useCached((state) => state.errors[id]);
@@ -62,7 +55,7 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
     if (lacksHit) void sync.threads.loadBackTo(id, hitSeq - CONTEXT_BEFORE_HIT);
   }, [sync, id, hitSeq, lacksHit]);
 
-  const toEnd = () => list.current?.scrollToEnd({ animated: false });
+  const toEnd = () => list.current?.toEnd();
   const newestUnsent = pending.at(-1)?.id;
   useEffect(() => void (newestUnsent && toEnd()), [newestUnsent]);
 
@@ -74,7 +67,7 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
     );
   }
   const hitIndex = messages.findIndex(({ seq }) => seq === hitSeq);
-  const renderRow = ({ item: row }: { item: TimelineRow }) => {
+  const renderRow = (row: TimelineRow) => {
     if (row.kind === 'pending') return <PendingBubble item={row.item} />;
     const { message } = row;
     return (
@@ -93,23 +86,20 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
   };
   return (
     <View role="log" aria-label={t('messages')} style={styles.fill}>
-      <FlashList
+      <LongList
+        isChat
         ref={list}
-        data={rows}
+        items={rows}
         renderItem={renderRow}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.kind}
-        initialScrollIndex={hitIndex === -1 ? undefined : Math.max(0, hitIndex - 1)}
-        maintainVisibleContentPosition={FROM_THE_BOTTOM}
+        keyOf={(row) => row.key}
+        kindOf={(row) => row.kind}
+        rowHeight={ROW_HEIGHT}
+        endPadding={space.sm}
+        startIndex={hitIndex === -1 ? undefined : Math.max(0, hitIndex - 1)}
         onStartReached={() =>
           void (firstSeq > 1 && sync.threads.loadBackTo(id, firstSeq - DEFAULT_PAGE_SIZE))
         }
-        onScroll={({ nativeEvent }) => setScrolledBack(isFarFromEnd(nativeEvent))}
-        // The keyboard, a suggestion or a growing draft must not cover the last message.
-        onLayout={() => void (hitSeq === undefined && !isScrolledBack && toEnd())}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={styles.content}
+        onAwayFromEnd={setScrolledBack}
       />
       {isScrolledBack && (
         <IconButton
@@ -127,7 +117,6 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
 
 const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
-  content: { paddingBottom: space.sm },
   hit: { borderLeftWidth: 4, borderColor: colors.attention, backgroundColor: colors.page },
   toLatest: { position: 'absolute', right: space.md, bottom: space.md },
 }));

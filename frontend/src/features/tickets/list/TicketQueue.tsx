@@ -142,7 +142,6 @@ export function TicketQueue({ openId }: { openId?: string }) {
         list={list}
         empty={empty}
         header={<UnsentTickets />}
-        extraData={[ticked, openId]}
         renderItem={(ticket) => (
           <TicketRow
             ticket={ticket}
