@@ -15,6 +15,7 @@ import { OnEvent } from '../platform/events/events';
 import { Files } from '../platform/files/files.service';
 import { PublicReplies } from './customer/public-replies';
 import { union } from '@contact-center/contract/ticket-diff';
+import { SharedTransactions } from './shared-transactions';
 import { TicketOpener } from './ticket-opener';
 import { TicketStore } from './ticket-store';
 import { asEmployee, SYSTEM } from './tickets.events';
@@ -27,6 +28,7 @@ import { toTicketEvent } from './tickets.views';
 export class TicketDesk {
   constructor(
     private readonly database: Database,
+    private readonly transactions: SharedTransactions,
     private readonly store: TicketStore,
     private readonly tickets: TicketsService,
     private readonly opener: TicketOpener,
@@ -52,7 +54,7 @@ export class TicketDesk {
     if (input.conversationId) await this.conversations.findFor(db, actor, input.conversationId);
     const prepared = await this.opener.prepare(db, actor.orgId, input);
     try {
-      return await this.database.transaction((tx) =>
+      return await this.transactions.run(null, (tx) =>
         this.opener.open(tx, prepared, asEmployee(actor), input),
       );
     } catch (error) {
@@ -144,7 +146,7 @@ export class TicketDesk {
     id: string,
     work: (tx: Tx, ticket: TicketRow) => Promise<Result>,
   ): Promise<Result> {
-    return this.database.transaction(async (tx) =>
+    return this.transactions.run(id, async (tx) =>
       work(tx, await this.store.lockFor(tx, actor, id)),
     );
   }

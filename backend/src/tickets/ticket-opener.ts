@@ -5,7 +5,6 @@ import {
   type TicketSource,
 } from '@contact-center/contract/tickets';
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
 import { ConversationStore } from '../conversations/conversation-store';
 import { Clock } from '../platform/clock';
 import type { Db, Tx } from '../platform/database/database';
@@ -15,9 +14,11 @@ import { Files, type StoredFile } from '../platform/files/files.service';
 import { PublicReplies } from './customer/public-replies';
 import { blankTicket } from './rules/ticket-life';
 import { TicketEditor } from './ticket-editor';
+import { TicketNumbers } from './ticket-numbers';
+import { findRepeatedTicket } from './ticket-statements';
 import { TicketStore } from './ticket-store';
 import { TicketCreated, type TicketActor } from './tickets.events';
-import { tickets, type TicketRow } from './tickets.tables';
+import type { TicketRow } from './tickets.tables';
 
 export interface TicketInput extends NewTicket {
   source?: TicketSource;
@@ -41,6 +42,7 @@ export interface ImportedTicket extends NewTicket {
 export class TicketOpener {
   constructor(
     private readonly store: TicketStore,
+    private readonly numbers: TicketNumbers,
     private readonly editor: TicketEditor,
     private readonly replies: PublicReplies,
     private readonly conversations: ConversationStore,
@@ -51,8 +53,7 @@ export class TicketOpener {
 
   async alreadyOpened(db: Db, orgId: string, clientId?: string): Promise<TicketRow | undefined> {
     if (!clientId) return undefined;
-    const sameRequest = and(eq(tickets.orgId, orgId), eq(tickets.clientId, clientId));
-    return (await this.store.select(db, sameRequest))[0];
+    return (await findRepeatedTicket(db).execute({ orgId, clientId }))[0];
   }
 
   async prepare(db: Db, orgId: string, input: TicketInput): Promise<TicketRow> {
@@ -80,7 +81,7 @@ export class TicketOpener {
         await this.editor.edited(db, blank, changes, now),
         now,
       )),
-      number: await this.store.takeNumbers(db, orgId),
+      number: await this.numbers.next(db, orgId),
       clientId: input.clientId ?? null,
       conversationId: conversation?.id ?? null,
       followUpOfId: input.followUpOfId ?? null,

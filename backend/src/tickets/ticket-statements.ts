@@ -2,8 +2,9 @@
 import { and, eq, getTableColumns, sql, type SQL, type WithSubquery } from 'drizzle-orm';
 import { customers } from '../customers/customers.tables';
 import { employees } from '../organization/organization.tables';
+import { isListedIn } from '../platform/database/batches';
 import { perConnection, type Db } from '../platform/database/database';
-import { ticketNumbers, tickets } from './tickets.tables';
+import { ticketEvents, ticketNumbers, tickets } from './tickets.tables';
 import { ticketColumns } from './tickets.views';
 
 /** Past this many, a ticket's further words are not indexed; a tsvector holds at most 1 MB. */
@@ -65,6 +66,25 @@ const byId = (db: Db) =>
 export const findTicket = perConnection((db) => byId(db).prepare('ticket_find'));
 export const lockTicket = perConnection((db) =>
   byId(db).for('no key update').prepare('ticket_lock'),
+);
+
+export const lockFreeTickets = perConnection((db) =>
+  db
+    .select(ticketColumns)
+    .from(tickets)
+    .where(isListedIn(tickets.id, 'ids'))
+    .for('no key update', { skipLocked: true })
+    .prepare('ticket_lock_free'),
+);
+
+const sameRequest = (table: typeof tickets | typeof ticketEvents) =>
+  and(eq(table.orgId, value('orgId')), eq(table.clientId, value('clientId')));
+
+export const findRepeatedTicket = perConnection((db) =>
+  db.select(ticketColumns).from(tickets).where(sameRequest(tickets)).prepare('ticket_repeated'),
+);
+export const findRepeatedEvent = perConnection((db) =>
+  db.select().from(ticketEvents).where(sameRequest(ticketEvents)).prepare('ticket_event_repeated'),
 );
 
 export const takeNumbers = perConnection((db) =>

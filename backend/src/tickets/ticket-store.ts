@@ -6,7 +6,7 @@ import { DepartmentRemoving } from '../organization/organization.events';
 import { departments } from '../organization/organization.tables';
 import { canSee, scopeOf, type Actor, type RecordScope } from '../platform/access/policy';
 import { Clock } from '../platform/clock';
-import { only, type Db, type Tx } from '../platform/database/database';
+import type { Db, Tx } from '../platform/database/database';
 import { found } from '../platform/errors';
 import { OnEvent } from '../platform/events/events';
 import { Files } from '../platform/files/files.service';
@@ -17,8 +17,9 @@ import { union } from '@contact-center/contract/ticket-diff';
 import { movedTo, newEvent, type EventDraft } from './rules/ticket-life';
 import { TicketSetups } from './setup/ticket-setup.cache';
 import { closesAt, nextTimes } from './sla/sla-clocks';
+import { TicketNumbers } from './ticket-numbers';
 import { findTicket, insertTicket, lockTicket } from './ticket-statements';
-import { takeNumbers, updateTicket } from './ticket-statements';
+import { lockFreeTickets, updateTicket } from './ticket-statements';
 import type { TicketActor } from './tickets.events';
 import { ticketEvents, tickets, ticketSearch } from './tickets.tables';
 import type { TicketEventRow, TicketRow } from './tickets.tables';
@@ -30,8 +31,11 @@ const seenBy = (actor: Actor, row: TicketRow | undefined) =>
 /** Reads, locks and writes tickets. Every write goes through here and is announced. */
 @Injectable()
 export class TicketStore {
+  private readonly lockedAhead = new WeakMap<Tx, Map<string, TicketRow>>();
+
   constructor(
     private readonly setups: TicketSetups,
+    private readonly numbers: TicketNumbers,
     private readonly realtime: Realtime,
     private readonly files: Files,
     private readonly clock: Clock,
@@ -46,7 +50,15 @@ export class TicketStore {
   }
 
   async lock(tx: Tx, id: string): Promise<TicketRow | undefined> {
-    return (await lockTicket(tx).execute({ id }))[0];
+    return this.lockedAhead.get(tx)?.get(id) ?? (await lockTicket(tx).execute({ id }))[0];
+  }
+
+  /** Locks, ahead of `lock`, those that no other transaction holds, and gives their ids. */
+  async lockFree(tx: Tx, ids: string[]): Promise<Set<string>> {
+    const rows =
+      ids.length > 0 ? await lockFreeTickets(tx).execute({ ids: JSON.stringify(ids) }) : [];
+    this.lockedAhead.set(tx, new Map(rows.map((row) => [row.id, row])));
+    return new Set(rows.map(({ id }) => id));
   }
 
   async findFor(db: Db, actor: Actor, id: string): Promise<TicketRow> {
@@ -63,12 +75,6 @@ export class TicketStore {
     return next ? this.survivorOf(tx, next) : ticket;
   }
 
-  /** The first of `count` new numbers. Within a transaction, other new tickets wait for its end. */
-  async takeNumbers(db: Db, orgId: string, count = 1): Promise<number> {
-    const alone = !('afterCommit' in db);
-    return only(await takeNumbers(db).execute({ orgId, count, alone })).last - count + 1;
-  }
-
   async insert(tx: Tx, ticket: TicketRow, actor: TicketActor, created: EventDraft): Promise<void> {
     const events = [newEvent(ticket, actor, created, ticket.createdAt)];
     await this.write(tx, insertTicket, ticket, events, ticketWords);
@@ -77,7 +83,7 @@ export class TicketStore {
 
   /** Numbers and stores many tickets, and tells no socket. */
   async insertQuietly(tx: Tx, orgId: string, rows: TicketRow[], actor: TicketActor): Promise<void> {
-    const first = await this.takeNumbers(tx, orgId, rows.length);
+    const first = await this.numbers.firstOf(tx, orgId, rows.length);
     const { settings } = await this.setups.of(tx, orgId);
     rows.forEach((row, index) => {
       // Left to the timer, each would be announced to rules, webhooks and sockets as it closed.

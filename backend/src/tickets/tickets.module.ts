@@ -16,6 +16,8 @@ import { TicketQueueController } from './queue/ticket-queue.controller';
 import { TicketSetups } from './setup/ticket-setup.cache';
 import { TicketSetupController } from './setup/ticket-setup.controller';
 import { TicketSetupService } from './setup/ticket-setup.service';
+import { SharedTransactions } from './shared-transactions';
+import { TicketNumbers } from './ticket-numbers';
 import { SlaRetimer } from './sla/sla-retimer';
 import { TicketTimers } from './sla/ticket-timers';
 import { TicketDesk } from './ticket-desk';
@@ -41,7 +43,7 @@ const shared = [TicketsService, TicketStore, TicketSetups, TicketQueries, Public
   providers: [
     ...shared,
     ...[TicketDesk, TicketEditor, TicketOpener, TicketRelations, TicketNotices],
-    ...[TicketTimers, SlaRetimer],
+    ...[TicketTimers, SlaRetimer, SharedTransactions, TicketNumbers],
     ...[CustomerReplies, ChatLinks, CustomerRecords, CustomerPage],
     ...[SavedFilters, SimilarTicketFinder, TicketSetupService],
   ],

@@ -1,7 +1,6 @@
 import type { NewTicketComment } from '@contact-center/contract/ticket-events';
 import type { TicketChanges } from '@contact-center/contract/tickets';
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
 import { Clock } from '../platform/clock';
 import { only, type Tx } from '../platform/database/database';
 import { conflict, invalid, Refusal } from '../platform/errors';
@@ -14,9 +13,10 @@ import { eventsFor } from './rules/ticket-life';
 import { breachesAt } from './sla/sla-clocks';
 import { TicketEditor } from './ticket-editor';
 import { TicketOpener, type ImportedTicket, type TicketInput } from './ticket-opener';
+import { findRepeatedEvent } from './ticket-statements';
 import { TicketStore } from './ticket-store';
 import { TicketChanged, TicketCommented, type TicketActor } from './tickets.events';
-import { ticketEvents, type TicketEventRow, type TicketRow } from './tickets.tables';
+import type { TicketEventRow, TicketRow } from './tickets.tables';
 
 const CLOSED_IS_FINAL = 'This ticket is closed, and a closed ticket cannot change';
 
@@ -114,10 +114,7 @@ export class TicketsService {
     clientId: string | null,
   ): Promise<TicketEventRow | undefined> {
     if (!clientId) return undefined;
-    const stored = await this.store.findEvent(
-      tx,
-      and(eq(ticketEvents.orgId, ticket.orgId), eq(ticketEvents.clientId, clientId)),
-    );
+    const [stored] = await findRepeatedEvent(tx).execute({ orgId: ticket.orgId, clientId });
     if (!stored || stored.ticketId === ticket.id) return stored;
     throw conflict('client_id_taken', 'This client id was used on another ticket');
   }
