@@ -13,11 +13,14 @@ const frame = {
   boxShadow: '0 4px 16px rgba(0,0,0,0.15)',
 } as const;
 
-const toast = (tone: 'danger' | 'success' | 'neutral'): ToastConfig[string] =>
+/** A notification comes unasked, so it must leave a screen's header and the banners in reach. */
+const BELOW_HEADER = 104;
+
+const toast = (tone: 'danger' | 'success' | 'neutral', marginTop = 0): ToastConfig[string] =>
   function Message({ text1, isVisible, onPress, hide }) {
     return isVisible && text1 ? (
       <Pressable
-        style={frame}
+        style={[frame, { marginTop }]}
         onPress={() => {
           hide();
           onPress();
@@ -28,7 +31,11 @@ const toast = (tone: 'danger' | 'success' | 'neutral'): ToastConfig[string] =>
     ) : null;
   };
 
-const CONFIG = { error: toast('danger'), success: toast('success'), info: toast('neutral') };
+const CONFIG = {
+  error: toast('danger'),
+  success: toast('success'),
+  info: toast('neutral', BELOW_HEADER),
+};
 
 export function Toasts() {
   useEffect(() => showLatestToast, []);

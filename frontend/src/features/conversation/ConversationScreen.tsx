@@ -2,26 +2,23 @@ import type { Conversation } from '@contact-center/contract/conversations';
 import type { Message } from '@contact-center/contract/messages';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Info from 'lucide-react-native/icons/info';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState, ScrollView, View } from 'react-native';
-import { Button, IconButton } from '@/components/Button';
-import { useChannelName } from '@/components/ChannelIcon';
-import { Header, Panes } from '@/components/Screen';
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { AppState, ScrollView } from 'react-native';
+import { Button } from '@/components/Button';
+import { Panes } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { Empty, Pending } from '@/components/States';
-import { Text } from '@/components/Text';
 import { InboxPane } from '@/features/inbox/InboxPane';
+import { endPreview } from '@/features/inbox/opening';
 import { useCommonT } from '@/i18n/common';
 import { useIsPainted } from '@/platform/after-paint';
-import { AboveKeyboard } from '@/platform/Root';
 import { useOutboxItems } from '@/sync/app-outbox';
 import { MESSAGE_KIND, type MessageWrite } from '@/sync/conversations/message-writes';
 import { useCached, useConversationSync } from '@/sync/useLiveSync';
-import { makeStyles, space, TOUCH_TARGET, useIsWide } from '@/theme';
+import { space, useIsWide } from '@/theme';
 import { ConversationMenu } from './actions/ConversationMenu';
-import { Composer } from './composer/Composer';
 import { ContextPane } from './context/ContextPane';
+import { ConversationFrame, ConversationSurface } from './ConversationFrame';
 import { useT } from './i18n';
 import { PendingBubble } from './thread/MessageBubble';
 import { Thread } from './thread/Thread';
@@ -42,10 +39,8 @@ function OpenConversation({
   hitSeq?: number;
 }) {
   const t = useT();
-  const channelName = useChannelName();
-  const styles = useStyles();
   const isWide = useIsWide();
-  const { id, customerName, channelType, state, assigneeName: name } = conversation;
+  const { id, customerName } = conversation;
   const messages = useCached(({ threads }) => threads[id]?.messages ?? NO_MESSAGES);
   const isInFront = useSyncExternalStore(
     watchAppState,
@@ -62,59 +57,31 @@ function OpenConversation({
     ...(viewers.length > 0 ? [t('viewing', { names: viewers.join(', ') })] : []),
   ];
   return (
-    <View style={styles.surface}>
-      <View style={styles.header}>
-        <Header
-          title={customerName}
-          subtitle={`${channelName(channelType)} · ${t(`state_${state}`, { name })}`}
-          back={isWide ? undefined : '/inbox'}
-          actions={
-            <>
-              {!isWide && (
-                <IconButton
-                  icon={Info}
-                  label={t('details')}
-                  onPress={() => setShowsDetails(true)}
-                />
-              )}
-              {isDrawn ? (
-                <ConversationMenu conversation={conversation} />
-              ) : (
-                <View style={styles.menuPlace} />
-              )}
-            </>
-          }
-        />
-      </View>
-      <AboveKeyboard>
-        <Thread key={hitSeq} {...{ conversation, messages, hitSeq, isWatching }} />
-        <Text variant="tiny" numberOfLines={1} aria-live="polite" style={styles.presence}>
-          {presence.join(' · ')}
-        </Text>
-        <Composer conversation={conversation} />
-      </AboveKeyboard>
+    <ConversationFrame
+      conversation={conversation}
+      menu={(isDrawn || isWide) && <ConversationMenu conversation={conversation} />}
+      presence={presence.join(' · ')}
+      onDetails={() => setShowsDetails(true)}
+    >
+      <Thread key={hitSeq} {...{ conversation, messages, hitSeq, isWatching }} />
       {showsDetails && isFocused && (
         <Sheet title={t('details')} onClose={() => setShowsDetails(false)}>
           <ContextPane conversation={conversation} />
         </Sheet>
       )}
-    </View>
+    </ConversationFrame>
   );
 }
 
 function NotOpen({ id }: { id: string }) {
   const t = useT();
   const common = useCommonT();
-  const styles = useStyles();
   const sync = useConversationSync();
   const error = useCached(({ errors }) => errors[id]);
   const unsent = useOutboxItems<MessageWrite>(MESSAGE_KIND, id);
   const isGone = useCached(({ gone }) => gone[id]);
   return (
-    <View style={styles.surface}>
-      <View style={styles.header}>
-        <Header title={t('conversation')} back={useIsWide() ? undefined : '/inbox'} />
-      </View>
+    <ConversationSurface title={t('conversation')}>
       {isGone ? (
         <Empty icon={EyeOff} title={t('gone')}>
           <Button label={common('toInbox')} onPress={() => router.dismissTo('/inbox')} />
@@ -127,15 +94,15 @@ function NotOpen({ id }: { id: string }) {
           <PendingBubble key={item.id} item={item} />
         ))}
       </ScrollView>
-    </View>
+    </ConversationSurface>
   );
 }
 
 export function ConversationScreen() {
-  const styles = useStyles();
   const sync = useConversationSync();
   const { id, seq } = useLocalSearchParams<{ id: string; seq?: string }>();
   const conversation = useCached(({ conversations }) => conversations[id]);
+  useLayoutEffect(endPreview, []);
   useEffect(() => sync.showThread(id, Date.now()), [sync, id]);
 
   const middle = conversation ? (
@@ -145,7 +112,7 @@ export function ConversationScreen() {
   );
   if (!useIsWide()) return middle;
   const side = conversation && (
-    <ScrollView key={id} contentContainerStyle={styles.side}>
+    <ScrollView key={id} contentContainerStyle={{ padding: space.lg }}>
       <ContextPane conversation={conversation} />
     </ScrollView>
   );
@@ -155,16 +122,3 @@ export function ConversationScreen() {
     </Panes>
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  surface: { flex: 1, backgroundColor: colors.surface },
-  header: {
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
-  menuPlace: { width: TOUCH_TARGET },
-  presence: { minHeight: 18, flexShrink: 0, paddingHorizontal: space.md },
-  side: { padding: space.lg },
-}));

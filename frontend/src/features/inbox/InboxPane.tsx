@@ -24,6 +24,7 @@ import { FilterSheet } from './FilterSheet';
 import { useInboxT } from './i18n';
 import { useInboxChoice } from './inbox-choice';
 import { InboxRows } from './InboxRows';
+import { previewThen } from './opening';
 import { UnsentNotice } from './UnsentNotice';
 
 const TABS = ['mine', 'queue', 'bot', 'closed', 'team'] as const;
@@ -35,6 +36,7 @@ export function InboxPane({ openId }: { openId?: string }) {
   const common = useCommonT();
   const isWide = useIsWide();
   const open = useOpenRecord('/inbox');
+  const openAtEnd = (id: string) => open(id, { seq: undefined });
   const { view, filter, search } = useInboxChoice();
   const [isFiltering, setFiltering] = useState(false);
   const list = useMemo(() => ({ view, ...filter }), [view, filter]);
@@ -75,7 +77,7 @@ export function InboxPane({ openId }: { openId?: string }) {
           onPress={() => setFiltering(true)}
         />
       </Row>
-      <UnsentNotice onOpen={(id) => open(id, { seq: undefined })} />
+      <UnsentNotice onOpen={openAtEnd} />
       {q ? (
         <PagedList
           list={found}
@@ -113,7 +115,7 @@ export function InboxPane({ openId }: { openId?: string }) {
             key={listKey(list)}
             list={list}
             openId={openId}
-            onOpen={(id) => open(id, { seq: undefined })}
+            onOpen={(id) => (isWide ? openAtEnd(id) : previewThen(id, () => openAtEnd(id)))}
             empty={filtersOn > 0 ? noMatches : <EmptyInbox view={view} counts={counts} />}
           />
         </>

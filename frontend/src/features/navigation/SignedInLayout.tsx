@@ -21,6 +21,10 @@ const CallLayer = lazy(async () => ({
   default: (await import('@/features/calls/CallLayer')).CallLayer,
 }));
 
+const ConversationPreview = lazy(async () => ({
+  default: (await import('@/features/conversation/ConversationPreview')).ConversationPreview,
+}));
+
 /** Keeps the signed-in employee, and everything on screen, as the server has it. */
 function useFreshData(): void {
   const { data: me } = useRecord<Me>('/me', undefined, { cache: false });
@@ -58,12 +62,17 @@ export function SignedInLayout() {
       <Suspense>
         <CallLayer />
       </Suspense>
-      <View role="main" style={styles.page}>
-        <Stack screenOptions={{ headerShown: false, contentStyle: styles.page }}>
-          <Stack.Screen name="(tabs)" />
-        </Stack>
+      <View style={styles.page}>
+        <View role="main" style={styles.page}>
+          <Stack screenOptions={{ headerShown: false, contentStyle: styles.page }}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </View>
+        {!isWide && <BottomTabs />}
+        <Suspense>
+          <ConversationPreview />
+        </Suspense>
       </View>
-      {!isWide && <BottomTabs />}
       <NotificationListener />
     </SafeAreaView>
   );

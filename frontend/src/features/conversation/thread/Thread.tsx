@@ -3,19 +3,18 @@ import type { Conversation } from '@contact-center/contract/conversations';
 import type { Message } from '@contact-center/contract/messages';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Pending } from '@/components/States';
 import { LongList, type LongListHandle } from '@/platform/LongList';
 import { useOutboxItems } from '@/sync/app-outbox';
 import { MESSAGE_KIND, type MessageWrite } from '@/sync/conversations/message-writes';
 import { useCached, useConversationSync } from '@/sync/useLiveSync';
-import { makeStyles, space } from '@/theme';
+import { space } from '@/theme';
 import { useT } from '../i18n';
-import { DayLine, EventLine, UnreadLine } from './Lines';
-import { MessageBubble, PendingBubble } from './MessageBubble';
 import { MessageMenu } from './MessageMenu';
-import { timelineOf, type TimelineRow } from './timeline';
+import { ThreadRow } from './ThreadRow';
+import { timelineOf } from './timeline';
 import { useReading } from './useReading';
 
 const CONTEXT_BEFORE_HIT = 20;
@@ -31,7 +30,6 @@ interface ThreadProps {
 
 export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadProps) {
   const t = useT();
-  const styles = useStyles();
   const sync = useConversationSync();
   const { id, customerName, lastSeq } = conversation;
   const list = useRef<LongListHandle>(null);
@@ -67,30 +65,13 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
     );
   }
   const hitIndex = messages.findIndex(({ seq }) => seq === hitSeq);
-  const renderRow = (row: TimelineRow) => {
-    if (row.kind === 'pending') return <PendingBubble item={row.item} />;
-    const { message } = row;
-    return (
-      <>
-        {row.startsDay && <DayLine time={message.sentAt} />}
-        {row.startsUnread && <UnreadLine />}
-        <View style={message.seq === hitSeq && styles.hit}>
-          {row.kind === 'event' ? (
-            <EventLine message={message} />
-          ) : (
-            <MessageBubble message={message} customerName={customerName} onMenu={setMenuFor} />
-          )}
-        </View>
-      </>
-    );
-  };
   return (
     <View role="log" aria-label={t('messages')} style={styles.fill}>
       <LongList
         isChat
         ref={list}
         items={rows}
-        renderItem={renderRow}
+        renderItem={(row) => <ThreadRow {...{ row, customerName, hitSeq }} onMenu={setMenuFor} />}
         keyOf={(row) => row.key}
         kindOf={(row) => row.kind}
         rowHeight={ROW_HEIGHT}
@@ -115,8 +96,7 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hit: { borderLeftWidth: 4, borderColor: colors.attention, backgroundColor: colors.page },
   toLatest: { position: 'absolute', right: space.md, bottom: space.md },
-}));
+});

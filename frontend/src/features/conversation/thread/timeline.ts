@@ -31,3 +31,12 @@ export function timelineOf(
     .map((item): TimelineRow => ({ key: item.id, kind: 'pending', item }));
   return [...stored, ...unsent];
 }
+
+const LEAST_HEIGHTS = { event: 34, message: 83, pending: 83 };
+
+/** Enough of the last rows to fill this height. */
+export function lastScreenful(rows: TimelineRow[], height: number): TimelineRow[] {
+  let room = height;
+  const first = rows.findLastIndex(({ kind }) => (room -= LEAST_HEIGHTS[kind]) <= 0);
+  return rows.slice(Math.max(0, first));
+}
