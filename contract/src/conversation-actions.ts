@@ -4,7 +4,7 @@ import { Instant, OneOf, Optional, Text, Uuid } from './fields';
 import { MAX_MESSAGE_LENGTH } from './messages';
 import type {} from './socket';
 
-export const MAX_LABELS = 20;
+const MAX_LABELS = 20;
 
 /** To a person, to a department's queue, or to a person and a department at once. */
 export class Transfer {

@@ -11,6 +11,7 @@ import { and, arrayContains, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { visibleTo, type Actor } from '../platform/access/policy';
 import { Database, only } from '../platform/database/database';
 import { paging, type Order } from '../platform/database/paging';
+import { firstVisible } from '../platform/search/walk';
 import { ConversationSearch } from './conversation-search';
 import { ConversationStore } from './conversation-store';
 import { conversations, type ConversationRow } from './conversations.tables';
@@ -51,6 +52,10 @@ const ORDERS: Record<InboxView | 'all', Order<ConversationRow>> = {
   all: sortedBy('createdAt', 'desc'),
 };
 
+/** Open conversations are few, as are one customer's, and a search has its own way. */
+const readsHistory = ({ view, customerId, q }: ConversationQuery) =>
+  (!view || view === 'closed') && !customerId && !q;
+
 /** The lists of conversations. */
 @Injectable()
 export class Inbox {
@@ -66,11 +71,12 @@ export class Inbox {
 
   async list(actor: Actor, query: ConversationQuery): Promise<Page<FoundConversation>> {
     const pages = paging(query, ORDERS[query.view ?? 'all']);
-    const where = and(
-      await this.matching(actor, query),
-      query.view && inView(actor)[query.view],
-      pages.after,
-    );
+    const listed = and(query.view && inView(actor)[query.view], pages.after);
+    const matching = await this.matching(actor, query);
+    const ownListed = { ...pages, where: and(eq(conversations.orgId, actor.orgId), listed) };
+    const where = readsHistory(query)
+      ? await firstVisible(this.database.db, conversations, ownListed, matching)
+      : and(matching, listed);
     const rows = await this.search.read(query.q, (db) =>
       this.store
         .select(db, where)

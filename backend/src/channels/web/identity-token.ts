@@ -6,7 +6,7 @@ import { invalidField, rootCause } from '../../platform/errors';
 
 const CLOCK_TOLERANCE_SECONDS = 60;
 
-export class IdentityClaims {
+class IdentityClaims {
   /** The customer's id in the company's own system. */
   @Text({ max: 200 }) sub!: string;
   @Nullable() @Text({ max: 120 }) name?: string | null;

@@ -28,7 +28,7 @@ const generated = {
   identitySecret: { label: { en: 'Identity secret', zh: '身份密钥' }, secret: true },
 };
 
-export const webAdapter: ChannelAdapter<WebChannelSettings> = {
+const webAdapter: ChannelAdapter<WebChannelSettings> = {
   type: 'web',
   capabilities,
   setup: {
@@ -62,7 +62,7 @@ export const webAdapter: ChannelAdapter<WebChannelSettings> = {
   },
 };
 
-export const appAdapter: ChannelAdapter<AppChannelSettings> = {
+const appAdapter: ChannelAdapter<AppChannelSettings> = {
   type: 'app',
   capabilities,
   setup: {
