@@ -103,9 +103,11 @@ test('a suggestion only fills the composer, and its use is counted', async ({ co
   await admin.post('/bot/answers', REFUNDS);
   await admin.patch(`/channels/${company.webChannelId}`, { botEnabled: false });
   await admin.post('/saved-replies', { shortcut: 'refund', body: 'I have started your refund.' });
-  const earlier = await (await company.visitor()).say('Refund order 55120 please');
-  await admin.post(`/conversations/${earlier.conversationId}/accept`);
-  await admin.reply(earlier.conversationId, 'Order 55120 is refunded to your card.');
+  for (const order of [55120, 55121, 55122]) {
+    const earlier = await (await company.visitor()).say(`Refund order ${order} please`);
+    await admin.post(`/conversations/${earlier.conversationId}/accept`);
+    await admin.reply(earlier.conversationId, `Order ${order} is refunded to your card.`);
+  }
   const visitor = await company.visitor();
   const { conversationId } = await visitor.say('Good morning');
   await admin.post(`/conversations/${conversationId}/accept`);

@@ -24,8 +24,6 @@ const MOST_REPLIES = 15_000;
 const ENOUGH_TO_SERVE = 1000;
 /** Reading this many keeps the event loop for a few milliseconds. */
 const CONVERSATIONS_PER_STEP = 20;
-/** Leaves enough once those that this agent may not see are taken out. */
-const LOOKED_AT = 4 * NEIGHBOURS;
 
 interface Shelf {
   index: ReplyIndex;
@@ -80,7 +78,7 @@ export class PastReplies implements OnModuleInit, OnModuleDestroy {
   async nearest(actor: Actor, context: Context, exceptId: string): Promise<Neighbour[]> {
     const { index } = await this.shelfOf(actor.orgId);
     const near = index
-      .nearest(context, LOOKED_AT)
+      .nearest(context, NEIGHBOURS)
       .filter(({ conversationId }) => conversationId !== exceptId);
     if (near.length === 0) return [];
     const ids = [...new Set(near.map(({ conversationId }) => conversationId))];
@@ -89,7 +87,7 @@ export class PastReplies implements OnModuleInit, OnModuleDestroy {
       .from(conversations)
       .where(and(inArray(conversations.id, ids), visibleTo(actor, conversations)));
     const visible = new Set(rows.map(({ id }) => id));
-    return near.filter(({ conversationId }) => visible.has(conversationId)).slice(0, NEIGHBOURS);
+    return near.filter(({ conversationId }) => visible.has(conversationId));
   }
 
   /** A large history goes on loading, newest first, while what has loaded already serves. */

@@ -5,18 +5,19 @@ import { NEIGHBOURS, vote } from './vote';
 
 const chat = (...texts) => texts.map((text, at) => ({ from: at % 2 ? 'agent' : 'customer', text }));
 
-const PAST = [
+const TOLD_TO_EACH = [
   chat('My parcel is late', 'May I have the order number?', '55120', 'It arrives tomorrow.'),
   chat('I want to close my account', 'Are you sure?', 'yes', 'Your account is closed.'),
   chat('Can I upgrade my plan', 'Shall I switch you today?', 'yes', 'You are on the new plan.'),
   chat('Refund order 7781 please', 'Order 7781 is refunded.'),
 ];
+const PAST = [...TOLD_TO_EACH, ...TOLD_TO_EACH, ...TOLD_TO_EACH];
 
-function suggest(lines) {
+function suggest(lines, pasts = PAST, customerOf = String) {
   const index = new ReplyIndex();
-  PAST.forEach((past, id) => {
+  pasts.forEach((past, id) => {
     for (const exchange of exchangesOf(past, []).values()) {
-      index.add(exchange, { conversationId: `${id}`, customerId: `${id}` });
+      index.add(exchange, { conversationId: `${id}`, customerId: customerOf(id) });
     }
   });
   const neighbours = index.nearest(contextOf(lines.map(read)), NEIGHBOURS);
@@ -39,6 +40,40 @@ it('suggests nothing when only function words are shared', () => {
 it('keeps a number only if this customer gave the same one', () => {
   expect(suggest(chat('Refund order 77812 please'))[0]).toBe('Order […] is refunded.');
   expect(suggest(chat('Refund order 7781 please'))[0]).toBe('Order 7781 is refunded.');
+});
+
+describe('a fact about one customer', () => {
+  const asked = 'Can I pause my membership?';
+  const usual = 'Your membership is paused.';
+
+  it.each([
+    ['Sorry to hear about your cancer. ', 'You can cancel too.'],
+    ['I hope the divorce goes well! ', ''],
+    ['Since your son is in prison, there is no fee. ', ''],
+    ['🤰\n', ''],
+    ['祝您化疗顺利。', ''],
+    [`${'and so on '.repeat(110)}with your diabetes. `, ''],
+  ])('stays out of the draft: %.40s', (fact, more) => {
+    const others = [1, 2, 3].map(() => chat(asked, `${usual} ${more}`.trim()));
+    const drafts = suggest(chat(asked), [chat(asked, fact + usual), ...others]);
+    expect(drafts[0]).toContain(usual);
+    expect(drafts.filter((draft) => !draft.startsWith(usual))).toEqual([]);
+  });
+
+  it('stays out however often that customer was told it', () => {
+    const pasts = Array(5).fill(chat(asked, 'It is paused during your chemotherapy.'));
+    expect(suggest(chat(asked), pasts, () => 'same')).toEqual([]);
+  });
+
+  it('is not pieced together from words that others were told', () => {
+    const replies = ['We pause for illness.', 'Your wife can join.'];
+    const pasts = [...replies, ...replies, ...replies, 'We pause for the illness of your wife.'];
+    const drafts = suggest(
+      chat(asked),
+      pasts.map((reply) => chat(asked, reply)),
+    );
+    expect(drafts.toSorted()).toEqual(replies);
+  });
 });
 
 it('counts a hit for each real reply that was suggested', () => {

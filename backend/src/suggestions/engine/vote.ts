@@ -1,10 +1,13 @@
 import { BLANK } from '@contact-center/contract/suggestions';
+import { type Detail, fill } from '../../bot/engine/scrub';
 import { fold, jaccard, wordsOf } from '../../bot/engine/words';
+import { commonSentences, CUSTOMERS_FOR_COMMON } from './common-sentences';
 import type { Line } from './exchanges';
 import type { Neighbour } from './reply-index';
-import { type Detail, fill } from '../../bot/engine/scrub';
 
-export const NEIGHBOURS = 60;
+/** So many of the most similar moments show what is common wording; the first of them vote. */
+export const NEIGHBOURS = 240;
+const VOTERS = 60;
 export const SAME_REPLY = 0.7;
 /** Raising similarity to this power lets the closest contexts decide. */
 const SHARPNESS = 7;
@@ -12,8 +15,6 @@ const DISCOUNTS = { alreadySaid: 0.5, oneOff: 0.25, perBlank: 0.5 };
 const ECHO_BONUS = 3;
 const LEAST_SHARE_OF_WINNER = 0.42;
 const FITS = { topic: 0.2, asked: 0.6, lastReply: 0.3 };
-/** A capitalised word used with this many customers is the company's, not one of theirs. */
-const CUSTOMERS_FOR_COMMON_WORD = 3;
 
 export interface Draft {
   text: string;
@@ -48,7 +49,7 @@ function detailFilter(neighbours: readonly Neighbour[], shownTexts: readonly str
   return ({ text, kind }: Detail) =>
     kind !== 'name' &&
     (mentions(shown, fold(text) || text) ||
-      (kind === 'possible' && (customers.get(text)?.size ?? 0) >= CUSTOMERS_FOR_COMMON_WORD));
+      (kind === 'possible' && (customers.get(text)?.size ?? 0) >= CUSTOMERS_FOR_COMMON));
 }
 
 /** The customer raised a known topic, or is answering a question that agents have put before. */
@@ -61,6 +62,24 @@ function anyFits(neighbours: readonly Neighbour[], lines: readonly Line[]): bool
   );
 }
 
+/** Each neighbour's reply, without what may be about its customer. */
+function ballotsOf(neighbours: readonly Neighbour[], shownTexts: readonly string[]) {
+  const mayShow = detailFilter(neighbours, shownTexts);
+  const keepCommon = commonSentences(
+    neighbours.map(({ template, customerId }) => ({
+      customerId,
+      text: fill(template, () => true),
+    })),
+    shownTexts,
+  );
+  return neighbours.slice(0, VOTERS).flatMap(({ template, similarity }) => {
+    const whole = fill(template, mayShow);
+    const text = keepCommon(whole);
+    const wording = text === whole ? fill(template) : text;
+    return text ? { text, wording, words: wordSet(text), gist: wordSet(wording), similarity } : [];
+  });
+}
+
 /**
  * Similar contexts vote on groups of nearly equal replies. A detail survives only if this
  * conversation, or one of the company's `published` texts, already has it.
@@ -70,16 +89,12 @@ export function vote(
   lines: readonly Line[],
   published: string[] = [],
 ): Draft[] {
-  if (!anyFits(neighbours, lines)) return [];
-  const mayShow = detailFilter(neighbours, [...lines.map(({ text }) => text), ...published]);
+  if (!anyFits(neighbours.slice(0, VOTERS), lines)) return [];
   const said = lines.filter(({ from }) => from !== 'customer').map(({ text }) => wordSet(text));
   const heard = new Set(
     lines.flatMap(({ from, text }) => (from === 'customer' ? wordsOf(text) : [])),
   );
-  const ballots = neighbours.map(({ template, similarity }) => {
-    const [text, wording] = [fill(template, mayShow), fill(template)];
-    return { text, wording, words: wordSet(text), gist: wordSet(wording), similarity };
-  });
+  const ballots = ballotsOf(neighbours, [...lines.map(({ text }) => text), ...published]);
   const distinct = new Map(ballots.map((ballot) => [ballot.text, ballot]));
   const replies = Array.from(distinct.values(), (reply) => {
     const voters = ballots.filter(({ gist }) => jaccard(reply.gist, gist) >= SAME_REPLY);
