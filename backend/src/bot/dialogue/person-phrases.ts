@@ -37,7 +37,7 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
       <(someone|somebody|anyone|person|STAFF) (~1(i can|i could|to) (talk|speak|chat)|(to |please )?(call|ring|phone|contact) me|(could |can |to )?take over|from (your|the) (team|staff|support))>|
       <(someone|somebody|anyone) (real|human|alive|in charge|with a pulse)>|<(live|human) (agent|support|operator|help|assistance|representative)>|<flesh and blood>|
       <(not|no|no more|stop|enough|tired of|sick of|done with|instead of|rather than|dont want|hate) ~4(bots?|robots?|chatbots?|automated (replies|answers|responses|messages))>|
-      <(dont|not|done|stop) ~2(talk|speak|chat|talking) (to|with) (an? )?(machine|computer|ai|bot|robot)>|<who (can|could|do|should) i (talk|speak) (to|with)>|<put an? (STAFF|person) on>|<escalate( (this|it|my|please)>|$)|<(transfer|connect) me( please| now)?$|<put me through>|<(want|need|like) to (reach|contact) customer (service|support|care)>`,
+      <(dont|not|done|stop) ~2(talk|speak|chat|talking) (to|with) (an? )?(machine|computer|ai|bot|robot)>|<who (can|could|do|should) i (talk|speak) (to|with)>|<put an? (STAFF|person) on>|<escalate( (this|it|my|please)>|$)|<(transfer|connect) me( please| now)?$|<pass me (on|over|along)$|<put me through>|<(want|need|like) to (reach|contact) customer (service|support|care)>`,
     ignores: `<(dont|do not|didnt|did not|never|no longer|not) (really |actually |even )?(want|wanna|need|wish|require|ask for|asking for|asking|looking for|have to) (?:(?!bot|robot|chatbot|machine|i |this |just |get |give )[a-z]+ ){0,6}(STAFF|ANYONE)>|
       <no need ~6(STAFF|ANYONE)>|<(dont|do not|no need to) (transfer|connect|put|pass|escalate)>.*|<(without|rather not) ~4(STAFF|ANYONE)>|^no (STAFF)>( needed| please)?|
       <(travel|estate|insurance|booking|user|cleaning|letting|leasing|customs|shipping|delivery|tour|mobile|network|phone|password|task|package|file|secret|free|sales tax|tax|financial|property|my|our|his|her|their) (agents?|operators?|managers?|advis[eo]rs?|representatives?|consultant|supervisor|assistant|colleagues?|staff|employee)>|
@@ -96,7 +96,7 @@ export const PERSON_PHRASES: Record<CustomerLanguage, PersonPhrases> = {
     asks: `(转|轉|装|专|找|接|换|換|叫|呼叫|要|联系|聯繫|聯絡|连线|切换)(接|到|给|給|成|一下|个|個|一个|一位|下|你们|你們|的){0,3}(STAFF)|人工(客服|服务|服務|坐席|在吗|呢|帮)|真人客服|
       (跟|和|与|與|同|让|讓|请|請).{0,4}(STAFF|人类).{0,4}(说|說|聊|谈|談|沟通|溝通|对话|對話|讲|通话|联系|处理|回复|来|接)|(跟|和)人(说|聊|谈|沟通|对话)|(有没有|有沒有|有)(STAFF)|(STAFF)在(吗|嗎|不在|哪)|有人(在)?(吗|嗎)|
       (找|来|换|叫)个人|(不要|不想|别|不跟|不和).{0,3}(机器人|機器人|机器|自动回复)|转人|人公客服`,
-    ignores: `(不需要|不用|不要|无需|不必|别|不想|不找)(再|给我|帮我|转|轉|接|找|跟|和|联系){0,3}(STAFF)|人工(智能|智慧|费|費|成本|湖|合成)|真人(秀|版|电影)|(你|您)是.{0,3}(真人|人工|机器人)|客服(电话|電話|热线|时间|邮箱|的?工作时间|几点)|(我的?|给|产品|项目)(经理|主管)|(提醒|会议|日历|邮件).{0,20}(经理|主管)|(经理|主管).{0,20}(会议|邮件)`,
+    ignores: `(不需要|不用|不要|无需|不必|别|不想|不找)(再|给我|帮我|转|轉|接|找|跟|和|联系){0,3}(STAFF)|人工的?(智能|智慧|费|費|成本|湖|合成)|真人(秀|版|电影)|(你|您)是.{0,3}(真人|人工|机器人)|客服(电话|電話|热线|时间|邮箱|的?工作时间|几点)|(我的?|给|产品|项目)(经理|主管)|(提醒|会议|日历|邮件).{0,20}(经理|主管)|(经理|主管).{0,20}(会议|邮件)`,
     padding: '请|請|啊|呀|吧|呢|谢谢|你好|快|快点',
   },
   ja: {

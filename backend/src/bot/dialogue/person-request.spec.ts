@@ -19,7 +19,10 @@ const REQUESTS = sentences(`
   转人工 | 我要找人工客服 | 能不能让真人跟我说 | 请帮我转接客服 | 我不想和机器人说话 | 人工
   オペレーターにつないでください | 人と話したいです | 担当者をお願いします | 有人対応を希望します
   상담원 연결해 주세요 | 사람이랑 얘기하고 싶어요 | 직원 바꿔주세요 | 상담사와 통화하고 싶습니다
-  أريد التحدث مع موظف | حولني إلى خدمة العملاء | ممكن أكلم شخص حقيقي | أحتاج إنسان يساعدني`);
+  أريد التحدث مع موظف | حولني إلى خدمة العملاء | ممكن أكلم شخص حقيقي | أحتاج إنسان يساعدني
+  I'd like this handled by a person | a human would be better | hook me up with one of your agents | mándame con un representante
+  me bota com um humano | mettez-moi avec un humain | ein Mitarbeiter soll mich anrufen | tolong teruskan ke petugas
+  麻烦人工处理一下 | スタッフの方から連絡ください | 담당자 연락 주세요 | خلي موظف يتواصل معي`);
 
 const OTHERS = sentences(`
   I don't need an agent | my travel agent booked it | no need to transfer me to a human | Are you a real person?
@@ -28,7 +31,9 @@ const OTHERS = sentences(`
   I want to talk about my order | Can another person use my account? | my password manager does not fill it in
   No necesito un agente | mi agente de viajes lo reservó | Não preciso de atendente | Je n'ai pas besoin d'un conseiller
   Ich brauche keinen Mitarbeiter | Saya tidak perlu agen | berapa biaya admin | 不用转人工 | 人工智能是什么 | 客服电话是多少
-  オペレーターは不要です | 상담원 연결 필요 없어요 | لا أريد التحدث مع موظف`);
+  オペレーターは不要です | 상담원 연결 필요 없어요 | لا أريد التحدث مع موظف
+  the funds aren't available yet | Can someone else use my card? | your agent told me I would get a refund | how can I become an agent
+  El agente me dijo que puedo cambiarlo | 客服说可以退款`);
 
 it('recognises requests for a person in ten languages', () => {
   expect(REQUESTS.filter((text) => !asksForPerson(text))).toEqual([]);

@@ -1,5 +1,7 @@
+import { CUSTOMER_LANGUAGES } from '@contact-center/contract/languages';
 import { pattern } from '../engine/patterns';
 import { clausesOf } from '../engine/words';
+import { PERSON_CUES } from './person-cues';
 import { PERSON_PHRASES } from './person-phrases';
 import { typoMender } from './typos';
 
@@ -12,15 +14,24 @@ const mend = typoMender(
    managers manajer adviser advisors woman tall task walk tale tank tak taking walking peak steak sneak spear
    correct contract content contato transfers transfere transfira services read deal meal rear really reale
    like love give five life line lives lived liver wish will width lease customers asesora hablas falta
-   falo fala parle parlez pessoal pessoas mitarbeitern verbinde verbindet verbunden age urgent`,
+   falo fala parle parlez pessoal pessoas mitarbeitern verbinde verbindet verbunden age urgent arent`,
 );
 
-const LANGUAGES = Object.values(PERSON_PHRASES).map(({ staff, anyone, asks, ignores, padding }) => {
+/** Their words have no spaces between them, or take endings. */
+const UNSPACED = ['zh', 'ja', 'ko'];
+
+const LANGUAGES = CUSTOMER_LANGUAGES.map((language) => {
+  const { staff, anyone, asks, ignores, padding } = PERSON_PHRASES[language];
+  const { people = staff, wishes, stories } = PERSON_CUES[language];
+  const anyPerson = `(${staff}|${people})`;
   const expand = (source: string) => source.replaceAll('STAFF', staff).replaceAll('ANYONE', anyone);
   return {
     asks: pattern(expand(asks)),
     ignores: pattern(expand(ignores), 'g'),
     staff: pattern(staff, 'g'),
+    mentions: pattern(UNSPACED.includes(language) ? anyPerson : `<${anyPerson}>`),
+    wishes: pattern(wishes),
+    stories: pattern(stories),
     padding: pattern(`^(${padding}|)$`),
   };
 });
@@ -33,6 +44,9 @@ function namesOnlyStaff({ staff, padding }: Language, clause: string): boolean {
   return rest !== clause && rest.split(' ').every((word) => padding.test(word));
 }
 
+const wishesForStaff = ({ mentions, wishes, stories }: Language, clause: string) =>
+  mentions.test(clause) && wishes.test(clause) && !stories.test(clause);
+
 /** Each language is tried, as customers do not keep to the one that their browser names. */
 export function asksForPerson(text: string): boolean {
   const clauses = clausesOf(text);
@@ -40,7 +54,12 @@ export function asksForPerson(text: string): boolean {
     const clause = mend(typed);
     if (clause === 'person' || clause === 'support') return clauses.length === 1;
     const kept = LANGUAGES.reduce((rest, { ignores }) => rest.replace(ignores, '#'), clause);
-    return LANGUAGES.some((language) => language.asks.test(kept) || namesOnlyStaff(language, kept));
+    return LANGUAGES.some(
+      (language) =>
+        language.asks.test(kept) ||
+        namesOnlyStaff(language, kept) ||
+        wishesForStaff(language, kept),
+    );
   });
 }
 
