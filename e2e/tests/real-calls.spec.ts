@@ -166,8 +166,9 @@ test('real calls carry audio both ways, through mute, hold, transfer and a crash
       await heardByCustomer().toBe(400);
     });
 
-    await test.step('after a crash no call or agent stays stuck', async () => {
+    await test.step('after a crash the carrier gets a hang-up, and no call or agent stays stuck', async () => {
       await ownServer.stop('SIGKILL');
+      expect(await carrier.ended).toBe(0);
       await ownServer.start({ TELEPHONY_PORT });
       await expect(ana.getByRole('dialog', { name: 'Wrap-up' })).toBeVisible({ timeout: 40_000 });
       expect((await company.admin.list('/calls'))[0]).toMatchObject({

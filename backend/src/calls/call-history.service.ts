@@ -1,12 +1,13 @@
 import type { Page } from '@contact-center/contract/api';
-import type { Call, CallQuery, OwnCall } from '@contact-center/contract/calls';
+import { isLive, type Call, type CallQuery, type OwnCall } from '@contact-center/contract/calls';
 import { Injectable } from '@nestjs/common';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, isNull, or } from 'drizzle-orm';
 import { CustomerErased, CustomerExported, CustomersMerged } from '../customers/customers.events';
 import { visibleTo, type Actor } from '../platform/access/policy';
 import { Database, type Tx } from '../platform/database/database';
 import { paging } from '../platform/database/paging';
 import { OnEvent } from '../platform/events/events';
+import { firstVisible } from '../platform/search/walk';
 import { CallStore, isUnderWay } from './call-store';
 import { calls, type CallRow } from './calls.tables';
 import { toCall, toOwnCall } from './calls.views';
@@ -25,15 +26,24 @@ export class CallHistory {
       of: ({ startedAt, id }) => [startedAt, id],
     });
     const { orgId, departmentId, employeeId: assigneeId, participantIds } = calls;
+    const visible = visibleTo(actor, { orgId, departmentId, assigneeId, participantIds });
+    const { state } = query;
     const where = and(
-      visibleTo(actor, { orgId, departmentId, assigneeId, participantIds }),
+      eq(orgId, actor.orgId),
       query.customerId ? eq(calls.customerId, query.customerId) : undefined,
-      query.state && eq(calls.state, query.state),
+      state && eq(calls.state, state),
+      // Lets the small index of calls under way serve.
+      state && isLive({ state }) ? isNull(calls.endedAt) : undefined,
       after,
     );
+    const { db } = this.database;
+    const matching =
+      actor.departments === 'all'
+        ? and(where, visible)
+        : await firstVisible(db, calls, { where, orderBy, limit }, visible);
     return page(
       await this.store
-        .select(this.database.db, where)
+        .select(db, matching)
         .orderBy(...orderBy)
         .limit(limit),
       toCall,

@@ -132,11 +132,13 @@ describe("an agent's status", () => {
 describe('a transfer', () => {
   it('holds the customer, comes back if unanswered, and hands over if answered', async () => {
     const {
+      admin,
       agents: [first, second],
       talk,
       latest,
     } = await callCentre();
     const { id } = await talk();
+    const monitor = await admin.connect();
     const transfer = () => first.post(`/calls/${id}/transfer`, { employeeId: second.id });
     expect(await transfer()).toMatchObject({ held: true, transferToId: second.id });
     await server.advance(21 * SECOND);
@@ -149,6 +151,11 @@ describe('a transfer', () => {
     });
     expect([await statusOf(first), await statusOf(second)]).toEqual(['available', 'on_call']);
     await first.request('post', `/calls/${id}/hangup`).expect(409);
+    await monitor.flush();
+    expect(monitor.all('monitor.tile').slice(-2)).toMatchObject([
+      { employeeId: first.id, callsToday: 1 },
+      { employeeId: second.id, callsToday: 1 },
+    ]);
   });
 });
 

@@ -81,6 +81,11 @@ export const calls = pgTable(
       .where(sql`ended_at is null`),
     index('calls_history').on(table.orgId, table.startedAt, table.id),
     index('calls_employee').on(table.employeeId, table.endedAt),
+    index('calls_transferred')
+      .on(table.orgId, table.startedAt)
+      .where(sql`cardinality(participant_ids) > 1`),
+    index('calls_department').on(table.departmentId, table.orgId),
+    index('calls_participants').using('gin', table.participantIds),
     index('calls_customer').on(table.customerId),
     index('calls_under_way')
       .on(table.orgId)

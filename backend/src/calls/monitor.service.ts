@@ -34,21 +34,35 @@ export class Monitor {
     { employee: { id, orgId, departmentId } }: AgentStatusChanged,
   ): Promise<void> {
     const seeing = { orgId, departmentId, assigneeId: id, participantIds: [] };
-    for (const tile of await this.tiles(tx, orgId, eq(employees.id, id))) {
+    for (const tile of await this.tiles(tx, orgId, eq(employees.id, id), id)) {
       this.realtime.send(tx, { orgId, seeing, atLeast: 'supervisor' }, 'monitor.tile', tile);
     }
   }
 
-  private async tiles(db: Db, orgId: string, where: SQL | undefined): Promise<MonitorTile[]> {
+  /** With `onlyId`, it reads that agent's calls and the transferred ones, not the whole day's. */
+  private async tiles(
+    db: Db,
+    orgId: string,
+    where: SQL | undefined,
+    onlyId?: string,
+  ): Promise<MonitorTile[]> {
     const midnight = sql`(select date_trunc('day', ${this.clock.now()}::timestamptz, time_zone)
       from organizations where id = ${orgId})`;
+    const sinceMidnight = sql`org_id = ${orgId} and started_at >= ${midnight}`;
+    const counted = onlyId
+      ? sql`select participant_ids from calls
+          where employee_id = ${onlyId} and (ended_at is null or ended_at >= ${midnight})
+            and started_at >= ${midnight} and cardinality(participant_ids) = 1
+          union all
+          select participant_ids from calls
+          where ${sinceMidnight} and cardinality(participant_ids) > 1`
+      : sql`select participant_ids from calls where ${sinceMidnight}`;
     const today = db
       .select({
         talkerId: sql`talker_id`.as('talker_id'),
         handled: sql<number>`count(*)::int`.as('handled'),
       })
-      .from(sql`calls, unnest(participant_ids) talker_id`)
-      .where(sql`org_id = ${orgId} and started_at >= ${midnight}`)
+      .from(sql`(${counted}) counted, unnest(participant_ids) talker_id`)
       .groupBy(sql`talker_id`)
       .as('today');
     const rows = await db

@@ -13,7 +13,7 @@ export interface ProxyLayout {
 }
 
 const MODULES =
-  'tm sl rr pv maxfwd usrloc registrar textops siputils xhttp websocket nathelper ipops';
+  'tm sl rr pv maxfwd usrloc registrar textops siputils xhttp websocket nathelper ipops tcpops dialog';
 
 /** Links the server's WebSocket to the carrier's UDP, with the retransmissions that SIP.js lacks. */
 export function kamailioConfig(layout: ProxyLayout): string {
@@ -39,6 +39,8 @@ ${MODULES.split(' ')
 modparam("nathelper|registrar", "received_avp", "$avp(received)")
 modparam("tm", "fr_timer", 8000)
 modparam("tm", "fr_inv_timer", 600000)
+modparam("dialog", "profiles_with_value", "link")
+modparam("dialog", "send_bye", 1)
 
 request_route {
   if (!mf_process_maxfwd_header("10")) { sl_send_reply("483", "Too Many Hops"); exit; }
@@ -63,12 +65,15 @@ request_route {
 
   remove_hf("Route");
   record_route();
+  dlg_manage();
   if (proto == WS) {
     if (!(${toCarrier})) { sl_send_reply("403", "Not A Configured Carrier"); exit; }
+    set_dlg_profile("link", "$sp");
   } else {
     remove_hf("${DIALLED_HEADER}");
     append_hf("${DIALLED_HEADER}: $rU\\r\\n");
     if (!lookup("location", "${SWITCHBOARD_URI}")) { sl_send_reply("503", "Service Unavailable"); exit; }
+    set_dlg_profile("link", "$dp");
   }
   if (!t_relay()) sl_reply_error();
 }
@@ -76,6 +81,11 @@ request_route {
 onreply_route {
   if (proto == WS && is_present_hf("Contact")) add_contact_alias();
 }
+
+# A server that dies says no goodbye, so the calls on its link are hung up from here.
+route[HANG_UP_LINK] { dlg_set_timeout_by_profile("link", "$sp", "1"); }
+event_route[tcp:closed] { route(HANG_UP_LINK); }
+event_route[tcp:reset] { route(HANG_UP_LINK); }
 
 # Browsers send an Origin and the server does not, so no web page can dial through this port.
 event_route[xhttp:request] {
