@@ -9,6 +9,8 @@ export function readPhone(typed: string, country: string): string | undefined {
   if (!/^\+?\d+$/.test(text)) return undefined;
   const international = text.replace(/^\+521(?=\d{10}$)/, '+52');
   const national = parsePhoneNumberFromString(international, country as CountryCode);
+  // With its country code it has no other reading, so the slow test of validity is not needed.
+  if (text.startsWith('+') && national?.isPossible()) return national.number;
   if (national?.isValid()) return national.number;
   // Spreadsheets drop the plus.
   const bare = parsePhoneNumberFromString(`+${international}`);

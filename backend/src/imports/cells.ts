@@ -1,12 +1,13 @@
 import type { DateOrder, DecimalMark } from '@contact-center/contract/imports';
 import type { FieldProblem } from '@contact-center/contract/validate';
+import type { Zone } from 'luxon';
 import { comparable, type CellType, type CellValue, type Column } from './columns';
 import { readDate } from './dates';
 import { readNumber } from './numbers';
 import { isPlaceholder, splitList, unguardText } from './spreadsheet-text';
 
 export interface Spelling {
-  timeZone: string;
+  timeZone: string | Zone;
   dateOrder?: DateOrder;
   decimalMark?: DecimalMark;
 }

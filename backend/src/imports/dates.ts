@@ -1,5 +1,5 @@
 import type { DateOrder } from '@contact-center/contract/imports';
-import { DateTime, FixedOffsetZone, Info, type Zone } from 'luxon';
+import { DateTime, FixedOffsetZone, IANAZone, Info, type Zone } from 'luxon';
 
 const LONGEST_SPELLING = 60;
 const CLOCK =
@@ -14,6 +14,23 @@ const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
 const MONTHS = Info.months('long', { locale: 'en' }).map((month) => month.toLowerCase());
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const DAY_MS = 86_400_000;
+
+/** Asking for an offset is slow, and a file asks about the same days again and again. */
+export class RememberingZone extends IANAZone {
+  private readonly atMidnight = new Map<number, number>();
+
+  override offset(time: number): number {
+    const day = Math.floor(time / DAY_MS);
+    const offset = this.offsetOn(day);
+    return offset === this.offsetOn(day + 1) ? offset : super.offset(time);
+  }
+
+  private offsetOn(day: number): number {
+    const offset = this.atMidnight.get(day) ?? super.offset(day * DAY_MS);
+    this.atMidnight.set(day, offset);
+    return offset;
+  }
+}
 
 function split(spelling: string) {
   const text = spelling.slice(0, LONGEST_SPELLING).normalize('NFKC').trim().replace(WEEKDAY, '');
@@ -69,7 +86,7 @@ function readOffset(offset: string): Zone {
 }
 
 /** A spreadsheet's day count, or seconds or milliseconds since 1970. */
-function readCount(text: string, zone: string): DateTime | undefined {
+function readCount(text: string, zone: string | Zone): DateTime | undefined {
   if (/^\d{5}([.,]\d+)?$/.test(text)) {
     const seconds = Math.round((Number(text.replace(',', '.')) * DAY_MS) / 1000);
     const wallClock = DateTime.fromMillis(SPREADSHEET_EPOCH + seconds * 1000, { zone: 'utc' });
@@ -80,7 +97,7 @@ function readCount(text: string, zone: string): DateTime | undefined {
 }
 
 /** Reads a date, with or without a time. A time with no offset is on `zone`'s clock. */
-export function readDate(spelling: string, zone: string, order?: DateOrder): DateTime | undefined {
+export function readDate(spelling: string, zone: string | Zone, order?: DateOrder): DateTime | undefined {
   const { date, clock } = split(spelling);
   const day = readDay(date, order);
   if (!day) return clock ? undefined : readCount(date, zone);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { csvChunks } from './csv-export';
-import { readDate } from './dates';
+import { readDate, RememberingZone } from './dates';
 import { readNumber, spellNumber } from './numbers';
 import { planReading } from './reading-plan';
 import { markDuplicates, rowChecker } from './rows';
@@ -175,4 +175,16 @@ describe('export', () => {
       { numRuns: 300 },
     );
   });
+});
+
+it('reads times around a change of the clocks as the zone itself does', () => {
+  const names = ['Europe/Berlin', 'America/Santiago', 'Australia/Lord_Howe', 'UTC'];
+  for (const name of names) {
+    const zone = new RememberingZone(name);
+    for (const day of ['2025-03-30', '2025-04-06', '2025-09-07', '2025-10-05', '2025-10-26']) {
+      for (const time of ['00:30', '01:45', '02:15', '03:30', '12:00', '23:30']) {
+        expect(+readDate(`${day} ${time}`, zone)).toBe(+readDate(`${day} ${time}`, name));
+      }
+    }
+  }
 });

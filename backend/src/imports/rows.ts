@@ -3,6 +3,7 @@ import { excerpt } from '@contact-center/contract/text';
 import type { FieldProblem } from '@contact-center/contract/validate';
 import { cellReader } from './cells';
 import type { Cells } from './columns';
+import { RememberingZone } from './dates';
 import type { RowRules } from './importer';
 import type { ReadingPlan } from './reading-plan';
 import type { TableRow } from './table';
@@ -28,10 +29,11 @@ export function rowChecker<Row>(
   { mapping, ...spelling }: ReadingPlan['options'],
   timeZone: string,
 ): (row: TableRow) => CheckedRow<Row> {
+  const zone = new RememberingZone(timeZone);
   const readers = rules.columns.map((column) => ({
     key: column.key,
     position: mapping[column.key] ?? -1,
-    read: cellReader(column, { ...spelling, timeZone }),
+    read: cellReader(column, { ...spelling, timeZone: zone }),
   }));
 
   return ({ number, cells: texts }) => {

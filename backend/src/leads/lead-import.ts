@@ -59,10 +59,10 @@ export class LeadImport implements OnModuleInit {
     const owners = await this.settings.nextOwners(tx, actor.orgId, inputs.length);
     const now = this.clock.now();
     const rows = inputs.map((input, index) => ({
-      ...importedContact(actor.orgId, owners[index] ?? actor.id, input, now),
       source: input.source ?? '',
       stage: input.stage ?? 'new',
       updatedAt: now,
+      ...importedContact(actor.orgId, owners[index] ?? actor.id, input, now),
     }));
     await insertMany(tx, leads, rows);
   }

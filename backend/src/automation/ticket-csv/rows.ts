@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
-import { Email, Optional, Text } from '@contact-center/contract/fields';
+import { Email, Instant, Optional, Text } from '@contact-center/contract/fields';
 import {
   FIELD_VALUE_PROBLEMS,
   readFieldValue,
   type TicketField,
 } from '@contact-center/contract/ticket-fields';
-import { NewTicket } from '@contact-center/contract/tickets';
+import type { TicketPriority, TicketStatus } from '@contact-center/contract/tickets';
+import { MAX_TICKET_TEXT, MAX_TICKET_TITLE, TicketTags } from '@contact-center/contract/tickets';
 import {
   validateInput,
   type FieldProblem,
@@ -16,7 +17,12 @@ import { groupBy } from '../../notifications/group-by';
 import type { ImportedTicket } from '../../tickets/ticket-opener';
 import { keyOfField } from './columns';
 
-class TicketCells extends NewTicket {
+/** Statuses and priorities were checked as their cells were read. */
+class TicketCells {
+  @Text({ max: MAX_TICKET_TITLE }) title!: string;
+  @Optional() @Text({ max: MAX_TICKET_TEXT, allowEmpty: true }) description?: string;
+  @Optional() @TicketTags() tags?: string[];
+  @Optional() @Instant() dueAt?: string;
   @Optional() @Text({ max: 200 }) externalId?: string;
   @Optional() @Text({ max: 120 }) name?: string;
   @Optional() @Email() email?: string;
@@ -82,8 +88,9 @@ export function ticketLineChecker({ employees, departments, fields, now }: Direc
     const resolved = opened && resolvedAt && resolvedAt < opened ? opened : resolvedAt;
 
     if (!checked.value || Object.keys(problems).length > 0) return { problems };
-    const { name, email, externalId = fingerprint(cells), status } = checked.value;
-    const { title, description, priority, tags, dueAt } = checked.value;
+    const { name, email, externalId = fingerprint(cells) } = checked.value;
+    const { status, priority } = cells as { status?: TicketStatus; priority?: TicketPriority };
+    const { title, description, tags, dueAt } = checked.value;
     return {
       value: {
         customer: { name, email },
