@@ -97,7 +97,11 @@ function readCount(text: string, zone: string | Zone): DateTime | undefined {
 }
 
 /** Reads a date, with or without a time. A time with no offset is on `zone`'s clock. */
-export function readDate(spelling: string, zone: string | Zone, order?: DateOrder): DateTime | undefined {
+export function readDate(
+  spelling: string,
+  zone: string | Zone,
+  order?: DateOrder,
+): DateTime | undefined {
   const { date, clock } = split(spelling);
   const day = readDay(date, order);
   if (!day) return clock ? undefined : readCount(date, zone);

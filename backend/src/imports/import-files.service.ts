@@ -23,7 +23,11 @@ type Upload = Pick<ImportRow, 'kind' | 'fileId' | 'options'>;
 @Injectable()
 export class ImportFiles {
   /** The preview, the start and the run follow each other, so the latest table is kept briefly. */
-  private readonly latest = new LRUCache<string, Table>({ max: 1, ttl: KEPT_MS, ttlAutopurge: true });
+  private readonly latest = new LRUCache<string, Table>({
+    max: 1,
+    ttl: KEPT_MS,
+    ttlAutopurge: true,
+  });
 
   constructor(
     private readonly database: Database,

@@ -100,7 +100,8 @@ export function ticketLineChecker({ employees, departments, fields, now }: Direc
           priority,
           tags,
           dueAt,
-          externalId,
+          // Some tools save a column of whole numbers as 101.0.
+          externalId: externalId.replace(/(?<=^\d+)\.0$/, ''),
           status: status ?? (resolved ? 'resolved' : 'open'),
           assigneeId: assignee?.active ? assignee.id : null,
           departmentId: department?.id ?? null,

@@ -39,6 +39,13 @@ it("imports another tool's tickets quietly, once, with errors by row", async () 
   expect(server.printed.join()).not.toContain('ana@example.com');
 });
 
+it('knows an id again after a tool has written it with a decimal point', async () => {
+  const { admin } = await server.company();
+  await importCsv(admin, 'tickets', 'ID,Title\n101,Printer');
+  const again = await importCsv(admin, 'tickets', 'ID,Title\n101.0,Printer\n101.5,Other');
+  expect(again).toMatchObject({ added: 1, duplicates: 1 });
+});
+
 it('exports a view that another organisation can import unchanged', async () => {
   const [from, to] = [await server.company(), await server.company()];
   const [{ id: fieldId }] = await Promise.all(
