@@ -1,3 +1,5 @@
+import { readEntry } from '../../frontend/src/features/organization/audit/read-entry';
+import { apiClient } from '../support/company';
 import { checkScreen, expect, test } from '../support/fixtures';
 
 test('acceptance check 2: an employee is invited into Sales', async ({ company, open }) => {
@@ -47,10 +49,20 @@ test('an employee is edited, disabled and enabled @phone', async ({ company, ope
   await expect(bruno).toContainText('IM on');
 });
 
-test('the organisation’s own switches are saved @desktop', async ({ company, open }) => {
+test('edits to the settings outlast leaving, are saved, and are logged in words @desktop', async ({ company, open }) => {
   const page = await open(company.admin, '/organization?tab=settings');
-  await page.getByLabel('Company name').fill('Aurora');
+  const name = page.getByLabel('Company name');
+  await name.fill('Mistake');
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(name).toHaveValue('Test Company');
+
+  await name.fill('Aurora');
   await page.getByRole('switch', { name: 'Voice for everyone' }).click();
+  await page.getByRole('tab', { name: 'People' }).click();
+  await expect(page.getByText('Your changes are not saved yet')).toBeVisible();
+  await page.goto('/organization?tab=settings');
+  await expect(name).toHaveValue('Aurora');
+  await expect(page.getByText('Not saved yet')).toBeVisible();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('banner')).toContainText('Aurora');
   await checkScreen(page, 'organization-settings');
@@ -58,6 +70,12 @@ test('the organisation’s own switches are saved @desktop', async ({ company, o
     imEnabled: true,
     voiceEnabled: false,
   });
+  await expect(page.getByText('Not saved yet')).toBeHidden();
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('settings:');
+
+  await page.getByRole('tab', { name: 'Audit log' }).click();
+  await expect(page.getByText('Test Admin changed the company settings')).toBeVisible();
+  await expect(page.getByText('name, voice: off')).toBeVisible();
 });
 
 test('an agent is not shown Organisation @phone', async ({ company, open }) => {
@@ -97,4 +115,17 @@ test('verification is rejected with a reason, then approved @phone', async ({ co
   await checkScreen(me, 'me-rejected');
   await review('Approve', '');
   await expect(me.getByText('Verified', { exact: true })).toBeVisible();
+});
+
+test('the audit log has words for every route that it records @desktop', async ({ server }) => {
+  const { paths } = await apiClient(server).get('/openapi.json');
+  const isRecorded = (path: string) =>
+    path.endsWith('export') ||
+    (!/\/(test|try|preview|simulat)/.test(path) &&
+      Object.entries(paths[path]).some(([method, route]) => method !== 'get' && route['x-access'] === 'admin'));
+  const subjects = Object.keys(paths)
+    .filter(isRecorded)
+    .map((path) => path.slice('/api'.length).replace('{id}', crypto.randomUUID()));
+  expect(subjects).toContain('/departments');
+  expect(subjects.filter((subject) => !readEntry({ subject, detail: '' }).what)).toEqual([]);
 });

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface RowCardProps {
   title: string;
+  /** More than one for a title that is a sentence. */
+  titleLines?: number;
   subtitle?: string | null;
   leading?: ReactNode;
   /** Beside the title; not for buttons. */
@@ -33,7 +35,7 @@ export function RowCard(props: PropsWithChildren<RowCardProps>) {
       {leading}
       <Column grow gap="xs">
         <Row>
-          <Text variant="name" grow numberOfLines={1}>
+          <Text variant="name" grow numberOfLines={props.titleLines ?? 1}>
             {title}
           </Text>
           {trailing}

@@ -9,8 +9,9 @@ import { showDone } from '@/api/errors';
 import { setRecord, useAction, useRecord, useWholeList } from '@/api/queries';
 import { Button } from '@/components/Button';
 import { useChannelName } from '@/components/ChannelIcon';
-import { Submit, TextField } from '@/components/form/Fields';
+import { TextField } from '@/components/form/Fields';
 import { Toggle } from '@/components/form/Inputs';
+import { SaveSettings } from '@/components/form/SaveSettings';
 import { useForm } from '@/components/form/useForm';
 import { Card, Row, Section } from '@/components/Layout';
 import { Pending } from '@/components/States';
@@ -37,7 +38,7 @@ function Voice({ settings }: { settings: BotSettings }) {
         label={t('greeting')}
         hint={t('builtInHint')}
       />
-      <Submit form={form} />
+      <SaveSettings form={form} name="bot" />
     </Card>
   );
 }

@@ -19,6 +19,7 @@ import { useT, useWording } from './i18n';
 import {
   DIGITS,
   isShown,
+  removalOf,
   settingsInput,
   toSave,
   type Setting,
@@ -29,7 +30,8 @@ import { Steps } from './Steps';
 interface SettingFieldProps {
   form: Form<SettingValues>;
   setting: Setting;
-  hasSecrets: boolean;
+  /** Whether it is a secret that the server holds. */
+  isSaved: boolean;
 }
 
 function keyboardFor({ schema, secret }: Setting) {
@@ -38,12 +40,13 @@ function keyboardFor({ schema, secret }: Setting) {
   return schema.format === 'email' ? 'email' : schema.format === 'uri' ? 'url' : 'literal';
 }
 
-function SettingField({ form, setting, hasSecrets }: SettingFieldProps) {
+function SettingField({ form, setting, isSaved }: SettingFieldProps) {
   const t = useT();
   const word = useWording();
   const { name, schema, choices, secret, when } = setting;
   const label = word(setting.label);
   const field = { form, name, label, hint: setting.hint && word(setting.hint) };
+  const isRemoved = useWatch({ control: form.control, name: removalOf(name) });
   if (schema.type === 'boolean') return <ToggleField {...field} />;
   if (schema.type === 'array') return <ListField {...field} multiline kind="literal" />;
   if (schema.enum) {
@@ -54,12 +57,13 @@ function SettingField({ form, setting, hasSecrets }: SettingFieldProps) {
     return <SelectField {...field} options={options} />;
   }
   return (
-    <TextField
+    <>{!isRemoved && <TextField
       {...field}
       label={schema.optional && !when ? t('optional', { label }) : label}
       kind={keyboardFor(setting)}
-      placeholder={secret && hasSecrets ? t('keepSecret') : undefined}
-    />
+      placeholder={isSaved ? t('keepSecret') : undefined}
+    />}
+    {isSaved && schema.optional && <ToggleField form={form} name={removalOf(name)} label={t('removeSecret', { label })} />}</>
   );
 }
 
@@ -112,7 +116,7 @@ export function ChannelForm({ guide, channel, onClose }: ChannelFormProps) {
       {settings
         .filter((setting) => isShown(setting, values))
         .map((setting) => (
-          <SettingField key={setting.name} {...{ form, setting, hasSecrets }} />
+          <SettingField key={setting.name} {...{ form, setting }} isSaved={channel?.savedSecrets.includes(setting.name) ?? false} />
         ))}
     </FormSheet>
   );

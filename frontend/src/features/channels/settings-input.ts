@@ -16,6 +16,9 @@ export type SettingValues = Record<string, string | number | boolean | string[] 
 const ANY_LENGTH = 10_000;
 export const DIGITS = { pattern: /^\d+$/, code: 'digits', message: 'Use digits only' };
 
+/** The form's switch that clears a saved secret, as an empty box keeps it. */
+export const removalOf = (name: string) => `remove-${name}`;
+
 function ruleFor({ schema, secret }: Setting): PropertyDecorator {
   if (schema.enum) return OneOf(schema.enum);
   if (schema.type === 'boolean') return Flag();
@@ -45,6 +48,7 @@ export function settingsInput(settings: Setting[], hasSecrets: boolean): InputCl
     ruleFor(setting)(Input.prototype, name);
     if (schema.nullable && !secret) Nullable()(Input.prototype, name);
     else if (schema.optional || (secret && hasSecrets)) Optional()(Input.prototype, name);
+    if (secret) for (const rule of [Flag(), Optional()]) rule(Input.prototype, removalOf(name));
   }
   return Input as InputClass<SettingValues>;
 }
@@ -57,5 +61,5 @@ export function toSave(settings: Setting[], values: SettingValues, stored: Setti
   const kept = settings.filter(
     (setting) => isShown(setting, values) && (values[setting.name] !== '' || stored[setting.name]),
   );
-  return Object.fromEntries(kept.map(({ name }) => [name, values[name]]));
+  return Object.fromEntries(kept.map(({ name }) => [name, values[removalOf(name)] ? null : values[name]]));
 }

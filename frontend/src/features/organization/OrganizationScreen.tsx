@@ -3,7 +3,7 @@ import { RoleGate, Screen } from '@/components/Screen';
 import { Tabs } from '@/components/Tabs';
 import { LineList } from '@/features/calls/LineList';
 import { ChannelList } from '@/features/channels/ChannelList';
-import { AuditTab } from './AuditTab';
+import { AuditTab } from './audit/AuditTab';
 import { useT } from './i18n';
 import { PeopleTab } from './PeopleTab';
 import { SettingsTab } from './SettingsTab';

@@ -3,7 +3,8 @@ import { api } from '@/api/client';
 import { showDone } from '@/api/errors';
 import { refresh } from '@/api/queries';
 import { useMe } from '@/api/session';
-import { SelectField, Submit, TextField, ToggleField } from '@/components/form/Fields';
+import { SelectField, TextField, ToggleField } from '@/components/form/Fields';
+import { SaveSettings } from '@/components/form/SaveSettings';
 import { editedFields, useForm } from '@/components/form/useForm';
 import { Card, Fact } from '@/components/Layout';
 import { useLanguage } from '@/i18n';
@@ -41,7 +42,7 @@ export function SettingsTab() {
       />
       <ToggleField form={form} name="imEnabled" label={t('imForAll')} hint={t('imHint')} />
       <ToggleField form={form} name="voiceEnabled" label={t('voiceForAll')} />
-      <Submit form={form} />
+      <SaveSettings form={form} name="organization" />
     </Card>
   );
 }

@@ -3,7 +3,8 @@ import type { HangupSmsConfig, SmsTemplate } from '@contact-center/contract/sms'
 import { api } from '@/api/client';
 import { showDone } from '@/api/errors';
 import { setRecord, useRecord, useWholeList } from '@/api/queries';
-import { FormFailure, SelectField, Submit, TextField, ToggleField } from '@/components/form/Fields';
+import { SelectField, TextField, ToggleField } from '@/components/form/Fields';
+import { SaveSettings } from '@/components/form/SaveSettings';
 import { useForm } from '@/components/form/useForm';
 import { Card } from '@/components/Layout';
 import { Pending } from '@/components/States';
@@ -47,19 +48,18 @@ function AfterHangupForm({ config }: { config: HangupSmsConfig }) {
         label={t('dailyCap')}
         hint={t('dailyCapHint')}
       />
-      <FormFailure form={form} />
-      <Submit form={form} />
+      <SaveSettings form={form} name="after-hangup" />
     </Card>
   );
 }
 
 export function AfterHangupTab() {
-  const config = useRecord<HangupSmsConfig>(PATH);
+  const config = useRecord<HangupSmsConfig>(PATH, undefined, { cache: false });
   return (
     <ScrollingTab>
       <SimulatedNotice />
       {config.data ? (
-        <AfterHangupForm key={JSON.stringify(config.data)} config={config.data} />
+        <AfterHangupForm config={config.data} />
       ) : (
         <Pending query={config} />
       )}

@@ -1,4 +1,4 @@
-import type { Line } from '@contact-center/contract/calls';
+import { mayUseLine, type Line } from '@contact-center/contract/calls';
 import { useWholeList } from '@/api/queries';
 import { useMe } from '@/api/session';
 import { t } from '../i18n';
@@ -8,9 +8,7 @@ export const useLines = () => useWholeList<Line>('/lines');
 /** The active lines that the user may call from; undefined until they are known. */
 export function useOwnLines(): Line[] | undefined {
   const { id } = useMe();
-  return useLines().items?.filter(
-    ({ active, employeeIds }) => active && (employeeIds.length === 0 || employeeIds.includes(id)),
-  );
+  return useLines().items?.filter((line) => line.active && mayUseLine(line, id));
 }
 
 export const lineOptions = (lines: Line[]) =>

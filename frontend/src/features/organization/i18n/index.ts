@@ -51,13 +51,6 @@ const en = {
   reject: 'Reject',
   reason: 'Reason',
   reasonHint: 'Needed to reject. They will see it.',
-  nothingLogged: 'Nothing has been logged yet',
-  signed_in: '{{name}} signed in',
-  added: '{{name}} added',
-  changed: '{{name}} changed',
-  deleted: '{{name}} deleted',
-  exported: '{{name}} exported',
-  erased: '{{name}} erased',
 };
 
 export const { useT } = defineTexts('organization', en, {
@@ -110,11 +103,4 @@ export const { useT } = defineTexts('organization', en, {
   reject: '驳回',
   reason: '原因',
   reasonHint: '驳回时必填，对方可见。',
-  nothingLogged: '暂无记录',
-  signed_in: '{{name}}登录',
-  added: '{{name}}添加了',
-  changed: '{{name}}修改了',
-  deleted: '{{name}}删除了',
-  exported: '{{name}}导出了',
-  erased: '{{name}}清除了',
 });

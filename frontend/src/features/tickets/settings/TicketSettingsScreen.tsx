@@ -9,7 +9,8 @@ import { showDone } from '@/api/errors';
 import { setRecord, useRecord } from '@/api/queries';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { Submit, TextField, ToggleField } from '@/components/form/Fields';
+import { TextField, ToggleField } from '@/components/form/Fields';
+import { SaveSettings } from '@/components/form/SaveSettings';
 import { useForm } from '@/components/form/useForm';
 import { Card, Row, Section } from '@/components/Layout';
 import { RowCard } from '@/components/RowCard';
@@ -94,7 +95,7 @@ function GeneralForm({ settings }: { settings: TicketSettings }) {
     <Card>
       <TextField form={form} name="autoCloseDays" kind="number" label={t('autoCloseDays')} />
       <ToggleField form={form} name="acknowledge" label={t('acknowledge')} />
-      <Submit form={form} />
+      <SaveSettings form={form} name="tickets" />
     </Card>
   );
 }
