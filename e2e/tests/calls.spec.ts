@@ -99,6 +99,7 @@ test("acceptance check 10: the monitor's tile follows an agent who answers", asy
 
   await expect(tile).toContainText('On a call');
   await expect(tile).toContainText('1 call today');
+  await expect(monitor.getByTestId('status-totals')).toContainText('On a call 1');
   await checkScreen(monitor, 'monitor');
   await page.goto('/monitor');
   await expect(page.getByText('Your role cannot open this page')).toBeVisible();

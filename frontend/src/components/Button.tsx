@@ -36,6 +36,8 @@ export function Button({
     <PaperButton
       mode={fill ? 'contained' : 'text'}
       buttonColor={fill && colors[fill]}
+      // Paper would tint a hovered button with its ink, which leaves red on pink too faint.
+      rippleColor={kind === 'danger' ? colors.surface : undefined}
       textColor={colors[ink]}
       icon={icon && (() => <Icon icon={icon} size={18} tone={disabled || busy ? 'muted' : ink} />)}
       disabled={disabled || busy}

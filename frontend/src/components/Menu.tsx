@@ -1,8 +1,9 @@
+import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState } from 'react';
 import { useCommonT } from '@/i18n/common';
 import { IconButton } from './Button';
-import type { IconShape } from './Icon';
+import { Icon, type IconShape } from './Icon';
 import { Column } from './Layout';
 import { LinkRow } from './RowCard';
 import { Sheet } from './Sheet';
@@ -12,6 +13,8 @@ export interface MenuItem {
   hint?: string;
   icon?: IconShape;
   danger?: boolean;
+  /** Ticks the present value, in a menu of values. */
+  current?: boolean;
   onPress: () => void;
 }
 
@@ -36,7 +39,7 @@ export function MenuSheet({
       <Column gap="none">
         {items.map(
           (item, index) =>
-            item && <LinkRow key={index} {...item} trailing={null} onPress={() => choose(item)} />,
+            item && <LinkRow key={index} {...item} trailing={item.current ? <Icon icon={Check} size={18} /> : null} onPress={() => choose(item)} />,
         )}
       </Column>
     </Sheet>

@@ -122,6 +122,6 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: space.md,
     minHeight: TOUCH_TARGET + 4,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
 }));

@@ -7,7 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { useMe } from '@/api/session';
 import { useCommonT } from '@/i18n/common';
 import { AboveKeyboard } from '@/platform/Root';
-import { makeStyles, radius, space, usePagePadding } from '@/theme';
+import { makeStyles, radius, space, useIsWide, usePagePadding } from '@/theme';
 import { Button, IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Empty } from './States';
@@ -21,15 +21,18 @@ interface HeaderProps {
   subtitle?: string;
   /** Shows a back button, which leads here if there is no history. */
   back?: Href;
+  /** A screen of the top bar needs no back button while that bar shows. */
+  inTopBar?: boolean;
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, back, actions }: HeaderProps) {
+export function Header({ title, subtitle, back, inTopBar, actions }: HeaderProps) {
+  const isWide = useIsWide();
   const t = useCommonT();
   const styles = useStyles();
   return (
     <Row gap="xs" style={styles.header}>
-      {back ? (
+      {back && !(inTopBar && isWide) ? (
         <IconButton
           icon={ArrowLeft}
           label={t('back')}

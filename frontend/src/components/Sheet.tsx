@@ -18,12 +18,14 @@ export interface SheetProps {
   footer?: ReactNode;
 }
 
+export const useIsDialog = () => useWindowDimensions().width >= 720;
+
 /** A bottom sheet on a phone and a dialog on a wide screen. It shows while it is mounted. */
 export function Sheet({ title, onClose, footer, children }: PropsWithChildren<SheetProps>) {
   const t = useCommonT();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isDialog = useWindowDimensions().width >= 720;
+  const isDialog = useIsDialog();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <AboveKeyboard>

@@ -6,7 +6,7 @@ import { TimeInput } from '@/platform/TimeInput';
 import { Button, IconButton } from '../Button';
 import { Confirm } from '../Confirm';
 import { Column, Row } from '../Layout';
-import { Sheet } from '../Sheet';
+import { Sheet, useIsDialog } from '../Sheet';
 import { Notice } from '../States';
 import {
   Input,
@@ -182,6 +182,7 @@ export function FormSheet<Values extends object>(props: PropsWithChildren<FormSh
   const { form, title, submitLabel, actions, onClose, children } = props;
   const t = useCommonT();
   const { isDirty } = useFormState({ control: form.control });
+  const isDialog = useIsDialog();
   const [isAsking, setAsking] = useState(false);
   const footer = (
     <>
@@ -191,6 +192,7 @@ export function FormSheet<Values extends object>(props: PropsWithChildren<FormSh
         label={submitLabel ?? t('save')}
         busy={form.busy}
         onPress={form.submit}
+        style={isDialog ? undefined : { flexGrow: 1 }}
       />
     </>
   );

@@ -1,10 +1,12 @@
 import { Picker } from '@react-native-picker/picker';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { useCommonT } from '@/i18n/common';
-import { useColors } from '@/theme';
+import { space, useColors } from '@/theme';
 import { Button } from '../Button';
 import { ToggleChip } from '../Chip';
+import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
@@ -49,14 +51,28 @@ export function Select<Value>({
       }}
       dropdownIconColor={colors.muted}
       itemStyle={{ color: colors.text }}
-      style={Platform.OS !== 'ios' && [box, styles.text]}
+      style={Platform.OS !== 'ios' && [box, styles.text, Platform.OS === 'web' && own.bare]}
     >
       {[...(chosen ? [] : [{ value: '', label: t('choose') }]), ...options].map((option) => (
         <Picker.Item key={String(option.value)} value={String(option.value)} label={option.label} />
       ))}
     </Picker>
   );
-  if (Platform.OS !== 'ios') return <Labelled {...labels}>{picker}</Labelled>;
+  const arrow = (
+    <View style={own.arrow}>
+      <Icon icon={ChevronDown} size={18} tone="muted" />
+    </View>
+  );
+  if (Platform.OS !== 'ios') {
+    return (
+      <Labelled {...labels}>
+        <View>
+          {picker}
+          {Platform.OS === 'web' && arrow}
+        </View>
+      </Labelled>
+    );
+  }
 
   // On iOS the picker is a tall wheel, so it opens in a sheet.
   const close = () => setOpen(false);
@@ -67,9 +83,10 @@ export function Select<Value>({
         aria-valuetext={chosen?.label}
         disabled={disabled}
         onPress={() => setOpen(true)}
-        style={[box, { padding: 12 }]}
+        style={[box, { padding: space.md, paddingRight: ARROW_ROOM }]}
       >
         <Text>{chosen?.label ?? t('choose')}</Text>
+        {arrow}
       </Touchable>
       {isOpen && (
         <Sheet
@@ -83,6 +100,14 @@ export function Select<Value>({
     </Labelled>
   );
 }
+
+const ARROW_ROOM = 40;
+
+const own = StyleSheet.create({
+  // A browser draws its own arrow hard against the border.
+  bare: { appearance: 'none', paddingRight: ARROW_ROOM, textOverflow: 'ellipsis' } as TextStyle,
+  arrow: { position: 'absolute', top: 0, bottom: 0, right: space.md, justifyContent: 'center', pointerEvents: 'none' },
+});
 
 export interface MultiSelectProps<Value> extends LabelProps {
   options: readonly Option<Value>[];

@@ -151,6 +151,7 @@ export function AutomationScreen() {
   const Editor = isRules ? RuleEditor : MacroEditor;
   const add = (
     <IconButton
+      kind="primary"
       icon={Plus}
       label={t(isRules ? 'addRule' : 'addMacro')}
       onPress={() => setEditing({})}

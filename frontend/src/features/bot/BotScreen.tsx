@@ -50,7 +50,7 @@ function Bot() {
     </>
   );
   return (
-    <Screen title={t('title')} back="/me" scroll={false} actions={actions}>
+    <Screen title={t('title')} back="/me" inTopBar scroll={false} actions={actions}>
       <Tabs
         tabs={TABS.map((value) => ({
           value,

@@ -9,7 +9,7 @@ import { Chip } from '@/components/Chip';
 import { FormSheet, MultiSelectField } from '@/components/form/Fields';
 import { useForm } from '@/components/form/useForm';
 import { Section } from '@/components/Layout';
-import { LinkRow, RowCard } from '@/components/RowCard';
+import { RowCard } from '@/components/RowCard';
 import { Pending } from '@/components/States';
 import { Text } from '@/components/Text';
 import { useLanguage } from '@/i18n';
@@ -26,6 +26,8 @@ export function LineList() {
   const lines = useLines();
   const { data: settings } = useRecord<CallSettings>('/call-settings');
   const [open, setOpen] = useState<Line | 'new' | 'countries'>();
+  const countries = countryOptions(useLanguage());
+  const nameOf = (code: string) => countries.find(({ value }) => value === code)?.label ?? code;
   const close = () => setOpen(undefined);
   const stateOf = (line: Line) =>
     !line.active ? (
@@ -50,9 +52,9 @@ export function LineList() {
         />
       ))}
       {settings && (
-        <LinkRow
-          label={t('countries')}
-          hint={[country, ...settings.dialCountries].join(', ')}
+        <RowCard
+          title={t('countries')}
+          subtitle={[country, ...settings.dialCountries].map(nameOf).join(' · ')}
           onPress={() => setOpen('countries')}
         />
       )}

@@ -48,7 +48,7 @@ function ChannelRow({ channel }: { channel: Channel }) {
   const department = useDepartments().find(({ id }) => id === channel.departmentId);
   const time = channel.health?.lastMessageAt;
   const facts = [
-    typeName,
+    typeName !== channel.name && typeName,
     department?.name,
     time && t('lastMessageAt', { time: formatTime(time) }),
   ];

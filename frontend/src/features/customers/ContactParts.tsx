@@ -11,6 +11,7 @@ import type { Form } from '@/components/form/useForm';
 import { Card, Fact, Row } from '@/components/Layout';
 import { RowCard } from '@/components/RowCard';
 import { formatDate } from '@/i18n/time';
+import { space } from '@/theme';
 import { useT } from './i18n';
 
 export const contactLine = ({ company, email, phone }: Contact) =>
@@ -78,9 +79,9 @@ export function ContactFacts({ contact, children }: PropsWithChildren<{ contact:
   ];
   return (
     <Card>
-      <Row wrap gap="lg" align="flex-start">
+      <Row wrap gap="none" align="flex-start" style={{ rowGap: space.lg }}>
         {facts.map((fact, index) => (
-          <View key={index} style={{ minWidth: 140, maxWidth: '100%', width: '30%', flexGrow: 1 }}>
+          <View key={index} style={{ width: '33.3%', minWidth: 160, paddingRight: space.sm }}>
             {fact}
           </View>
         ))}

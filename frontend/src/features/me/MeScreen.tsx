@@ -7,6 +7,7 @@ import { chooseLanguage, endSession, useMe } from '@/api/session';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Select } from '@/components/form/Select';
+import type { IconShape } from '@/components/Icon';
 import { Card, Column, Row } from '@/components/Layout';
 import { LinkRow } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
@@ -15,7 +16,7 @@ import { DefaultLine } from '@/features/calls/DefaultLine';
 import { useDestinations } from '@/features/navigation/destinations';
 import { LANGUAGES, useLanguage, type Language } from '@/i18n';
 import { useCommonT } from '@/i18n/common';
-import { space } from '@/theme';
+import { space, useIsWide } from '@/theme';
 import { useT } from './i18n';
 import { VerificationCard } from './VerificationCard';
 
@@ -24,11 +25,33 @@ const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, label]) => ({
   label,
 }));
 
+interface LinksProps {
+  title: string;
+  links: { path: string; label: string; icon: IconShape }[];
+}
+
+function Links({ title, links }: LinksProps) {
+  if (links.length === 0) return null;
+  return (
+    <Column gap="sm">
+      <Text variant="overline">{title}</Text>
+      <Card role="navigation" aria-label={title} gap="none" style={{ paddingVertical: space.xs }}>
+        {links.map(({ path, label, icon }) => (
+          <LinkRow key={path} label={label} icon={icon} onPress={() => router.push(path)} />
+        ))}
+      </Card>
+    </Column>
+  );
+}
+
 export function MeScreen() {
   const t = useT();
   const common = useCommonT();
   const me = useMe();
-  const destinations = useDestinations('top', 'me');
+  const isWide = useIsWide();
+  const tools = useDestinations('top');
+  const others = useDestinations('me');
+  const security = { path: '/security', label: t('security'), icon: KeyRound };
   // Offline, the token is dropped here and expires on the server by itself.
   const signOut = useAction(() => api.post('/auth/sign-out').then(endSession, endSession));
   return (
@@ -44,12 +67,9 @@ export function MeScreen() {
         </Row>
       </Card>
       <VerificationCard />
-      <Card role="navigation" gap="none" style={{ paddingVertical: space.xs }}>
-        {destinations.map(({ path, label, icon }) => (
-          <LinkRow key={path} label={label} icon={icon} onPress={() => router.push(path)} />
-        ))}
-        <LinkRow label={t('security')} icon={KeyRound} onPress={() => router.push('/security')} />
-      </Card>
+      {!isWide && <Links title={t('tools')} links={tools} />}
+      <Links title={t('mine')} links={[...others.filter(({ role }) => !role), security]} />
+      <Links title={t('administration')} links={others.filter(({ role }) => role)} />
       <Card>
         <DefaultLine />
         <Select

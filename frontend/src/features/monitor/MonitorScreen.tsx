@@ -1,4 +1,5 @@
 import type { MonitorTile } from '@contact-center/contract/calls';
+import { AGENT_STATUSES } from '@contact-center/contract/organization';
 import { memo, useState } from 'react';
 import { asOptions, useDepartments } from '@/api/directory';
 import { Avatar } from '@/components/Avatar';
@@ -35,7 +36,7 @@ function Grid() {
     (tile) => !departmentId || tile.departmentId === departmentId,
   );
   return (
-    <Screen title={t('monitor')} back={isWide ? undefined : '/me'} wide>
+    <Screen title={t('monitor')} back="/me" inTopBar wide>
       <Column style={{ maxWidth: 360 }}>
         <Select
           label={t('department')}
@@ -46,12 +47,26 @@ function Grid() {
       </Column>
       {!tiles && <Pending query={grid} />}
       {tiles?.length === 0 && <Empty title={t('nobody')} hint={t('nobodyHint')} />}
-      <Row wrap align="stretch">
+      {tiles && <Totals tiles={tiles} />}
+      <Row wrap align="stretch" justify={isWide ? undefined : 'space-between'}>
         {tiles?.map((tile) => (
-          <Tile key={tile.employeeId} tile={tile} width={isWide ? 236 : '48%'} />
+          <Tile key={tile.employeeId} tile={tile} width={isWide ? 236 : '48.5%'} />
         ))}
       </Row>
     </Screen>
+  );
+}
+
+/** How many agents have each status. */
+function Totals({ tiles }: { tiles: MonitorTile[] }) {
+  const statusName = useRoutingT();
+  return (
+    <Row wrap gap="xs" testID="status-totals">
+      {AGENT_STATUSES.map((status) => {
+        const count = tiles.filter((tile) => tile.status === status).length;
+        return count > 0 && <Chip key={status} {...STATUS_LOOKS[status]} label={`${statusName(status)} ${count}`} />;
+      })}
+    </Row>
   );
 }
 
@@ -69,7 +84,7 @@ const Tile = memo(function Tile({
     <Card role="group" aria-label={tile.name} gap="sm" style={{ width, padding: space.md }}>
       <Row>
         <Avatar name={tile.name} size={32} />
-        <Text variant="name" numberOfLines={2}>
+        <Text variant="name" grow numberOfLines={2}>
           {tile.name}
         </Text>
       </Row>

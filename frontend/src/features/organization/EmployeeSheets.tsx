@@ -38,7 +38,7 @@ export function InviteSheet({
   return (
     <FormSheet form={form} title={t('inviteEmployee')} submitLabel={t('invite')} onClose={onClose}>
       <Text variant="small">{t('inviteHint', { code: useMe().organization.code })}</Text>
-      <TextField form={form} name="name" label={t('name')} />
+      <TextField form={form} name="name" label={t('personName')} />
       <TextField form={form} name="email" kind="email" autoComplete="off" label={t('email')} />
       <SelectField form={form} name="departmentId" label={t('department')} options={departments} />
     </FormSheet>
@@ -71,7 +71,7 @@ export function EmployeeEditor({ employee, onClose }: { employee: Employee; onCl
   );
   return (
     <FormSheet form={form} title={name} actions={action} onClose={onClose}>
-      <TextField form={form} name="name" label={t('name')} hint={employee.email} />
+      <TextField form={form} name="name" label={t('personName')} hint={employee.email} />
       <SelectField form={form} name="role" label={t('role')} options={roles} />
       <SelectField form={form} name="departmentId" label={t('department')} options={departments} />
       <ToggleField form={form} name="imEnabled" label={t('im')} hint={t('imHint')} />

@@ -16,7 +16,7 @@ export function OrganizationScreen() {
   const tab = TABS.find((one) => one === params.tab) ?? 'people';
   return (
     <RoleGate atLeast="admin">
-      <Screen title={t('organization')} back="/me" scroll={tab !== 'audit'}>
+      <Screen title={t('organization')} back="/me" inTopBar scroll={tab !== 'audit'}>
         <Tabs
           tabs={TABS.map((value) => ({ value, label: t(value) }))}
           value={tab}

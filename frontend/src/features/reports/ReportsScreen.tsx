@@ -71,7 +71,7 @@ function Report() {
       wide
       title={t('reports')}
       subtitle={report && `${formatDate(from)} – ${formatDate(to)}`}
-      back="/me"
+      back="/me" inTopBar
     >
       <Tabs
         tabs={SUBJECTS.map((value) => ({ value, label: t(value) }))}

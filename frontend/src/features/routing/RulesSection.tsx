@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FormSheet, TextField, ToggleField } from '@/components/form/Fields';
 import { useForm } from '@/components/form/useForm';
 import { Divider } from '@/components/Layout';
+import { formatDuration } from '@/i18n/time';
 import { useT } from './i18n';
 import { Line, saveRouting, SettingsSection } from './SettingsSection';
 
@@ -64,7 +65,7 @@ export function RulesSection({ settings }: { settings: RoutingSettings }) {
   const t = useT();
   const [isEditing, setEditing] = useState(false);
   const { departmentId, ownRules, rules } = settings;
-  const minutes = (count?: number | null) => (count ? t('minutes', { count }) : t('never'));
+  const minutes = (count?: number | null) => (count ? formatDuration(count * 60_000) : t('never'));
   return (
     <SettingsSection
       part="rules"

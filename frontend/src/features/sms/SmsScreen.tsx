@@ -21,7 +21,7 @@ export function SmsScreen() {
   // Held here, so that a look at another tab loses nothing.
   const draft = useBatchDraft();
   return (
-    <Screen title={t('title')} back="/me" scroll={false}>
+    <Screen title={t('title')} back="/me" inTopBar scroll={false}>
       <Column grow>
         <Tabs
           tabs={tabs.map((value) => ({ value, label: t(value) }))}

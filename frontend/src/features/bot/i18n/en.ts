@@ -70,7 +70,7 @@ export const en = {
   channelsHint: 'Where the bot answers first.',
   days: '{{count}} days',
   rate: '{{rate}} used or edited',
-  rateHint: 'Of the replies sent while suggestions were on offer. What agents take moves up.',
+  rateHint: 'Counts the replies sent while suggestions were on offer. Those that agents use rank higher.',
   noRate: 'No suggestions were offered in this period',
   used: 'Sent as it was',
   edited: 'Edited, then sent',

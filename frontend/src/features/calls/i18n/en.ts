@@ -79,6 +79,6 @@ export const en = {
   trunkPassword: 'Password',
   passwordKept: 'Leave it empty to keep the stored one.',
   countries: 'Countries that may be dialled',
-  countriesHint: 'Besides {{country}}.',
+  countriesHint: 'Besides {{country}}, allow calls to',
   defaultLine: 'Default line',
 };

@@ -81,6 +81,6 @@ export const { useT, t } = defineTexts('calls', en, {
   trunkPassword: '密码',
   passwordKept: '留空则保留已保存的密码。',
   countries: '允许拨打的国家和地区',
-  countriesHint: '{{country}}之外。',
+  countriesHint: '除{{country}}外，还允许拨打：',
   defaultLine: '默认线路',
 });

@@ -82,7 +82,7 @@ export const { useT } = defineTexts('customers', en, {
   exportData: '导出该客户的数据',
   erase: '清除',
   eraseCustomer: '清除此客户',
-  eraseTitle: '清除{{name}}？',
+  eraseTitle: '清除“{{name}}”？',
   eraseHint: '其资料、会话、工单、通话、消息和文件，以及建议回复从中学到的内容，都将永久删除。',
   erased: '客户已清除',
 });

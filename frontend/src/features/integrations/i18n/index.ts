@@ -24,7 +24,7 @@ export const { useT } = defineTexts('integrations', en, {
   eventsHint: '不选择事件时，仅由规则调用。',
   enabled: '启用',
   off: '已停用',
-  actionsFor: '{{name}}的操作',
+  actionsFor: '“{{name}}”的操作',
   ping: '发送测试',
   pinged: '接收方已收到测试',
   renew: '更换签名密钥',

@@ -41,7 +41,7 @@ export const { useT } = defineTexts('leads', en, {
   source: '来源',
   noSource: '无来源',
   stage: '阶段',
-  new: '新建',
+  new: '新线索',
   contacted: '已联系',
   qualified: '已确认',
   converted: '已转化',

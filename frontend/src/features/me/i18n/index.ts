@@ -2,6 +2,9 @@ import { defineTexts } from '@/i18n';
 
 const en = {
   me: 'Me',
+  tools: 'Tools',
+  mine: 'My settings',
+  administration: 'Administration',
   language: 'Language',
   signOut: 'Sign out',
   verification: 'Verification',
@@ -32,6 +35,9 @@ const en = {
 
 export const { useT } = defineTexts('me', en, {
   me: '我的',
+  tools: '工具',
+  mine: '个人设置',
+  administration: '管理',
   language: '语言',
   signOut: '退出登录',
   verification: '实名认证',

@@ -40,7 +40,6 @@ export const en = {
   longWaitMinutes: 'Alert supervisors to a wait of',
   botIdleMinutes: 'Close an idle bot conversation after',
   inMinutes: '{{label}} (minutes)',
-  minutes: '{{count}} min',
   never: 'Never',
   on: 'On',
   off: 'Off',

@@ -55,10 +55,12 @@ export function QuickChanges({ ticket }: { ticket: Ticket }) {
     })),
     priority: priorities.map(({ value, label }) => ({
       label,
+      current: value === ticket.priority,
       onPress: () => run({ priority: value }),
     })),
     assigneeId: assignees.map(({ value, label }) => ({
       label,
+      current: value === ticket.assigneeId,
       onPress: () => run({ assigneeId: value }),
     })),
   };
