@@ -49,7 +49,10 @@ test('an employee is edited, disabled and enabled @phone', async ({ company, ope
   await expect(bruno).toContainText('IM on');
 });
 
-test('edits to the settings outlast leaving, are saved, and are logged in words @desktop', async ({ company, open }) => {
+test('edits to the settings outlast leaving, are saved, and are logged in words @desktop', async ({
+  company,
+  open,
+}) => {
   const page = await open(company.admin, '/organization?tab=settings');
   const name = page.getByLabel('Company name');
   await name.fill('Mistake');
@@ -122,7 +125,9 @@ test('the audit log has words for every route that it records @desktop', async (
   const isRecorded = (path: string) =>
     path.endsWith('export') ||
     (!/\/(test|try|preview|simulat)/.test(path) &&
-      Object.entries(paths[path]).some(([method, route]) => method !== 'get' && route['x-access'] === 'admin'));
+      Object.entries(paths[path]).some(
+        ([method, route]) => method !== 'get' && route['x-access'] === 'admin',
+      ));
   const subjects = Object.keys(paths)
     .filter(isRecorded)
     .map((path) => path.slice('/api'.length).replace('{id}', crypto.randomUUID()));

@@ -39,7 +39,14 @@ export function MenuSheet({
       <Column gap="none">
         {items.map(
           (item, index) =>
-            item && <LinkRow key={index} {...item} trailing={item.current ? <Icon icon={Check} size={18} /> : null} onPress={() => choose(item)} />,
+            item && (
+              <LinkRow
+                key={index}
+                {...item}
+                trailing={item.current ? <Icon icon={Check} size={18} /> : null}
+                onPress={() => choose(item)}
+              />
+            ),
         )}
       </Column>
     </Sheet>

@@ -36,7 +36,12 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
             isDialog && styles.centred,
           ]}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, styles.outside]}
+          />
           <View style={[styles.sheet, isDialog ? styles.dialog : { paddingBottom: insets.bottom }]}>
             <Row style={styles.header}>
               <Text variant="heading" grow>
@@ -66,6 +71,8 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
 
 const useStyles = makeStyles((colors) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  // A browser focuses it first, and would frame the whole window.
+  outside: { outlineStyle: 'solid', outlineWidth: 0 },
   centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xl },
   sheet: {
     flexShrink: 1,

@@ -19,7 +19,13 @@ function textOfEdits(values: object, from: object = {}): string {
  * Ends a form that is part of a page. A tab, a swipe or the browser can take the user away at any
  * moment, so edits are kept on the device until they are saved or discarded.
  */
-export function SaveSettings<Values extends object>({ form, name }: { form: Form<Values>; name: string }) {
+export function SaveSettings<Values extends object>({
+  form,
+  name,
+}: {
+  form: Form<Values>;
+  name: string;
+}) {
   const t = useCommonT();
   const key = `settings:${name}`;
   const kept = useDraft(key).text;
@@ -30,14 +36,16 @@ export function SaveSettings<Values extends object>({ form, name }: { form: Form
     if (!kept) return;
     const edits = JSON.parse(kept) as Values;
     if (!textOfEdits(edits, defaultValues)) changeDraft(key, { text: '' });
-    else if (textOfEdits(edits, getValues())) reset({ ...getValues(), ...edits }, { keepDefaultValues: true });
+    else if (textOfEdits(edits, getValues()))
+      reset({ ...getValues(), ...edits }, { keepDefaultValues: true });
   }, [kept, key, defaultValues, getValues, reset]);
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values, name: field }) => field && changeDraft(key, { text: textOfEdits(values, defaultValues) }),
+        callback: ({ values, name: field }) =>
+          field && changeDraft(key, { text: textOfEdits(values, defaultValues) }),
       }),
     [subscribe, defaultValues, key],
   );
@@ -53,7 +61,10 @@ export function SaveSettings<Values extends object>({ form, name }: { form: Form
   return (
     <>
       {isDirty && (
-        <Notice text={t('unsaved')} action={<Button kind="plain" label={t('discard')} onPress={discard} />} />
+        <Notice
+          text={t('unsaved')}
+          action={<Button kind="plain" label={t('discard')} onPress={discard} />}
+        />
       )}
       <Submit form={form} />
     </>

@@ -106,7 +106,14 @@ const ARROW_ROOM = 40;
 const own = StyleSheet.create({
   // A browser draws its own arrow hard against the border.
   bare: { appearance: 'none', paddingRight: ARROW_ROOM, textOverflow: 'ellipsis' } as TextStyle,
-  arrow: { position: 'absolute', top: 0, bottom: 0, right: space.md, justifyContent: 'center', pointerEvents: 'none' },
+  arrow: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: space.md,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });
 
 export interface MultiSelectProps<Value> extends LabelProps {

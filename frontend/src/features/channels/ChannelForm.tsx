@@ -43,7 +43,7 @@ function keyboardFor({ schema, secret }: Setting) {
 function SettingField({ form, setting, isSaved }: SettingFieldProps) {
   const t = useT();
   const word = useWording();
-  const { name, schema, choices, secret, when } = setting;
+  const { name, schema, choices, when } = setting;
   const label = word(setting.label);
   const field = { form, name, label, hint: setting.hint && word(setting.hint) };
   const isRemoved = useWatch({ control: form.control, name: removalOf(name) });
@@ -57,13 +57,19 @@ function SettingField({ form, setting, isSaved }: SettingFieldProps) {
     return <SelectField {...field} options={options} />;
   }
   return (
-    <>{!isRemoved && <TextField
-      {...field}
-      label={schema.optional && !when ? t('optional', { label }) : label}
-      kind={keyboardFor(setting)}
-      placeholder={isSaved ? t('keepSecret') : undefined}
-    />}
-    {isSaved && schema.nullable && <ToggleField form={form} name={removalOf(name)} label={t('removeSecret', { label })} />}</>
+    <>
+      {!isRemoved && (
+        <TextField
+          {...field}
+          label={schema.optional && !when ? t('optional', { label }) : label}
+          kind={keyboardFor(setting)}
+          placeholder={isSaved ? t('keepSecret') : undefined}
+        />
+      )}
+      {isSaved && schema.nullable && (
+        <ToggleField form={form} name={removalOf(name)} label={t('removeSecret', { label })} />
+      )}
+    </>
   );
 }
 
@@ -116,7 +122,11 @@ export function ChannelForm({ guide, channel, onClose }: ChannelFormProps) {
       {settings
         .filter((setting) => isShown(setting, values))
         .map((setting) => (
-          <SettingField key={setting.name} {...{ form, setting }} isSaved={channel?.savedSecrets.includes(setting.name) ?? false} />
+          <SettingField
+            key={setting.name}
+            {...{ form, setting }}
+            isSaved={channel?.savedSecrets.includes(setting.name) ?? false}
+          />
         ))}
     </FormSheet>
   );

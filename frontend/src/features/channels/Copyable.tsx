@@ -18,7 +18,11 @@ export function Copyable({ label, value }: { label: string; value: string }) {
     <Column gap="xs">
       <Text variant="overline">{label}</Text>
       <Row gap="none" align="flex-start" style={styles.box}>
-        <Text variant="small" tone="text" grow selectable style={styles.code}>{value}</Text>
+        <Column grow>
+          <Text variant="small" tone="text" selectable style={styles.code}>
+            {value}
+          </Text>
+        </Column>
         <IconButton icon={Copy} label={t('copyValue', { label })} onPress={copy} />
       </Row>
     </Column>

@@ -61,5 +61,7 @@ export function toSave(settings: Setting[], values: SettingValues, stored: Setti
   const kept = settings.filter(
     (setting) => isShown(setting, values) && (values[setting.name] !== '' || stored[setting.name]),
   );
-  return Object.fromEntries(kept.map(({ name }) => [name, values[removalOf(name)] ? null : values[name]]));
+  return Object.fromEntries(
+    kept.map(({ name }) => [name, values[removalOf(name)] ? null : values[name]]),
+  );
 }

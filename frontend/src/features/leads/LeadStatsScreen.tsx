@@ -25,13 +25,16 @@ function Figures({ stats: { conversionRate, total, byStage, bySource } }: { stat
       </Card>
       <Section title={t('byStage')}>
         <Card>
-          <Bars full={total} bars={LEAD_STAGES.map((stage) => ({ label: t(stage), value: byStage[stage] }))} />
+          <Bars
+            full={total}
+            bars={LEAD_STAGES.map((stage) => ({ label: t(stage), value: byStage[stage] }))}
+          />
         </Card>
       </Section>
       <Section title={t('bySource')}>
         <Card>
           <Bars
- full={total}
+            full={total}
             bars={bySource.map(({ source, count }) => ({
               label: source || t('noSource'),
               value: count,

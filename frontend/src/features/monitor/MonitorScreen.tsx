@@ -64,7 +64,11 @@ function Totals({ tiles }: { tiles: MonitorTile[] }) {
     <Row wrap gap="xs" testID="status-totals">
       {AGENT_STATUSES.map((status) => {
         const count = tiles.filter((tile) => tile.status === status).length;
-        return count > 0 && <Chip key={status} {...STATUS_LOOKS[status]} label={`${statusName(status)} ${count}`} />;
+        return (
+          count > 0 && (
+            <Chip key={status} {...STATUS_LOOKS[status]} label={`${statusName(status)} ${count}`} />
+          )
+        );
       })}
     </Row>
   );

@@ -71,7 +71,8 @@ function Report() {
       wide
       title={t('reports')}
       subtitle={report && `${formatDate(from)} – ${formatDate(to)}`}
-      back="/me" inTopBar
+      back="/me"
+      inTopBar
     >
       <Tabs
         tabs={SUBJECTS.map((value) => ({ value, label: t(value) }))}

@@ -58,11 +58,7 @@ export function AfterHangupTab() {
   return (
     <ScrollingTab>
       <SimulatedNotice />
-      {config.data ? (
-        <AfterHangupForm config={config.data} />
-      ) : (
-        <Pending query={config} />
-      )}
+      {config.data ? <AfterHangupForm config={config.data} /> : <Pending query={config} />}
     </ScrollingTab>
   );
 }

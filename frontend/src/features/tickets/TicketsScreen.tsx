@@ -11,7 +11,9 @@ export function TicketsScreen() {
   const page = { paddingHorizontal: usePagePadding(), backgroundColor: useColors().page };
   return useIsWide() ? (
     <Panes list={<TicketQueue />}>
-      <Column grow justify="center"><Empty icon={TicketIcon} title={t('pickTicket')} /></Column>
+      <Column grow justify="center">
+        <Empty icon={TicketIcon} title={t('pickTicket')} />
+      </Column>
     </Panes>
   ) : (
     <Column grow style={page}>

@@ -70,7 +70,8 @@ export const en = {
   channelsHint: 'Where the bot answers first.',
   days: '{{count}} days',
   rate: '{{rate}} used or edited',
-  rateHint: 'Counts the replies sent while suggestions were on offer. Those that agents use rank higher.',
+  rateHint:
+    'Counts the replies sent while suggestions were on offer. Those that agents use rank higher.',
   noRate: 'No suggestions were offered in this period',
   used: 'Sent as it was',
   edited: 'Edited, then sent',
