@@ -27,7 +27,7 @@ import { describeField, type FieldSchema, type InputClass } from './field-schema
 import { storableText } from './text';
 
 export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
-export const E164_PATTERN = /^\+[1-9]\d{6,14}$/;
+const E164_PATTERN = /^\+[1-9]\d{6,14}$/;
 export const MAX_INTEGER = 2 ** 31 - 1;
 
 interface ListOptions {

@@ -3,7 +3,7 @@ import type { ValidationError } from 'class-validator';
 import { Validator } from 'class-validator/cjs/validation/Validator';
 import type { InputClass } from './field-schema';
 
-export const MAX_NESTING = 12;
+const MAX_NESTING = 12;
 
 export interface FieldProblem {
   /** Names the rule, so that the app can translate the message. */

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useColors } from '@/theme';
+import { square } from './square';
 import { Text } from './Text';
 
 const initialsOf = (name: string) =>
@@ -15,14 +16,7 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   return (
     <View
       aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 4,
-        backgroundColor,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
+      style={square(size, backgroundColor)}
     >
       <Text
         variant="name"

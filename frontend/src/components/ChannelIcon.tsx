@@ -15,6 +15,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { View } from 'react-native';
 import { defineTexts } from '@/i18n';
 import type { IconShape } from './Icon';
+import { square } from './square';
 
 const brands = {
   whatsapp: 'WhatsApp',
@@ -71,14 +72,7 @@ export function ChannelIcon({ type, size = 36 }: { type: ChannelType; size?: num
     <View
       role="img"
       aria-label={useChannelName()(type)}
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 4,
-        backgroundColor,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
+      style={square(size, backgroundColor)}
     >
       <Shape size={size * 0.55} color="#FFFFFF" strokeWidth={1.75} />
     </View>
