@@ -1,4 +1,4 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: { production: { plugins: ['react-native-paper/babel', './metro/rxjs-imports.js'] } },
 };

@@ -3,7 +3,11 @@ const project = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   testMatch,
-  setupFiles: ['<rootDir>/../scripts/seed-property-tests.js', '<rootDir>/src/testing/setup.ts'],
+  setupFiles: [
+    '<rootDir>/../scripts/seed-property-tests.js',
+    '<rootDir>/src/testing/setup.ts',
+    '<rootDir>/src/testing/without-signed-in-layout.ts',
+  ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^lucide-react-native/icons/(.*)$':

@@ -6,11 +6,15 @@ import { queryClient } from '@/api/queries';
 import { useSession } from '@/api/session';
 import { startApi } from '@/api/start';
 import { Toasts } from '@/components/Toasts';
+import { LazySignedInLayout } from '@/features/navigation/LazySignedInLayout';
 import { LanguageProvider } from '@/i18n';
 import { Root } from '@/platform/Root';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
-const started = startApi();
+// A navigator that mounts after its parent puts its first screen in the address bar for a moment.
+const started = startApi().then(async () => {
+  if (useSession.getState().token) await LazySignedInLayout.preload();
+});
 
 export default function RootLayout() {
   const [isReady, setReady] = useState(false);

@@ -1,1 +1,1 @@
-export { SignedInLayout as default } from '@/features/navigation/SignedInLayout';
+export { LazySignedInLayout as default } from '@/features/navigation/LazySignedInLayout';

@@ -14,10 +14,7 @@ const initialsOf = (name: string) =>
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const backgroundColor = useColors().text;
   return (
-    <View
-      aria-hidden
-      style={square(size, backgroundColor)}
-    >
+    <View aria-hidden style={square(size, backgroundColor)}>
       <Text
         variant="name"
         tone="surface"

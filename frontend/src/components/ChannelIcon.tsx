@@ -69,11 +69,7 @@ const LOOKS: Record<ChannelType, [IconShape, color: string]> = {
 export function ChannelIcon({ type, size = 36 }: { type: ChannelType; size?: number }) {
   const [Shape, backgroundColor] = LOOKS[type];
   return (
-    <View
-      role="img"
-      aria-label={useChannelName()(type)}
-      style={square(size, backgroundColor)}
-    >
+    <View role="img" aria-label={useChannelName()(type)} style={square(size, backgroundColor)}>
       <Shape size={size * 0.55} color="#FFFFFF" strokeWidth={1.75} />
     </View>
   );

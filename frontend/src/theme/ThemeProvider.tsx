@@ -1,9 +1,8 @@
-import { useFonts } from 'expo-font';
 import { useMemo, type PropsWithChildren } from 'react';
-import { Platform, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { configureFonts, ThemeProvider as PaperTheme, useTheme } from 'react-native-paper';
 import { ColorsContext, DARK, font, LIGHT, type Colors } from '.';
-import { FONT_FILES } from './font-files';
+import { useFontsReady } from './fonts';
 
 function paperTheme(colors: Colors) {
   return {
@@ -33,9 +32,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   const colors = useColorScheme() === 'dark' ? DARK : LIGHT;
   // Merged over Paper's own theme: importing that by name would bundle the whole library.
   const theme = useTheme(useMemo(() => paperTheme(colors), [colors]));
-  const [loaded, failure] = useFonts(FONT_FILES);
-  // A browser swaps the fonts in when they come; a phone would keep the wrong ones.
-  if (Platform.OS !== 'web' && !loaded && !failure) return null;
+  if (!useFontsReady()) return null;
   return (
     <ColorsContext value={colors}>
       <PaperTheme theme={theme}>{children}</PaperTheme>

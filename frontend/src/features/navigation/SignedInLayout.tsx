@@ -1,13 +1,14 @@
 import type { Health } from '@contact-center/contract/api';
 import type { Me } from '@contact-center/contract/auth';
 import { Stack } from 'expo-router';
-import { lazy, Suspense, useEffect } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useOnline } from '@/api/online';
 import { refresh, useRecord } from '@/api/queries';
 import { useSession } from '@/api/session';
 import { Text } from '@/components/Text';
+import { whenLoaded } from '@/components/whenLoaded';
 import { NotificationListener } from '@/features/notifications/NotificationListener';
 import { useLiveTickets } from '@/features/tickets/useLiveTickets';
 import { useCommonT } from '@/i18n/common';
@@ -17,13 +18,12 @@ import { makeStyles, space, useIsWide } from '@/theme';
 import { BottomTabs, TopBar } from './Bars';
 import { useT } from './i18n';
 
-const CallLayer = lazy(async () => ({
-  default: (await import('@/features/calls/CallLayer')).CallLayer,
-}));
+// On the web this brings every other screen with it, so they open at once, and offline too.
+const CallLayer = whenLoaded(async () => (await import('@/features/calls/CallLayer')).CallLayer);
 
-const ConversationPreview = lazy(async () => ({
-  default: (await import('@/features/conversation/ConversationPreview')).ConversationPreview,
-}));
+const ConversationPreview = whenLoaded(
+  async () => (await import('@/features/conversation/ConversationPreview')).ConversationPreview,
+);
 
 /** Keeps the signed-in employee, and everything on screen, as the server has it. */
 function useFreshData(): void {
@@ -59,9 +59,7 @@ export function SignedInLayout() {
           {common('offline')}
         </Text>
       )}
-      <Suspense>
-        <CallLayer />
-      </Suspense>
+      <CallLayer />
       <View style={styles.page}>
         <View role="main" style={styles.page}>
           <Stack screenOptions={{ headerShown: false, contentStyle: styles.page }}>
@@ -69,9 +67,7 @@ export function SignedInLayout() {
           </Stack>
         </View>
         {!isWide && <BottomTabs />}
-        <Suspense>
-          <ConversationPreview />
-        </Suspense>
+        <ConversationPreview />
       </View>
       <NotificationListener />
     </SafeAreaView>
