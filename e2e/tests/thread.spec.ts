@@ -59,3 +59,49 @@ test('a thread opens without a jump; a message is copied, audio plays, and a toa
     .toBeGreaterThan(back.y + back.height);
   await checkScreen(page, 'conversation-toast');
 });
+
+test('a conversation is taken from the bot, given back, released, transferred and blocked @desktop', async ({
+  company,
+  open,
+}) => {
+  const [ana, ben] = [
+    await company.hire({ name: 'Ana', role: 'supervisor' }),
+    await company.hire({ name: 'Ben' }),
+  ];
+  const visitor = await company.visitor();
+  const { conversationId: id } = await visitor.say('Where is my order?');
+  await ana.post(`/conversations/${id}/accept`);
+  const page = await open(ana, `/inbox/${id}`);
+  const inbox = inboxOf(page);
+  const confirm = (name: string) =>
+    page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  const says = (text: string) => expect(page.getByRole('log')).toContainText(text);
+
+  await inbox.button('Edit customer').click();
+  await page.getByRole('dialog').getByLabel('Name', { exact: true }).fill('Mei Chen');
+  await confirm('Save');
+  await expect(page.getByRole('heading', { name: 'Mei Chen' })).toBeVisible();
+
+  await inbox.choose('Return to the bot');
+  await expect(inbox.tab('Bot')).toContainText('1');
+  await inbox.button('Take over from the bot').click();
+  await expect(inbox.box).toBeEditable();
+  await inbox.choose('Release to the queue');
+  await expect(inbox.tab('Queue')).toContainText('1');
+  await inbox.choose('Transfer');
+  await page.getByRole('combobox', { name: 'Person' }).selectOption(ben.id);
+  await page.getByLabel('Note for them').fill('You know this order');
+  await confirm('Transfer');
+  await says('Ana transferred this to Ben');
+  await says('You know this order');
+  await inbox.button('Take over').click();
+  await confirm('Take over');
+  await expect(inbox.box).toBeEditable();
+
+  await inbox.choose('Block sender');
+  await confirm('Block sender');
+  await says('Ana blocked this sender');
+  await inbox.choose('Unblock sender');
+  await inbox.button('Reopen').click();
+  await expect(inbox.box).toBeEditable();
+});

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { LocalFile, OutboxItem, OutboxPorts, WriteKind } from './outbox-types';
 
-export const MAX_TRIES = 3;
+const MAX_TRIES = 3;
 
 interface OutboxState {
   items: OutboxItem[];

@@ -1,4 +1,4 @@
-import { http, TIMEOUT_MS } from '@/api/client';
+import { api, http, TIMEOUT_MS } from '@/api/client';
 import { uploadFile } from './upload';
 
 jest.mock('@/platform/file-vault', () => ({ fileVault: { body: async () => 'bytes' } }));
@@ -24,4 +24,9 @@ it('lets a slow upload go on, and gives up on one that falls silent', async () =
   await jest.advanceTimersByTimeAsync(TIMEOUT_MS);
   expect(request.signal.aborted).toBe(true);
   expect(await outcome).toMatchObject({ status: 0, body: { code: 'unreachable' } });
+});
+
+it('gives any other request 15 s in all', async () => {
+  http.defaults.adapter = async (config) => ({ status: 200, data: config.timeout, config }) as any;
+  expect(await api.get('/me')).toBe(15_000);
 });

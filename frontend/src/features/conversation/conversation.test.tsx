@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import { impactAsync } from 'expo-haptics';
+import { openBrowserAsync } from 'expo-web-browser';
 import { setOnline } from '@/api/online';
 import { endSession } from '@/api/session';
 import { InboxScreen } from '@/features/inbox/InboxScreen';
@@ -10,6 +12,8 @@ import { renderApp, withFakeApi } from '@/testing/render-app';
 import { ConversationScreen } from './ConversationScreen';
 
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: {} }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 // FlashList draws what it has measured, and nothing is measured here.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
@@ -173,4 +177,22 @@ it('shows what channels add to messages, where the unread ones start, and who ty
   expect(screen.getByText('Mei is typing…')).toBeTruthy();
   await pass(7000);
   expect(screen.queryByText('Mei is typing…')).toBeNull();
+});
+
+it('opens a link in the browser, signals typing, and refuses a file over 25 MB', async () => {
+  const { emitter } = await launch('/inbox/c1', conversationWith({}), [
+    messageWith(1, { body: 'See shop.example.com/orders' }),
+  ]);
+  fireEvent.press(screen.getByRole('link', { name: 'shop.example.com/orders' }));
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://shop.example.com/orders');
+
+  fireEvent.changeText(screen.getByLabelText('Reply'), 'One moment');
+  expect(emitter.received.at(-1).data).toEqual({ conversationId: 'c1', state: 'replying' });
+
+  const assets = [{ uri: 'file:///film.mp4', name: 'film.mp4', size: 26 * 2 ** 20 }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets } as any);
+  press('Attach');
+  press(/^File/);
+  expect(await screen.findByText('film.mp4 is larger than 25 MB')).toBeTruthy();
+  expect(screen.getByLabelText('Reply').props.value).toBe('One moment');
 });

@@ -6,7 +6,6 @@ import {
 } from '@contact-center/contract/suggestions';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { api } from '@/api/client';
 import { useAction } from '@/api/queries';
 import { Button, IconButton } from '@/components/Button';
@@ -14,6 +13,7 @@ import { MenuSheet } from '@/components/Menu';
 import { Sheet } from '@/components/Sheet';
 import { Notice } from '@/components/States';
 import { Text } from '@/components/Text';
+import { useLanguage } from '@/i18n';
 import { useT } from './i18n';
 
 interface Tool {
@@ -32,7 +32,7 @@ interface WritingToolsProps {
 /** The company's own model. Its text is shown first, and enters the composer only on request. */
 export function WritingTools({ path, draft, onFill }: WritingToolsProps) {
   const t = useT();
-  const language = customerLanguageOf(useTranslation().i18n.language);
+  const language = customerLanguageOf(useLanguage());
   const [isChoosing, setChoosing] = useState(false);
   const [result, setResult] = useState<AssistResult & Tool>();
   const { run, busy } = useAction(

@@ -1,6 +1,5 @@
 import type { Frame, ServerEvents } from '@contact-center/contract/socket';
 import type { SocketHandlers, SocketTransport } from '../connection';
-import { realtime } from '../realtime';
 
 /** Plays the server's end of the socket, in process. */
 export class ScriptedEmitter {
@@ -39,12 +38,4 @@ export class ScriptedEmitter {
   drop(code = 1006): void {
     this.handlers?.onClose(code);
   }
-}
-
-/** Connects the app's socket to a new emitter. End the test with `realtime.stop()`. */
-export function connectScriptedEmitter(): ScriptedEmitter {
-  const emitter = new ScriptedEmitter();
-  realtime.start(emitter.transport, 'scripted');
-  emitter.accept();
-  return emitter;
 }

@@ -38,7 +38,7 @@ export const EMPTY_CACHE: CacheState = {
   gone: {},
 };
 
-export function without<Value>(record: Record<string, Value>, keys: string[]) {
+function without<Value>(record: Record<string, Value>, keys: string[]) {
   const present = keys.filter((key) => key in record);
   if (present.length === 0) return record;
   const rest = { ...record };
