@@ -1,5 +1,5 @@
 import type { Conversation } from '@contact-center/contract/conversations';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Info from 'lucide-react-native/icons/info';
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';

@@ -60,7 +60,8 @@ it('moves a row from Bot to Queue on an event, and ignores an older copy', async
     ...withBot,
     version: 2,
     state: 'queued',
-    handoff: { reason: 'asked_for_person' },
+    handoff: { reason: 'asked_for_person', question: 'Is it waterproof?' },
+    lastMessage: { sender: 'bot', excerpt: 'I will get a colleague' },
   };
   void emitter.replay([
     { event: 'conversation.updated', data: stored.conversation },
@@ -70,6 +71,7 @@ it('moves a row from Bot to Queue on an event, and ignores an older copy', async
   expect(screen.getByText('No conversations yet')).toBeTruthy();
   fireEvent.press(screen.getByRole('tab', { name: /Queue/ }));
   expect(await screen.findByText('Asked for a person')).toBeTruthy();
+  expect(screen.getByText('Is it waterproof?')).toBeTruthy();
 });
 
 it('fetches a message whose event was lost, and shows the thread in order', async () => {

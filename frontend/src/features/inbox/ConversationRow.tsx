@@ -50,6 +50,8 @@ export const ConversationRow = memo(function ConversationRow({
   const hasFailed = useOutboxItems(MESSAGE_KIND, id).some((item) => item.state === 'failed');
   const { sender, excerpt: text = '' } = lastMessage ?? {};
   const lastLine = sender === 'agent' || sender === 'bot' ? t(`by_${sender}`, { text }) : text;
+  // The bot's parting words are the same for everyone; the question tells queued rows apart.
+  const question = state === 'queued' && sender === 'bot' ? conversation.handoff?.question : null;
   return (
     <RowCard
       {...card}
@@ -73,7 +75,7 @@ export const ConversationRow = memo(function ConversationRow({
           grow
           numberOfLines={hit ? 2 : 1}
         >
-          {hit?.excerpt ?? lastLine}
+          {hit?.excerpt ?? question ?? lastLine}
         </Text>
         <Badge count={unreadCount} label={t('unread', { count: unreadCount })} />
       </Row>
