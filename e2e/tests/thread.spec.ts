@@ -38,6 +38,13 @@ test('a thread opens without a jump; a message is copied, audio plays, and a toa
   await inbox.rows.click();
   expect([...new Set(await places)]).toEqual([expect.any(Number)]);
 
+  // Neither a growing draft nor a new message may leave the end out of sight.
+  await inbox.box.fill('A long draft. '.repeat(30));
+  await expect(inbox.message('Step 12.')).toBeInViewport({ ratio: 1 });
+  await inbox.box.fill('');
+  await visitor.say('Thanks. '.repeat(30));
+  await expect(inbox.message('Thanks.')).toBeInViewport({ ratio: 1 });
+
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await inbox.message('Step 12.').getByRole('button', { name: 'Message actions' }).click();
   await inbox.button('Copy').click();
@@ -71,6 +78,11 @@ test('a conversation is taken from the bot, given back, released, transferred an
   const visitor = await company.visitor();
   const { conversationId: id } = await visitor.say('Where is my order?');
   await ana.post(`/conversations/${id}/accept`);
+  await company.admin.post('/bot/answers', {
+    title: 'Hours',
+    questions: ['When are you open?'],
+    answer: 'From nine to five.',
+  });
   const page = await open(ana, `/inbox/${id}`);
   const inbox = inboxOf(page);
   const confirm = (name: string) =>
