@@ -4,7 +4,7 @@ import { Flag, Nested, Nullable, Numeric, OneOf, Optional, Text, Uuid } from './
 export const MAX_RULES = 100;
 export const MAX_MACROS = 200;
 export const MAX_STEPS = 20;
-export const MAX_ACTION_TEXT = 5000;
+const MAX_ACTION_TEXT = 5000;
 
 export const RULE_TRIGGERS = ['created', 'updated', 'customer_replied', 'elapsed'] as const;
 export type RuleTrigger = (typeof RULE_TRIGGERS)[number];

@@ -5,7 +5,7 @@ export const TICKET_FIELD_TYPES = ['text', 'number', 'date', 'choice', 'checkbox
 export type TicketFieldType = (typeof TICKET_FIELD_TYPES)[number];
 
 export const MAX_TICKET_FIELDS = 50;
-export const MAX_FIELD_TEXT = 500;
+const MAX_FIELD_TEXT = 500;
 
 /** A date is `YYYY-MM-DD`. An unticked checkbox has no value. */
 export type TicketFieldValue = string | number | boolean;

@@ -1,7 +1,7 @@
 import { Flag, Nullable, Numeric, OneOf, Optional, Text, Uuid } from './fields';
 import { TICKET_PRIORITIES, type TicketPriority } from './tickets';
 
-export const MAX_SLA_MINUTES = 90 * 24 * 60;
+const MAX_SLA_MINUTES = 90 * 24 * 60;
 export const DEFAULT_WARNING_PERCENT = 80;
 
 /** A null department or priority stands for any. */

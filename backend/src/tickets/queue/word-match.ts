@@ -46,8 +46,9 @@ export async function firstWithWords(db: Db, search: TicketSearch): Promise<SQL>
   );
   if (!gaveUpAt) return among(ids, search);
   if (!first) return among(idsWithWords(actor, words), search);
-  // The index expands a prefix anew for every month, so a rare one is better asked for once.
-  const few = words.includes(':*') ? await allIfFew(db, search) : undefined;
+  // Asking once is better if there are few: the index expands a prefix anew for every month, and
+  // an agent may see little in any of them.
+  const few = words.includes(':*') || actor.departments !== 'all' ? await allIfFew(db, search) : undefined;
   return among(few ?? (await monthByMonth(db, search, ids, gaveUpAt)), search);
 }
 
