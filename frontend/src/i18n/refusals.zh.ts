@@ -23,6 +23,7 @@ export default {
   too_many_requests: '请求过多，请一分钟后重试',
   file_too_large: '文件不能超过 25 MB',
   file_empty: '文件是空的',
+  bad_form: '表单未完整送达，请重新发送',
   unknown_department: '部门不存在',
   private_address: '这是内网地址，需由运维人员通过 ALLOWED_PRIVATE_NETWORKS 允许',
   bad_value: '有一个值无法使用',

@@ -13,6 +13,8 @@ import { keysSeenBy, monthKey } from '../rules/search-keys';
 import { tickets } from '../tickets.tables';
 
 export const RARE_AT_MOST = 1500;
+/** With this many met on the walk, two months will probably fill the page. */
+const PROMISING = 5;
 
 export interface TicketSearch extends Listing {
   actor: Actor;
@@ -46,10 +48,7 @@ export async function firstWithWords(db: Db, search: TicketSearch): Promise<SQL>
   );
   if (!gaveUpAt) return among(ids, search);
   if (!first) return among(idsWithWords(actor, words), search);
-  // Asking once is better if there are few: the index expands a prefix anew for every month, and
-  // an agent may see little in any of them.
-  const few = words.includes(':*') || actor.departments !== 'all' ? await allIfFew(db, search) : undefined;
-  return among(few ?? (await monthByMonth(db, search, ids, gaveUpAt)), search);
+  return among(await monthByMonth(db, search, ids, gaveUpAt), search);
 }
 
 async function allIfFew(db: Db, { actor, words }: TicketSearch): Promise<string[] | undefined> {
@@ -72,7 +71,13 @@ async function monthByMonth(db: Db, search: TicketSearch, met: string[], fromId:
 
   const ids = new Set(met);
   let [next] = await firstOf(eq(tickets.id, fromId), 1);
-  while (next && ids.size < limit) {
+  // Asking once is better if there are few matches: the index expands a prefix anew for every
+  // month, and an agent may see little in any of them.
+  const mayAskOnce = words.includes(':*') || actor.departments !== 'all';
+  const askAfter = met.length < PROMISING ? 0 : 2;
+  for (let months = 0; next && ids.size < limit; months++) {
+    const few = mayAskOnce && months === askAfter && (await allIfFew(db, search));
+    if (few) return few;
     const month = DateTime.fromJSDate(next.createdAt, { zone: 'utc' }).startOf('month');
     const beyond =
       first === 'newest'
