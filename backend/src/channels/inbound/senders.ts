@@ -20,7 +20,11 @@ export interface Sender {
 /** Finds the one identity behind the several ids that a provider may give a person. */
 @Injectable()
 export class Senders {
-  private readonly linked = new LRUCache<string, string>({ max: 50_000, ttl: MINUTE });
+  private readonly linked = new LRUCache<string, string>({
+    max: 50_000,
+    ttl: MINUTE,
+    ttlAutopurge: true,
+  });
 
   constructor(
     private readonly database: Database,

@@ -22,6 +22,8 @@ export const RateLimit = (perMinute: number, by?: keyof typeof trackers) =>
 class WindowCounter implements ThrottlerStorage {
   private readonly windows = new LRUCache<string, { hits: number; endsAt: number }>({
     max: 100_000,
+    ttl: MINUTE,
+    ttlAutopurge: true,
   });
 
   constructor(private readonly scale: number) {}
