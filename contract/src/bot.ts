@@ -9,9 +9,9 @@ export const MAX_ANSWERS = 1000;
 export const MAX_QUESTIONS = 20_000;
 export const MAX_QUESTIONS_PER_ANSWER = 500;
 export const MAX_QUESTION_LENGTH = 1000;
-export const MAX_ANSWER_LENGTH = 4000;
-export const MAX_TITLE_LENGTH = 200;
-export const MAX_FOLLOW_UPS = 3;
+const MAX_ANSWER_LENGTH = 4000;
+const MAX_TITLE_LENGTH = 200;
+const MAX_FOLLOW_UPS = 3;
 
 /** An answer made from an agent's reply must not reach customers with its blanks unfilled. */
 const AnswerText = (): PropertyDecorator => (target, key) => {
@@ -126,7 +126,7 @@ export interface MissedGroup {
 
 export const MAX_MISSED_GROUP = 1000;
 
-export const LESSON_KINDS = ['add', 'create', 'no_answer', 'dismiss'] as const;
+const LESSON_KINDS = ['add', 'create', 'no_answer', 'dismiss'] as const;
 export type LessonKind = (typeof LESSON_KINDS)[number];
 
 /** What the bot learns from missed questions: `add` needs `answerId`, `create` needs `answer`. */

@@ -2,10 +2,10 @@ import { PageQuery, type Timestamp } from './api';
 import { Flag, Nested, Nullable, Numeric, OneOf, Optional, Text, Uuid } from './fields';
 import type {} from './socket';
 
-export const MAX_SMS_LENGTH = 500;
+const MAX_SMS_LENGTH = 500;
 export const MAX_BATCH_RECIPIENTS = 1000;
 /** Before duplicates and invalid numbers are taken out. */
-export const MAX_LISTED_RECIPIENTS = 5000;
+const MAX_LISTED_RECIPIENTS = 5000;
 
 export const SMS_STATUSES = ['queued', 'sent', 'delivered', 'failed'] as const;
 export type SmsStatus = (typeof SMS_STATUSES)[number];

@@ -38,7 +38,7 @@ export interface SuggestionStats extends Record<SuggestionOutcome, number> {
   takenBySource: Record<SuggestionSource, number>;
 }
 
-export const ASSIST_TASKS = ['draft', 'summary', 'rewrite', 'translate'] as const;
+const ASSIST_TASKS = ['draft', 'summary', 'rewrite', 'translate'] as const;
 export type AssistTask = (typeof ASSIST_TASKS)[number];
 
 export const REWRITE_STYLES = ['clearer', 'friendlier', 'formal', 'shorter'] as const;

@@ -54,6 +54,17 @@ it('seals secrets, shows generated ones once, and keeps them over a change', asy
   await handshake(renewed.generated.verifyToken).expect(200);
 });
 
+it.each([
+  { type: 'email', address: 'a@example.com', imapHost: '127.0.0.1', smtpHost: '127.0.0.1' },
+  { type: 'sms', host: '127.0.0.1', systemId: 'shop', sender: 'Shop' },
+])('takes no webhook on $type, where only the login proves a message', async (settings) => {
+  const { admin } = await server.company();
+  const input = { ...settings, name: 'Off', enabled: false, password: 'secret' };
+  const { id, webhookUrl } = await admin.post('/channels', input);
+  expect(webhookUrl).toBeNull();
+  await server.client().request('post', `/webhooks/${id}`, { text: 'Hi' }).expect(404);
+});
+
 it('clears an optional secret with null, but never a required one', async () => {
   const { admin } = await server.company();
   const secrets = { password: 'one', clientSecret: 'two', refreshToken: 'three' };

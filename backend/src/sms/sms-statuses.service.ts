@@ -12,7 +12,7 @@ const ANNOUNCE_MS = 300;
 export const isQueued = eq(smsMessages.status, sql`'queued'`);
 
 /** STOP blocks all but what an agent writes to one person. */
-export const isBlocked = sql`(${smsMessages.kind} <> 'single' and exists (select from ${smsOptOuts}
+const isBlocked = sql`(${smsMessages.kind} <> 'single' and exists (select from ${smsOptOuts}
   where ${smsOptOuts.orgId} = ${smsMessages.orgId} and ${smsOptOuts.number} = ${smsMessages.toNumber}))`;
 export const isAllowed = not(isBlocked);
 

@@ -19,11 +19,11 @@ const APOLOGIES: Partial<Record<HandoffReason, Exclude<keyof Lines, 'ask'>>> = {
   details_collected: 'detailsPassed',
 };
 
-export function sentences(language: CustomerLanguage, ...parts: (string | undefined)[]): string {
+function sentences(language: CustomerLanguage, ...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(language === 'zh' || language === 'ja' ? '' : ' ');
 }
 
-export function handoffLine(reason: HandoffReason, language: CustomerLanguage): string {
+function handoffLine(reason: HandoffReason, language: CustomerLanguage): string {
   const apology = APOLOGIES[reason];
   return sentences(language, apology && LINES[language][apology], LINES[language].whatNext);
 }

@@ -22,7 +22,7 @@ const UNSPACED = ['zh', 'ja', 'ko'];
 
 const LANGUAGES = CUSTOMER_LANGUAGES.map((language) => {
   const { staff, anyone, asks, ignores, padding } = PERSON_PHRASES[language];
-  const { people = staff, wishes, stories } = PERSON_CUES[language];
+  const { people, wishes, stories } = PERSON_CUES[language];
   const anyPerson = `(${staff}|${people})`;
   const expand = (source: string) => source.replaceAll('STAFF', staff).replaceAll('ANYONE', anyone);
   return {

@@ -38,7 +38,7 @@ export function learnSpace(
   return { hashes, rarity, unseenRarity: rarityOf(), centre };
 }
 
-export function columnOf({ hashes }: VectorSpace, hash: number): number {
+function columnOf({ hashes }: VectorSpace, hash: number): number {
   let [low, high] = [0, hashes.length];
   while (low < high) {
     const middle = (low + high) >>> 1;

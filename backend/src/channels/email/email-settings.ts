@@ -2,6 +2,7 @@ import { describeField } from '@contact-center/contract/field-schema';
 import {
   Email,
   Flag,
+  Nullable,
   Numeric,
   OneOf,
   Optional,
@@ -35,7 +36,7 @@ export class EmailSettings {
   @NeededFor('password') @Text({ max: 500 }) password?: string;
   @NeededFor('oauth') @WebAddress() tokenUrl?: string;
   @NeededFor('oauth') @Text({ max: 500 }) clientId?: string;
-  @Optional() @Text({ max: 500, allowEmpty: true }) clientSecret?: string;
+  @Nullable() @Text({ max: 500 }) clientSecret?: string | null;
   @NeededFor('oauth') @Text({ max: 8000 }) refreshToken?: string;
 
   @HostName() imapHost!: string;

@@ -34,7 +34,7 @@ export const facebookSetup: ChannelSetup<FacebookSettings> = {
   ],
   fields: {
     pageId: { label: { en: 'Page ID', zh: '主页编号' } },
-    accessToken: { label: { en: 'Page access token', zh: '主页访问口令' }, secret: true },
+    accessToken: { label: { en: 'Page access token', zh: '主页访问令牌' }, secret: true },
     appSecret: APP_SECRET_FIELD,
   },
   generated: META_GENERATED,

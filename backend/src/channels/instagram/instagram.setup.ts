@@ -37,7 +37,7 @@ export const instagramSetup: ChannelSetup<InstagramSettings> = {
       },
     },
     accountId: { label: { en: 'Instagram account ID', zh: 'Instagram 账户编号' } },
-    accessToken: { label: { en: 'Access token', zh: '访问口令' }, secret: true },
+    accessToken: { label: { en: 'Access token', zh: '访问令牌' }, secret: true },
     appSecret: {
       label: { en: 'App secret', zh: '应用密钥' },
       hint: {

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** One channel's share of a process: so many tasks at once, and so many sends a second. */
-export class Lane {
+class Lane {
   private running = 0;
   private readonly waiting: (() => void)[] = [];
   private nextSendAt = 0;

@@ -21,7 +21,7 @@ export function useProviders(...types: string[]) {
   return { server, providers, connect: (type: string) => connect(server, type, providers[type]) };
 }
 
-export async function postWebhook(server: TestServer, channelId: string, request: WebhookRequest) {
+async function postWebhook(server: TestServer, channelId: string, request: WebhookRequest) {
   const response = await fetch(`${server.url}/api/webhooks/${channelId}?${request.query}`, {
     method: 'POST',
     headers: request.headers as Record<string, string>,

@@ -41,7 +41,7 @@ export const whatsAppSetup: ChannelSetup<WhatsAppSettings> = {
     businessAccountId: {
       label: { en: 'WhatsApp Business Account ID', zh: 'WhatsApp Business 账户编号' },
     },
-    accessToken: { label: { en: 'Access token', zh: '访问口令' }, secret: true },
+    accessToken: { label: { en: 'Access token', zh: '访问令牌' }, secret: true },
     appSecret: APP_SECRET_FIELD,
   },
   generated: META_GENERATED,

@@ -98,7 +98,6 @@ describe('reading a mailbox', () => {
   });
 
   it.each([
-    [{ password: 'wrong' }, { kind: 'account', reason: 'credentials' }],
     [{ folder: 'Missing' }, { kind: 'account' }],
     [{ imapSecurity: 'starttls' }, { kind: 'retry', detail: expect.stringContaining('STARTTLS') }],
   ])('explains %j', async (changes, error) => {
@@ -129,6 +128,24 @@ describe('sending', () => {
   ])('tells what to do about %s with %j', async (to, changes, error) => {
     await expect(send(to, changes)).rejects.toMatchObject(error);
     expect(smtp.to('bo@example.org')).toEqual([]);
+  });
+});
+
+describe.each([
+  ['IMAP', (context) => openFolder(context, asGiven)],
+  ['SMTP', (context) => new SmtpSender(context, asGiven).verify()],
+])('signing in over %s', (_, signIn) => {
+  it('reports dead credentials without repeating a secret', async () => {
+    const error = await signIn(newContext({ password: 'hunter2' })).catch((error) => error);
+    expect(error).toMatchObject({ kind: 'account', reason: 'credentials' });
+    expect(error.message).not.toContain('hunter2');
+  });
+
+  it('tries again when the server refuses the connection', async () => {
+    const stopped = await startSmtp();
+    await stopped.stop();
+    const context = newContext({ imapPort: stopped.port, smtpPort: stopped.port });
+    await expect(signIn(context)).rejects.toMatchObject({ kind: 'retry', reason: 'unavailable' });
   });
 });
 

@@ -99,10 +99,17 @@ describe('sending over SMPP', () => {
     await expect(send('Hi')).rejects.toMatchObject({ kind: 'retry' });
   });
 
-  it('reports a wrong password', async () => {
-    await expect(open(newContext({ password: 'wrong' }))).rejects.toMatchObject({
-      kind: 'account',
-    });
+  it('reports dead credentials without repeating a secret', async () => {
+    const error = await open(newContext({ password: 'hunter2' })).catch((error) => error);
+    expect(error).toMatchObject({ kind: 'account', reason: 'credentials' });
+    expect(error.message).not.toContain('hunter2');
+  });
+
+  it('tries again when the carrier refuses the connection', async () => {
+    const stopped = await startSmppPeer();
+    await stopped.stop();
+    const opening = open(newContext({ port: stopped.settings.port }));
+    await expect(opening).rejects.toMatchObject({ kind: 'retry', reason: 'unavailable' });
   });
 });
 
