@@ -41,7 +41,7 @@ export class TestSocket {
   readonly frames: { event: string; data: any }[] = [];
   /** Resolves to the close code. */
   readonly closed: Promise<number>;
-  private readonly socket: WebSocket;
+  readonly socket: WebSocket;
 
   constructor(url: string, token?: string) {
     this.socket = new WebSocket(url.replace('http', 'ws'))

@@ -38,6 +38,8 @@ export class SocketConnection {
     const timer = setInterval(() => this.check(), CHECK_MS);
     socket
       .on('error', () => socket.terminate())
+      // Each is answered, and the answers pile up if the client does not read.
+      .on('ping', () => this.admitFrame())
       .on('pong', () => (this.alive = true))
       .on('message', (bytes: Buffer) => void this.receive(bytes).catch((error) => this.fail(error)))
       .on('close', () => {
@@ -64,8 +66,14 @@ export class SocketConnection {
     this.close(status === 403 ? disabled : status ? unauthorized : resync);
   }
 
+  private admitFrame(): boolean {
+    const isWithinRate = ++this.frames <= MAX_FRAMES_PER_CHECK;
+    if (!isWithinRate) this.close(POLICY_VIOLATION);
+    return isWithinRate;
+  }
+
   private async receive(bytes: Buffer): Promise<void> {
-    if (++this.frames > MAX_FRAMES_PER_CHECK) return this.close(POLICY_VIOLATION);
+    if (!this.admitFrame()) return;
     const { token, event, data } = parseFrame(bytes);
     if (!this.session) {
       this.session = this.begin(typeof token === 'string' ? token : '');
