@@ -37,7 +37,7 @@ export class OperatorError extends Error {}
 
 /** The innermost cause. A failed query's own message holds its parameters, so it is never logged. */
 export function rootCause(error: unknown): Error & { code?: string; constraint?: string } {
-  if (!(error instanceof Object)) return new Error(String(error));
+  if (typeof error !== 'object' || error === null) return new Error(String(error));
   const { cause } = error as Error;
   return cause ? rootCause(cause) : (error as Error);
 }

@@ -7,6 +7,7 @@ import { Clock } from './clock';
 import { Installation } from './config/installation';
 import { provideSettings, Settings } from './config/settings';
 import { Database } from './database/database';
+import { DatabaseWatch } from './database/watch';
 import { ClusterBus } from './events/cluster-bus';
 import { Events } from './events/events';
 import { Handlers } from './events/handlers';
@@ -67,6 +68,7 @@ export class PlatformModule {
       controllers: [HealthController, MetricsController, FilesController],
       providers: [
         ...shared,
+        DatabaseWatch,
         Handlers,
         Metrics,
         provideSettings(StorageSettings),

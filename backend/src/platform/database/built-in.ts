@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { chmod, chown, mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { chmod, chown, mkdir, readFile, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { runsAsRoot } from '../config/settings';
 import { OperatorError } from '../errors';
@@ -8,6 +8,8 @@ import { findPostgres, run } from './binaries';
 import { isUsedByOthers, withConnection } from './connection';
 
 const USER = 'contact_center';
+/** Two segments of its write-ahead log. */
+const ROOM_TO_START = 32 * 2 ** 20;
 const CONFIGURATION = {
   listen_addresses: '127.0.0.1',
   unix_socket_directories: '',
@@ -46,7 +48,7 @@ export async function startBuiltInDatabase(dataDir: string, password: string) {
   const start = (port: number | string) =>
     control('start', '-w', '-t', '600', '-l', log, '-o', `-p ${port}`).catch(async () => {
       if (await isRunning()) return;
-      throw new OperatorError(`The built-in PostgreSQL did not start; see ${log}`);
+      throw await whyNotStarted(home, log);
     });
 
   if (isNew) await createCluster(home, password, account, tool);
@@ -65,6 +67,15 @@ export async function startBuiltInDatabase(dataDir: string, password: string) {
     if (!(await isRunning())) await start(port);
   }
   return { url, release, revive };
+}
+
+async function whyNotStarted(home: string, log: string): Promise<OperatorError> {
+  const { bavail, bsize } = await statfs(home);
+  const [cause, code] =
+    bavail * bsize < ROOM_TO_START
+      ? [`: the disk of ${home} is full`, 'ENOSPC']
+      : [`; see ${log}`, 'ECONNREFUSED'];
+  return Object.assign(new OperatorError(`The built-in PostgreSQL did not start${cause}`), { code });
 }
 
 /** Lets the database's account reach what is inside a folder, without listing it. */

@@ -1,25 +1,33 @@
 import { Logger } from '@nestjs/common';
-import { Client, Pool, type ClientConfig } from 'pg';
+import { Client, Pool, type ClientBase, type ClientConfig } from 'pg';
 import { OperatorError, rootCause } from '../errors';
 
 const logger = new Logger('Database');
 const logLostConnection = (error: Error) => logger.warn(`Connection lost: ${error.message}`);
 
-const configFor = (url: string): ClientConfig => ({
+/** A process that froze or was cut off in a transaction must not keep its locks. */
+const RELEASE_ABANDONED_LOCKS = "set idle_in_transaction_session_timeout = '30s'";
+
+/** A server's connections take `DatabaseWatch.newSocket`. */
+type NewSocket = ClientConfig['stream'];
+
+const configFor = (url: string, newSocket: NewSocket): ClientConfig => ({
   connectionString: url,
+  stream: newSocket,
   connectionTimeoutMillis: 10_000,
   keepAlive: true,
   application_name: `contact-center ${process.pid}`,
 });
 
-export function newPool(url: string, max: number): Pool {
-  return new Pool({ ...configFor(url), max, idleTimeoutMillis: 30_000 })
+export function newPool(url: string, max: number, newSocket?: NewSocket): Pool {
+  const onConnect = (client: ClientBase): unknown => client.query(RELEASE_ABANDONED_LOCKS);
+  return new Pool({ ...configFor(url, newSocket), max, idleTimeoutMillis: 30_000, onConnect })
     .on('error', () => undefined) // The client's own handler has logged it.
     .on('connect', (client) => client.on('error', logLostConnection));
 }
 
-export function newClient(url: string): Client {
-  return new Client(configFor(url)).on('error', logLostConnection);
+export function newClient(url: string, newSocket?: NewSocket): Client {
+  return new Client(configFor(url, newSocket)).on('error', logLostConnection);
 }
 
 /** For start-up and commands, where an unreachable database is the operator's to fix. */

@@ -5,6 +5,7 @@ import type { Pool, PoolClient } from 'pg';
 import { Installation } from '../config/installation';
 import { describeError, rootCause } from '../errors';
 import { newPool } from './connection';
+import { DatabaseWatch } from './watch';
 
 /** Runs queries, within a transaction or not. */
 export type Db = Omit<NodePgDatabase, 'transaction'>;
@@ -24,8 +25,8 @@ export class Database implements OnApplicationShutdown {
   readonly db: Db;
   private readonly sessions = new WeakMap<PoolClient, Db>();
 
-  constructor({ databaseUrl, settings }: Installation) {
-    this.pool = newPool(databaseUrl, settings.DATABASE_CONNECTIONS);
+  constructor({ databaseUrl, settings }: Installation, watch: DatabaseWatch) {
+    this.pool = newPool(databaseUrl, settings.DATABASE_CONNECTIONS, watch.newSocket);
     this.db = drizzle(this.pool, { casing: 'snake_case' });
   }
 

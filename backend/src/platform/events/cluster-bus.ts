@@ -5,6 +5,7 @@ import { filter, map, Subject, type Observable } from 'rxjs';
 import { Installation } from '../config/installation';
 import { newId } from '../database/columns';
 import { newClient } from '../database/connection';
+import { DatabaseWatch } from '../database/watch';
 import { rootCause } from '../errors';
 
 const CHANNEL = 'contact_center';
@@ -38,7 +39,10 @@ export class ClusterBus implements BeforeApplicationShutdown {
   private received = '';
   private stopped = false;
 
-  constructor(private readonly installation: Installation) {}
+  constructor(
+    private readonly installation: Installation,
+    private readonly watch: DatabaseWatch,
+  ) {}
 
   publish<Payload>(topic: Topic<Payload>, payload: Payload): void {
     this.entries.next([topic.name, payload]);
@@ -54,7 +58,7 @@ export class ClusterBus implements BeforeApplicationShutdown {
   }
 
   async onModuleInit(): Promise<void> {
-    const client = newClient(this.installation.databaseUrl);
+    const client = newClient(this.installation.databaseUrl, this.watch.newSocket);
     client.on('notification', ({ payload = '' }) => this.receive(payload));
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
@@ -72,10 +76,7 @@ export class ClusterBus implements BeforeApplicationShutdown {
     while (!this.client && !this.stopped) {
       await sleep(RECONNECT_MS);
       if (this.stopped) return;
-      await this.installation
-        .reviveDatabase()
-        .then(() => this.onModuleInit())
-        .catch(() => undefined);
+      await this.onModuleInit().catch(() => undefined);
     }
     // What this process published meanwhile was lost to the others too.
     if (!this.stopped) this.publish(Resync, null);

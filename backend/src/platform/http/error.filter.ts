@@ -6,7 +6,9 @@ const CODES: Record<number, string> = { 404: 'not_found', 429: 'too_many_request
 /** PostgreSQL's class for a value it cannot read, such as one in a made-up cursor. */
 const BAD_DATA = /^22/;
 const DISK_FULL = ['ENOSPC', 'EDQUOT', '53100'];
-const UNREACHABLE = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57P)|Connection terminated|trying to connect/;
+const UNREACHABLE_CODES = /^(ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)|ENOTFOUND|EAI_|08|25P03|53|57P)/;
+/** The driver's own errors have no code. */
+const UNREACHABLE_MESSAGES = /Connection terminated|trying to connect|not queryable/;
 
 const unavailable = (code: string, cause: string) =>
   new Refusal(503, { code, message: `${cause}; try again shortly` });
@@ -25,7 +27,7 @@ function explain(error: unknown): Refusal {
   }
   if (BAD_DATA.test(code)) return invalid('bad_value', `A value cannot be used: ${message}`);
   if (DISK_FULL.includes(code)) return unavailable('disk_full', "The server's disk is full");
-  if (UNREACHABLE.test(code || message)) {
+  if (UNREACHABLE_CODES.test(code) || UNREACHABLE_MESSAGES.test(message)) {
     return unavailable('unavailable', 'The server cannot reach its storage');
   }
   return new Refusal(500, { code: 'internal', message: 'Something went wrong on the server' });

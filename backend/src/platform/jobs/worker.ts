@@ -7,6 +7,7 @@ import { SECOND } from '../clock';
 import { Installation } from '../config/installation';
 import { newPool } from '../database/connection';
 import { Database } from '../database/database';
+import { DatabaseWatch } from '../database/watch';
 import { rootCause } from '../errors';
 import { Handlers } from '../events/handlers';
 import { ON_JOB, type Job, type JobAttempt } from './jobs';
@@ -28,6 +29,7 @@ export class Worker implements OnModuleDestroy {
   constructor(
     private readonly installation: Installation,
     private readonly database: Database,
+    private readonly watch: DatabaseWatch,
     private readonly handlers: Handlers,
     private readonly leases: Leases,
   ) {}
@@ -72,7 +74,7 @@ export class Worker implements OnModuleDestroy {
     const troubled = once(trouble.signal, 'abort');
     const retire = () => trouble.abort();
     this.stopping.signal.addEventListener('abort', retire, { signal: trouble.signal });
-    const pgPool = newPool(this.installation.databaseUrl, CONCURRENT_JOBS);
+    const pgPool = newPool(this.installation.databaseUrl, CONCURRENT_JOBS, this.watch.newSocket);
     pgPool.on('connect', (client) => client.on('error', retire));
 
     let heartbeat: string | undefined;
