@@ -27,6 +27,8 @@ export async function serve(demo: boolean): Promise<void> {
   const stopAsked = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   // One stray failure must not drop every customer's connection.
   process.on('unhandledRejection', (error) => Logger.error(describeError(error)));
+  // Nor must a log whose disk is full, or whose reader has gone.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
 
   console.log('Opening the database…');
   const installation = await Installation.open(demo ? await demoEnvironment() : process.env, {

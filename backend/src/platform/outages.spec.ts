@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { Client } from 'undici';
 import { eventually } from '../testing/eventually';
 import { LoopbackProxy } from '../testing/loopback-proxy';
 import { newInstallation } from '../testing/test-database';
@@ -71,14 +73,25 @@ it("names the database's full disk, and acknowledges nothing", async () => {
   expect(await stored()).toEqual(['Before', 'During']);
 });
 
-it("names the file store's full disk, and keeps no record of the file", async () => {
+it("names the file store's full disk in mid-upload, and keeps the connection usable", async () => {
   const { admin, id } = await server.company();
-  const upload = () => admin.request('post', '/files?name=a.txt').type('text/plain').send('Kept');
-  const noRoom = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
-  jest.spyOn(server.app.get(BlobStore), 'write').mockRejectedValueOnce(noRoom);
-  expect((await upload().expect(503)).body.code).toBe('disk_full');
+  const connection = new Client(server.url, { headersTimeout: 20_000 });
+  const upload = async () => {
+    const { statusCode, body } = await connection.request({
+      ...{ method: 'POST', path: '/api/files?name=a.bin', body: Buffer.alloc(2 ** 20) },
+      headers: { authorization: `Bearer ${admin.token}` },
+    });
+    return { statusCode, ...((await body.json()) as any) };
+  };
+  jest.spyOn(server.app.get(BlobStore), 'write').mockImplementationOnce(async (_, bytes) => {
+    await once(bytes, 'readable');
+    bytes.destroy();
+    throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  });
+  expect(await upload()).toMatchObject({ statusCode: 503, code: 'disk_full' });
 
-  const { body } = await upload().expect(201);
+  const kept = await upload();
   const { rows } = await server.database.pool.query('select id from files where org_id = $1', [id]);
-  expect(rows).toEqual([{ id: body.id }]);
+  expect(rows).toEqual([{ id: kept.id }]);
+  await connection.close();
 });

@@ -94,9 +94,16 @@ export class ClusterBus implements BeforeApplicationShutdown {
       });
       await this.client
         ?.query('select pg_notify($1, part) from unnest($2::text[]) part', [CHANNEL, parts])
-        .catch((error: unknown) => this.logger.warn(rootCause(error).message));
+        .catch((error: unknown) => this.resyncOthers(error));
     }
     this.sending = undefined;
+  }
+
+  /** NOTIFY also fails on a sound connection, as when the disk is full. */
+  private async resyncOthers(error: unknown): Promise<void> {
+    this.logger.warn(rootCause(error).message);
+    await sleep(RECONNECT_MS);
+    if (!this.stopped) this.waiting.unshift([Resync.name, null]);
   }
 
   private receive(notification: string): void {

@@ -46,7 +46,12 @@ export class Files {
     if (Number(request.headers['content-length']) > MAX_FILE_BYTES) throw fileTooLarge();
     const body = request.iterator({ destroyOnReturn: false }) as AsyncIterable<Uint8Array>;
     const contentType = request.headers['content-type'];
-    return this.link(await this.store({ ...file, contentType }, body));
+    try {
+      return this.link(await this.store({ ...file, contentType }, body));
+    } finally {
+      // What a refusal left unread would block the connection's next request.
+      request.on('data', () => undefined);
+    }
   }
 
   /** Streams the bytes in. The file lasts only if `attach` is called for it. */
