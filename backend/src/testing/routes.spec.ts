@@ -165,6 +165,29 @@ describe('every route', () => {
     expect(holding).toEqual([]);
   });
 
+  it('states a size for each text and list, and refuses one more', async () => {
+    const isUnbounded = (schema): boolean =>
+      schema.type === 'string'
+        ? !(schema.maxLength || schema.enum || schema.format)
+        : schema.type === 'array'
+          ? !schema.maxItems || isUnbounded(schema.items)
+          : Object.values(schema.properties ?? {}).some(isUnbounded);
+    const found = await offenders(routes, async (route) => {
+      if ([route.query, route.body ?? {}].some(isUnbounded)) return 'no size is stated';
+      const tooLong = Object.entries<any>(route.body?.properties ?? {})
+        .filter(([, { maxLength, maxItems }]) => maxLength || maxItems)
+        .map(([name, { maxLength, maxItems, items }]) => [
+          name,
+          maxItems ? Array(maxItems + 1).fill(exampleOf(items)) : 'x'.repeat(maxLength + 1),
+        ]);
+      if (tooLong.length === 0 || route.access === 'public') return undefined;
+      const body = { ...exampleOf(route.body), ...Object.fromEntries(tooLong) };
+      const { status, text } = await call(sampleAdmin.token, route, { body });
+      return (status !== 422 || tooLong.some(([name]) => !text.includes(`"${name}`))) && text;
+    });
+    expect(found).toEqual([]);
+  });
+
   it('never fails on generated input', async () => {
     const [{ id: channelId }] = await sampleAdmin.list('/channels');
     const { token: visitorToken } = await server.client().post('/widget/visitors', { channelId });
