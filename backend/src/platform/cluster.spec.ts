@@ -48,7 +48,8 @@ describe('two servers on one database', () => {
     }
     await sayOnBoth(company, 'Hello', 10);
 
-    for (const agent of agents) expect(await agent.list('/conversations?view=mine')).toHaveLength(3);
+    for (const agent of agents)
+      expect(await agent.list('/conversations?view=mine')).toHaveLength(3);
     expect(await company.admin.list('/conversations?view=queue')).toHaveLength(4);
   });
 

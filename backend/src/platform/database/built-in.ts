@@ -1,5 +1,15 @@
 import { existsSync } from 'node:fs';
-import { chmod, chown, mkdir, readFile, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
+import {
+  chmod,
+  chown,
+  mkdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+  statfs,
+  writeFile,
+} from 'node:fs/promises';
 import { join } from 'node:path';
 import { runsAsRoot } from '../config/settings';
 import { OperatorError } from '../errors';
@@ -75,7 +85,9 @@ async function whyNotStarted(home: string, log: string): Promise<OperatorError> 
     bavail * bsize < ROOM_TO_START
       ? [`: the disk of ${home} is full`, 'ENOSPC']
       : [`; see ${log}`, 'ECONNREFUSED'];
-  return Object.assign(new OperatorError(`The built-in PostgreSQL did not start${cause}`), { code });
+  return Object.assign(new OperatorError(`The built-in PostgreSQL did not start${cause}`), {
+    code,
+  });
 }
 
 /** Lets the database's account reach what is inside a folder, without listing it. */
