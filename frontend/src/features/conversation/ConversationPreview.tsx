@@ -13,7 +13,6 @@ import { lastScreenful, timelineOf } from './thread/timeline';
 
 /** The least that the header and the composer take of the window. */
 const FRAME_HEIGHT = 140;
-const nothing = () => undefined;
 
 function Preview({ id }: { id: string }) {
   const conversation = useCached(({ conversations }) => conversations[id]);
@@ -29,10 +28,10 @@ function Preview({ id }: { id: string }) {
     <View aria-hidden style={styles.cover}>
       {/* Stored answers are shown, and the server is left to the screen itself. */}
       <IsRestoringProvider value>
-        <ConversationFrame conversation={conversation} onDetails={nothing}>
+        <ConversationFrame conversation={conversation} onDetails={() => undefined}>
           <View style={styles.thread}>
             {rows.map((row) => (
-              <ThreadRow key={row.key} row={row} customerName={customerName} onMenu={nothing} />
+              <ThreadRow key={row.key} row={row} customerName={customerName} />
             ))}
           </View>
         </ConversationFrame>

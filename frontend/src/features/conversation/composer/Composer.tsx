@@ -18,6 +18,7 @@ import { MentionPicker, SavedReplyPicker } from '@/features/compose/Completions'
 import { useT as useComposeT } from '@/features/compose/i18n';
 import { useEmailFields } from '@/features/email/useEmailFields';
 import { SuggestionBar } from '@/features/suggestions/SuggestionBar';
+import { useIsPainted } from '@/platform/after-paint';
 import { changeDraft, useDraft, type Draft } from '@/sync/drafts';
 import { makeStyles, space } from '@/theme';
 import { useT } from '../i18n';
@@ -38,6 +39,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
   const input = useRef<TextInput>(null);
   const { id, state, assigneeId, customerName } = conversation;
   const draft = useDraft(id);
+  const isPainted = useIsPainted();
   const replyWindow = useReplyWindow(conversation);
   const signalTyping = useTypingSignal(id);
   const email = useEmailFields(conversation);
@@ -76,7 +78,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
       )}
       {isReplying && <SuggestionBar conversation={conversation} draft={draft.text} onFill={fill} />}
       {isReplying && <ReplyWindowNotice conversation={conversation} replyWindow={replyWindow} />}
-      {mayWrite && (
+      {mayWrite && (isPainted || hasContent) && (
         <SavedReplyPicker
           text={draft.text}
           onChange={fill}

@@ -40,20 +40,19 @@ export function Bubble({
   children,
 }: PropsWithChildren<BubbleProps>) {
   const styles = useStyles();
+  const Body = onLongPress ? Pressable : View;
   return (
     <Column testID="message" gap="xs" align={SIDES[voice]} style={styles.row}>
       <Row gap="none" style={[styles.line, SIDES[voice] === 'flex-end' && styles.mirrored]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onLongPress={onLongPress}
+        <Body
+          {...(onLongPress && { onLongPress, accessible: false, tabIndex: -1 })}
           style={[styles.bubble, styles[voice]]}
         >
           <Text variant="overline" tone={INKS[voice].faint} numberOfLines={1}>
             {sender}
           </Text>
           {children}
-        </Pressable>
+        </Body>
         {menu ?? <View style={styles.noMenu} />}
       </Row>
       {below}

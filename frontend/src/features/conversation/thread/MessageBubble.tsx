@@ -53,7 +53,8 @@ function DeliveryTrouble({ message }: { message: Message }) {
 interface MessageBubbleProps {
   message: Message;
   customerName: string;
-  onMenu: (message: Message) => void;
+  /** Left out where the message is only to be looked at. */
+  onMenu?: (message: Message) => void;
 }
 
 export const MessageBubble = memo(function MessageBubble({
@@ -84,22 +85,26 @@ export const MessageBubble = memo(function MessageBubble({
     moment(Date.parse(message.sentAt)).format('LT'),
     isOutgoing && t(deliveryState),
   ];
+  const openMenu = onMenu && (() => onMenu(message));
+  const dots = (
+    <Text aria-hidden variant="label" tone="muted" style={styles.dots}>
+      ···
+    </Text>
+  );
   return (
     <Bubble
       voice={voice}
       sender={voice === 'note' ? t('noteBy', { name }) : name}
-      onLongPress={() => onMenu(message)}
+      onLongPress={openMenu}
       below={hasTrouble ? <DeliveryTrouble message={message} /> : null}
       menu={
-        <Touchable
-          aria-label={t('messageActions')}
-          onPress={() => onMenu(message)}
-          style={styles.menu}
-        >
-          <Text aria-hidden variant="label" tone="muted">
-            ···
-          </Text>
-        </Touchable>
+        openMenu ? (
+          <Touchable aria-label={t('messageActions')} onPress={openMenu}>
+            {dots}
+          </Touchable>
+        ) : (
+          dots
+        )
       }
     >
       <MessageContent message={message} voice={voice} />
@@ -133,11 +138,6 @@ export function PendingBubble({ item }: { item: OutboxItem<MessageWrite> }) {
 }
 
 const styles = StyleSheet.create({
-  menu: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  dots: { width: TOUCH_TARGET, lineHeight: TOUCH_TARGET, flexShrink: 0, textAlign: 'center' },
   facts: { alignSelf: 'flex-end' },
 });

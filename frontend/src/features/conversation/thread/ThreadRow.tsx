@@ -10,7 +10,7 @@ interface ThreadRowProps {
   row: TimelineRow;
   customerName: string;
   hitSeq?: number;
-  onMenu: (message: Message) => void;
+  onMenu?: (message: Message) => void;
 }
 
 export const ThreadRow = memo(function ThreadRow({ row, hitSeq, ...bubble }: ThreadRowProps) {
