@@ -94,6 +94,7 @@ test("acceptance check 10: the monitor's tile follows an agent who answers", asy
   await page.context().grantPermissions(['microphone']);
   await company.admin.post('/calls/simulated', { lineId, number: CALLER });
   await expect(page.getByRole('dialog', { name: 'Incoming call' })).toContainText(CALLER);
+  await expect(page.getByRole('dialog')).toContainText('Main');
   await checkScreen(page, 'incoming-call');
   await page.getByRole('button', { name: 'Answer' }).click();
 

@@ -18,7 +18,7 @@ test('an optional secret is kept by an empty box, and removed by its switch @pho
   await page.getByRole('button', { name: 'Edit settings' }).click();
   expect(await save()).toEqual(['clientSecret', 'refreshToken']);
   await page.getByRole('button', { name: 'Edit settings' }).click();
-  await page.getByRole('switch', { name: /Remove the saved/ }).click();
+  await page.getByRole('switch', { name: 'Remove the saved “Client secret”' }).click();
   await checkScreen(page, 'remove-secret');
   expect(await save()).toEqual(['refreshToken']);
 });

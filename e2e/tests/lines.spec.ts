@@ -6,7 +6,9 @@ test('an admin adds and edits a line, and only its agent can make it their defau
 }) => {
   const { admin } = company;
   const bruno = await company.hire({ name: 'Bruno Lima' });
-  const page = await open(admin, '/organization?tab=channels');
+  const page = await open(admin, '/calls');
+  await page.getByRole('button', { name: 'Add a line' }).click();
+  await expect(page.getByText('No lines yet')).toBeVisible();
   const form = page.getByRole('dialog');
   const save = () => form.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Add a line' }).click();

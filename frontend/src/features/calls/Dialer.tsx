@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Delete from 'lucide-react-native/icons/delete';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ import { Input } from '@/components/form/Inputs';
 import { Select } from '@/components/form/Select';
 import { Card, Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/States';
+import { CHANNELS_TAB } from '../channels/channel-data';
 import { useT } from './i18n';
 import { Keypad } from './Keypad';
 import { lineOptions, useOwnLines } from './lines/useLines';
@@ -30,6 +31,7 @@ export function Dialer() {
     (!(me.voiceEnabled && me.organization.voiceEnabled) && t('voiceOff')) ||
     (!isOnline && t('callsOffline')) ||
     (lines?.length === 0 && t('noLine'));
+  const mayAddLine = me.role === 'admin' && lines?.length === 0;
   const disabled = Boolean(obstacle) || !line;
   const call = useAction(
     async () => line && dial(line, number, number === given.number ? given.customerId : undefined),
@@ -37,7 +39,14 @@ export function Dialer() {
 
   return (
     <Card>
-      {obstacle ? <Notice text={obstacle} /> : null}
+      {obstacle ? (
+        <Notice
+          text={obstacle}
+          action={
+            mayAddLine && <Button label={t('addLine')} onPress={() => router.push(CHANNELS_TAB)} />
+          }
+        />
+      ) : null}
       {lines && line && (
         <Select
           label={t('line')}

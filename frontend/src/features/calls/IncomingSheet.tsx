@@ -8,11 +8,13 @@ import { Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { startRingtone } from '@/platform/ringtone';
 import { useT } from './i18n';
+import { useLines } from './lines/useLines';
 import { Party } from './Party';
 import { answer, buzz, hangUp } from './phone';
 
 export function IncomingSheet({ call }: { call: OwnCall }) {
   const t = useT();
+  const line = useLines().items?.find(({ id }) => id === call.lineId);
   const take = useAction(() => answer(call));
   const decline = useAction(() => hangUp(call));
   useEffect(buzz, []);
@@ -21,7 +23,7 @@ export function IncomingSheet({ call }: { call: OwnCall }) {
     <Sheet title={t('incoming')}>
       <Party
         call={call}
-        state={call.transferToId ? t('transferFrom', { name: call.employeeName }) : undefined}
+        state={call.transferToId ? t('transferFrom', { name: call.employeeName }) : line?.label}
       />
       <Row>
         <Button

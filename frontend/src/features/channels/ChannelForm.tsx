@@ -46,7 +46,6 @@ function SettingField({ form, setting, isSaved }: SettingFieldProps) {
   const { name, schema, choices, when } = setting;
   const label = word(setting.label);
   const field = { form, name, label, hint: setting.hint && word(setting.hint) };
-  const isRemoved = useWatch({ control: form.control, name: removalOf(name) });
   if (schema.type === 'boolean') return <ToggleField {...field} />;
   if (schema.type === 'array') return <ListField {...field} multiline kind="literal" />;
   if (schema.enum) {
@@ -58,15 +57,13 @@ function SettingField({ form, setting, isSaved }: SettingFieldProps) {
   }
   return (
     <>
-      {!isRemoved && (
-        <TextField
-          {...field}
-          label={schema.optional && !when ? t('optional', { label }) : label}
-          kind={keyboardFor(setting)}
-          placeholder={isSaved ? t('keepSecret') : undefined}
-        />
-      )}
-      {isSaved && schema.nullable && (
+      <TextField
+        {...field}
+        label={schema.optional && !when ? t('optional', { label }) : label}
+        kind={keyboardFor(setting)}
+        placeholder={isSaved ? t('keepSecret') : undefined}
+      />
+      {isSaved && schema.optional && (
         <ToggleField form={form} name={removalOf(name)} label={t('removeSecret', { label })} />
       )}
     </>

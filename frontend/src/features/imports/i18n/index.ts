@@ -13,7 +13,7 @@ export const { useT, t } = defineTexts('imports', en, {
   tooLarge: '文件不能超过 {{megabytes}} MB',
   rows_one: '{{count}} 行',
   rows_other: '{{count}} 行',
-  columns: '列',
+  columns: '对应的列',
   columnsHint: '每个字段对应文件中的哪一列',
   required: '{{label}}（必填）',
   leaveOut: '不导入',

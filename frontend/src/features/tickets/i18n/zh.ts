@@ -68,7 +68,7 @@ export const zh: Translated<typeof en> = {
   bulkDone_one: '已修改 {{count}} 张工单',
   bulkDone_other: '已修改 {{count}} 张工单',
   changed: '已修改',
-  customerReplied: '客户待回复',
+  customerReplied: '客户在等回复',
   firstResponse: '首次响应',
   resolution: '解决时限',
   replyIn: '{{time}}内回复',

@@ -98,7 +98,7 @@ export function TicketQueue({ openId }: { openId?: string }) {
   const empty =
     tab === 'all' && !q && !narrowedBy ? (
       <Empty icon={TicketIcon} title={t('noTickets')} hint={t('noTicketsHint')}>
-        <Button label={t('createTicket')} onPress={newTicket} />
+        <Button kind="primary" label={t('createTicket')} onPress={newTicket} />
       </Empty>
     ) : (
       <Empty icon={TicketIcon} title={q || narrowedBy ? common('noMatches') : t('emptyView')}>
