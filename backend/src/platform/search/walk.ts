@@ -8,6 +8,7 @@ import type { Db } from '../database/database';
 import { lookUp } from './lookup';
 
 export const WALKED_AT_MOST = 4000;
+export const FEW_AT_MOST = 1500;
 const FEW_IS_ONE_IN = 80;
 
 type Listed = PgTable & { id: PgColumn };
@@ -41,6 +42,14 @@ export async function walk(
   return { ids, gaveUpAt };
 }
 
+/** Every `id` that the query selects, unless there are more than a few. */
+export async function allIfFew(db: Db, query: SQL): Promise<string[] | undefined> {
+  // If it saw the limit, the planner would hope to reach it sooner without an index.
+  const { rows } = await db.execute<{ id: string }>(sql`
+    with found (id) as materialized (${query}) select id from found limit ${FEW_AT_MOST + 1}`);
+  return rows.length > FEW_AT_MOST ? undefined : rows.map(({ id }) => id);
+}
+
 /** Selects the listing's first `visible` rows, quickly both for those who see many and few. */
 export async function firstVisible(
   db: Db,
@@ -51,8 +60,10 @@ export async function firstVisible(
   const length = Math.max(WALKED_AT_MOST, listing.limit * FEW_IS_ONE_IN);
   const { ids, gaveUpAt } = await walk(db, table, listing, visible, length);
   const where = and(listing.where, visible);
-  // The offset hides the order and the limit, so the planner gathers all that the reader sees.
+  if (!gaveUpAt) return lookUp(table.id, ids, where);
+  const seen = await allIfFew(db, sql`select id from ${table} where ${visible}`);
+  // The offset hides the order and the limit, which would tempt the planner to walk on.
   const sorted = sql`select id from (select * from ${table} where ${where} offset 0)
     as ${sql.identifier(getTableName(table))} ${ordered(listing, listing.limit)}`;
-  return lookUp(table.id, gaveUpAt ? sorted : ids, where);
+  return lookUp(table.id, seen ?? sorted, where);
 }

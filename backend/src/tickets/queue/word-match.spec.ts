@@ -2,15 +2,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { HOUR } from '../../platform/clock';
 import { packagePath } from '../../platform/paths';
-import { WALKED_AT_MOST } from '../../platform/search/walk';
+import { FEW_AT_MOST, WALKED_AT_MOST } from '../../platform/search/walk';
 import { useServer } from '../../testing/test-server';
 import { edit, note, titles } from '../testing/ticket-calls';
 import { SYSTEM } from '../tickets.events';
 import { TicketsService } from '../tickets.service';
-import { RARE_AT_MOST } from './word-match';
 
 const server = useServer();
-const OLD = RARE_AT_MOST + 200;
+const OLD = FEW_AT_MOST + 200;
 const COUNT = OLD + WALKED_AT_MOST + 100;
 
 let admin, hire, agent, otherTeam, stored;

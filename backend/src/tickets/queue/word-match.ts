@@ -8,11 +8,10 @@ import { DateTime } from 'luxon';
 import { visibleTo, type Actor } from '../../platform/access/policy';
 import type { Db } from '../../platform/database/database';
 import { lookUp } from '../../platform/search/lookup';
-import { walk, type Listing } from '../../platform/search/walk';
+import { allIfFew, walk, type Listing } from '../../platform/search/walk';
 import { keysSeenBy, monthKey } from '../rules/search-keys';
 import { tickets } from '../tickets.tables';
 
-export const RARE_AT_MOST = 1500;
 /** With this many met on the walk, two months will probably fill the page. */
 const PROMISING = 5;
 
@@ -51,14 +50,6 @@ export async function firstWithWords(db: Db, search: TicketSearch): Promise<SQL>
   return among(await monthByMonth(db, search, ids, gaveUpAt), search);
 }
 
-async function allIfFew(db: Db, { actor, words }: TicketSearch): Promise<string[] | undefined> {
-  // If it saw the limit, the planner would hope to reach it sooner without the index.
-  const { rows } = await db.execute<{ ticket_id: string }>(sql`
-    with matching as materialized (${idsWithWords(actor, words)})
-    select * from matching limit ${RARE_AT_MOST + 1}`);
-  return rows.length > RARE_AT_MOST ? undefined : rows.map((row) => row.ticket_id);
-}
-
 async function monthByMonth(db: Db, search: TicketSearch, met: string[], fromId: string) {
   const { actor, words, where, orderBy, limit, first } = search;
   const firstOf = (those: SQL | undefined, count: number) =>
@@ -76,7 +67,7 @@ async function monthByMonth(db: Db, search: TicketSearch, met: string[], fromId:
   const mayAskOnce = words.includes(':*') || actor.departments !== 'all';
   const askAfter = met.length < PROMISING ? 0 : 2;
   for (let months = 0; next && ids.size < limit; months++) {
-    const few = mayAskOnce && months === askAfter && (await allIfFew(db, search));
+    const few = mayAskOnce && months === askAfter && (await allIfFew(db, idsWithWords(actor, words)));
     if (few) return few;
     const month = DateTime.fromJSDate(next.createdAt, { zone: 'utc' }).startOf('month');
     const beyond =
