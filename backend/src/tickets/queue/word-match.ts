@@ -67,7 +67,8 @@ async function monthByMonth(db: Db, search: TicketSearch, met: string[], fromId:
   const mayAskOnce = words.includes(':*') || actor.departments !== 'all';
   const askAfter = met.length < PROMISING ? 0 : 2;
   for (let months = 0; next && ids.size < limit; months++) {
-    const few = mayAskOnce && months === askAfter && (await allIfFew(db, idsWithWords(actor, words)));
+    const few =
+      mayAskOnce && months === askAfter && (await allIfFew(db, idsWithWords(actor, words)));
     if (few) return few;
     const month = DateTime.fromJSDate(next.createdAt, { zone: 'utc' }).startOf('month');
     const beyond =
