@@ -20,6 +20,22 @@
       #root {
         display: flex;
       }
+      /* The focus ring goes round the whole field, magnifier included. */
+      [data-testid='search-field'] input {
+        outline: none;
+      }
+      [data-testid='search-field']:has(input:focus-visible) {
+        outline: 2px solid;
+        outline-offset: -1px;
+      }
+      /* The browser's own arrow cannot be moved off the border. */
+      select {
+        appearance: none;
+        padding-right: 36px !important;
+        background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' width='18' viewBox='0 0 24 24' height='18' fill='none' stroke='%23848e89' stroke-width='2'%3E%3Cpath d='m6 9 6 6 6-6'/%3E%3C/svg%3E");
+        background-position: right 12px center;
+        background-repeat: no-repeat;
+      }
     </style>
   </head>
   <body>

@@ -21,7 +21,7 @@ export function SearchField({
   const t = useCommonT();
   const styles = useInputStyles();
   return (
-    <Row gap="none" style={[styles.box, { paddingLeft: space.md }]}>
+    <Row gap="none" testID="search-field" style={[styles.box, { paddingLeft: space.md }]}>
       <Icon icon={Search} size={18} tone="muted" />
       <TextInput
         aria-label={label ?? t('search')}

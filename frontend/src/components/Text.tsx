@@ -1,11 +1,14 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 import { font, makeStyles, type Colors } from '@/theme';
 
+/** For scripts that fall back to the system's font. A phone would lose our own font over it. */
+const weight = (fontWeight: '600' | '700') => (Platform.OS === 'web' ? { fontWeight } : {});
+
 const variants = StyleSheet.create({
-  title: { fontFamily: font.title, fontSize: 22, lineHeight: 28 },
-  heading: { fontFamily: font.heading, fontSize: 17, lineHeight: 22 },
-  name: { fontFamily: font.heading, fontSize: 15, lineHeight: 20 },
+  title: { fontFamily: font.title, ...weight('700'), fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: font.heading, ...weight('600'), fontSize: 17, lineHeight: 22 },
+  name: { fontFamily: font.heading, ...weight('600'), fontSize: 15, lineHeight: 20 },
   body: { fontFamily: font.body, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: font.medium, fontSize: 14, lineHeight: 19 },
   small: { fontFamily: font.body, fontSize: 13, lineHeight: 18 },

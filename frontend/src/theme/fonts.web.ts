@@ -6,14 +6,14 @@ import inter500 from '@fontsource/inter/files/inter-latin-500-normal.woff2';
 
 // Latin subsets, a fifth of the full files' download. Other scripts use the system's fonts.
 const FONT_FILES = {
-  Inter_400Regular: inter400,
-  Inter_500Medium: inter500,
-  HankenGrotesk_600SemiBold: hanken600,
-  HankenGrotesk_700Bold: hanken700,
-};
+  Inter_400Regular: [inter400, '400'],
+  Inter_500Medium: [inter500, '500'],
+  HankenGrotesk_600SemiBold: [hanken600, '600'],
+  HankenGrotesk_700Bold: [hanken700, '700'],
+} as const;
 
-for (const [family, url] of Object.entries(FONT_FILES)) {
-  const face = new FontFace(family, `url("${url}")`, { display: 'swap' });
+for (const [family, [url, weight]] of Object.entries(FONT_FILES)) {
+  const face = new FontFace(family, `url("${url}")`, { weight, display: 'swap' });
   document.fonts.add(face);
   face.load().catch(() => undefined);
 }
