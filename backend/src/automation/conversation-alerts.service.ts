@@ -18,7 +18,13 @@ const MOST_SINGLE_ARRIVALS = 3;
 
 const pathOf = ({ id }: ConversationRow) => `/inbox/${id}`;
 
-const about = (conversation: ConversationRow, text = conversation.lastMessage?.excerpt) => ({
+/** After a hand-off the last line is the bot's, and the customer's question says more. */
+const gistOf = ({ lastMessage, handoff }: ConversationRow) =>
+  lastMessage?.sender === 'bot' && handoff?.question
+    ? excerpt(handoff.question)
+    : lastMessage?.excerpt;
+
+const about = (conversation: ConversationRow, text = gistOf(conversation)) => ({
   orgId: conversation.orgId,
   customerId: conversation.customerId,
   path: pathOf(conversation),

@@ -116,3 +116,17 @@ it('forgets an erased customer', async () => {
   );
   expect(await kindsOf(agent)).toEqual([]);
 });
+
+it("quotes the customer's question, not the bot's last line, after a hand-off", async () => {
+  const { agent, id, assign } = await queued();
+  await server.settle();
+  await server.database.pool.query(
+    `update conversations set last_message = '{"sender": "bot", "excerpt": "One moment"}',
+       handoff = '{"reason": "not_helpful", "question": "Can I pay later?"}' where id = $1`,
+    [id],
+  );
+  await assign(agent);
+  expect(await agent.list('/notifications')).toContainEqual(
+    expect.objectContaining({ params: expect.objectContaining({ text: 'Can I pay later?' }) }),
+  );
+});
