@@ -94,7 +94,10 @@ export class PastReplies implements OnModuleInit, OnModuleDestroy {
   private async shelfOf(orgId: string): Promise<Shelf> {
     const kept = this.shelves.get(orgId);
     const isCurrent =
-      kept && kept.index.size < 1.5 * MOST_REPLIES && kept.changed.size < LATEST_CONVERSATIONS;
+      kept &&
+      kept.index.size < 1.5 * MOST_REPLIES &&
+      kept.readUpTo.size < 1.2 * LATEST_CONVERSATIONS &&
+      kept.changed.size < LATEST_CONVERSATIONS;
     const shelf = isCurrent ? kept : this.open(orgId);
     if (shelf.changed.size > 0) {
       const changed = [...shelf.changed].reverse();

@@ -1,5 +1,6 @@
 import { featuresOf, hashOf } from '../../bot/engine/features';
 import { fill, type Template, templateOf } from '../../bot/engine/scrub';
+import { echoesIn, rootsOf } from './reusable-sentences';
 
 /** A message that the customer could see. Notes never become one. */
 export interface Line {
@@ -19,10 +20,13 @@ export interface Context {
 export interface Exchange {
   context: Context;
   template: Template;
+  /** The reply's words that came from its customer or their record. */
+  echoes: string[];
 }
 
 const HISTORY_LINES = 20;
-const LONGEST_REPLY = 2000;
+/** As far as `wordsOf` reads, so that no word goes unchecked. */
+const LONGEST_REPLY = 1000;
 const OPENING = [1];
 
 /** Keeps the four parts of a context apart in one index. */
@@ -75,6 +79,7 @@ export function contextOf(lines: readonly ReadLine[]): Context {
 export function exchangesOf(lines: readonly Line[], known: string[]): Map<number, Exchange> {
   const readLines = lines.map(read);
   const wrote = lines.filter(({ from }) => from === 'customer').map(({ text }) => text);
+  const customersWords = rootsOf([...known, ...wrote]);
   const exchanges = new Map<number, Exchange>();
   lines.forEach(({ from, text }, at) => {
     if (from !== 'agent' || text.length > LONGEST_REPLY) return;
@@ -83,7 +88,7 @@ export function exchangesOf(lines: readonly Line[], known: string[]): Map<number
     const wording = fill(template).replace(/[^\p{L}]/gu, '');
     const mostlyDetails = wording.length * 2 < text.replace(/[^\p{L}]/gu, '').length;
     if (context.asked.length > 0 && wording && !mostlyDetails)
-      exchanges.set(at, { context, template });
+      exchanges.set(at, { context, template, echoes: echoesIn(text, customersWords) });
   });
   return exchanges;
 }

@@ -1,15 +1,15 @@
 import { highest } from '../../bot/engine/sparse';
 import type { Context, Exchange } from './exchanges';
-import type { Template } from '../../bot/engine/scrub';
 
 const PARTS = ['asked', 'lastReply', 'history', 'topic'] as const;
 const SHARES = { asked: 0.15, lastReply: 0.25, history: 0.57, topic: 0.03 };
 
-export interface PastReply {
+interface Origin {
   conversationId: string;
   customerId: string;
-  template: Template;
 }
+
+type PastReply = Origin & Omit<Exchange, 'context'>;
 
 export interface Neighbour extends PastReply {
   similarity: number;
@@ -31,7 +31,7 @@ export class ReplyIndex {
     return this.replies.length;
   }
 
-  add({ context, template }: Exchange, origin: Omit<PastReply, 'template'>): void {
+  add({ context, ...reply }: Exchange, origin: Origin): void {
     const hashes = PARTS.flatMap((part) => context[part]);
     for (const hash of hashes) {
       const posting = this.postings.get(hash);
@@ -39,7 +39,7 @@ export class ReplyIndex {
       else this.postings.set(hash, [this.size]);
     }
     this.contexts.push(Int32Array.from(hashes));
-    this.replies.push({ ...origin, template });
+    this.replies.push({ ...origin, ...reply });
   }
 
   nearest(context: Context, count: number): Neighbour[] {

@@ -42,6 +42,23 @@ it('keeps a number only if this customer gave the same one', () => {
   expect(suggest(chat('Refund order 7781 please'))[0]).toBe('Order 7781 is refunded.');
 });
 
+it.each([
+  ['Can I return this?', 'You can return any item within 30 days; we send a prepaid label.'],
+  [
+    'Can I return order 7781?',
+    'Hi Mark, order 7781 can go back with a prepaid label.',
+    'Hi […], order […] can go back with a prepaid label.',
+  ],
+  ['可以退货吗？', '您可以在30天内退货，运费由我们承担。'],
+  [
+    '订单7781可以退货吗？',
+    '王先生，您的订单7781可以免费退货。',
+    '[…]先生，您的订单[…]可以免费退货。',
+  ],
+])('suggests a general answer that was given once: %s', (asked, reply, draft = reply) => {
+  expect(suggest(chat(asked.replace('7781', '')), [chat(asked, reply)])).toEqual([draft]);
+});
+
 describe('a fact about one customer', () => {
   const asked = 'Can I pause my membership?';
   const usual = 'Your membership is paused.';
@@ -52,12 +69,23 @@ describe('a fact about one customer', () => {
     ['Since your son is in prison, there is no fee. ', ''],
     ['🤰\n', ''],
     ['祝您化疗顺利。', ''],
+    ['Because of the chemotherapy there is no fee. ', ''],
+    ['She can rest after the surgery. ', ''],
+    ['因为化疗，费用全免。', ''],
+    ['Con la quimioterapia no hay que pagar. ', ''],
     [`${'and so on '.repeat(110)}with your diabetes. `, ''],
   ])('stays out of the draft: %.40s', (fact, more) => {
     const others = [1, 2, 3].map(() => chat(asked, `${usual} ${more}`.trim()));
     const drafts = suggest(chat(asked), [chat(asked, fact + usual), ...others]);
     expect(drafts[0]).toContain(usual);
     expect(drafts.filter((draft) => !draft.startsWith(usual))).toEqual([]);
+  });
+
+  it.each([
+    ['I am diabetic. ', 'Diabetes counts as a medical reason. '],
+    ['我得了糖尿病。', '糖尿病患者免收费用。'],
+  ])('stays out when the reply only echoes it: %s', (told, echo) => {
+    expect(suggest(chat(asked), [chat(told + asked, echo + usual)])).toEqual([usual]);
   });
 
   it('stays out however often that customer was told it', () => {

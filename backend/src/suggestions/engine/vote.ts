@@ -1,7 +1,7 @@
 import { BLANK } from '@contact-center/contract/suggestions';
 import { type Detail, fill } from '../../bot/engine/scrub';
 import { fold, jaccard, wordsOf } from '../../bot/engine/words';
-import { commonSentences, CUSTOMERS_FOR_COMMON } from './common-sentences';
+import { reusableSentences, CUSTOMERS_FOR_COMMON } from './reusable-sentences';
 import type { Line } from './exchanges';
 import type { Neighbour } from './reply-index';
 
@@ -65,16 +65,16 @@ function anyFits(neighbours: readonly Neighbour[], lines: readonly Line[]): bool
 /** Each neighbour's reply, without what may be about its customer. */
 function ballotsOf(neighbours: readonly Neighbour[], shownTexts: readonly string[]) {
   const mayShow = detailFilter(neighbours, shownTexts);
-  const keepCommon = commonSentences(
+  const keepReusable = reusableSentences(
     neighbours.map(({ template, customerId }) => ({
       customerId,
       text: fill(template, () => true),
     })),
     shownTexts,
   );
-  return neighbours.slice(0, VOTERS).flatMap(({ template, similarity }) => {
+  return neighbours.slice(0, VOTERS).flatMap(({ template, echoes, similarity }) => {
     const whole = fill(template, mayShow);
-    const text = keepCommon(whole);
+    const text = keepReusable(whole, echoes);
     const wording = text === whole ? fill(template) : text;
     return text ? { text, wording, words: wordSet(text), gist: wordSet(wording), similarity } : [];
   });

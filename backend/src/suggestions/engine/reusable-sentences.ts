@@ -1,5 +1,6 @@
 import { functionWordsFor } from '../../bot/engine/function-words';
 import { wordsOf } from '../../bot/engine/words';
+import { soundsPersonal } from './personal-signs';
 
 /** What agents told this many customers is the company's wording, and about none of them. */
 export const CUSTOMERS_FOR_COMMON = 3;
@@ -14,12 +15,22 @@ const segmenter = new Intl.Segmenter(undefined, { granularity: 'sentence' });
 /** Coarser stems would let "cancel" vouch for "cancer". */
 const stemOf = (word: string) => word.replace(/(?<=.{4})(ing|ed|s)$/, '');
 
+const rootOf = (stem: string) => stem.slice(0, 5);
+
 const tokensOf = (text: string) => [
   ...wordsOf(text),
   ...(text.match(/\p{Extended_Pictographic}/gu) ?? []),
 ];
 
 const stemsOf = (text: string) => new Set(tokensOf(text).map(stemOf));
+
+/** The reply's words that its customer had used, even with another ending: "diabetic", "diabetes". */
+export function echoesIn(reply: string, customersWords: ReadonlySet<string>): string[] {
+  return [...stemsOf(reply)].filter((stem) => customersWords.has(rootOf(stem)));
+}
+
+export const rootsOf = (texts: string[]) =>
+  new Set(texts.flatMap(tokensOf).map(stemOf).map(rootOf));
 
 function sentencesOf(reply: string): string[] {
   const sentences: string[] = [];
@@ -31,14 +42,14 @@ function sentencesOf(reply: string): string[] {
 }
 
 /**
- * No rule can spot every personal fact, so a sentence of a past reply must earn its place: all
- * that it adds to `shownTexts` was said, in one reply, to each of several customers.
- * Gives a function that cuts a reply down to such sentences.
+ * Gives a function that drops a past reply's sentences that may be about its customer: those that
+ * echo the customer's own words, or sound personal. Such a sentence stays only if all that it adds
+ * to `shownTexts` was said, in one reply, to each of several customers.
  */
-export function commonSentences(
+export function reusableSentences(
   witnesses: readonly { text: string; customerId: string }[],
   shownTexts: readonly string[],
-): (reply: string) => string {
+): (reply: string, echoes: readonly string[]) => string {
   const shown = new Set(shownTexts.flatMap(tokensOf).map(stemOf));
   const told = new Map<string, { stems: Set<string>; customerIds: string[] }>();
   for (const { text, customerId } of witnesses) {
@@ -51,14 +62,18 @@ export function commonSentences(
     const customers = new Set(alike.flatMap(({ customerIds }) => customerIds));
     return added.length === 0 || customers.size >= CUSTOMERS_FOR_COMMON;
   };
-  return (reply) => {
-    const functionWords = functionWordsFor(wordsOf(reply)).words;
+  return (reply, echoes) => {
+    const { language, words: functionWords } = functionWordsFor(wordsOf(reply));
+    const isImpersonal = (text: string, stems: string[]) =>
+      !stems.some((stem) => !shown.has(stem) && echoes.includes(stem)) &&
+      !soundsPersonal(text, language, (word) => shown.has(stemOf(word)));
     const sentences = sentencesOf(reply).map((text) => ({
       text,
       stems: tokensOf(text).flatMap((word) => (functionWords.has(word) ? [] : stemOf(word))),
     }));
     const kept = sentences.filter(
-      ({ text, stems }) => text.length <= LONGEST_SENTENCE && isCommon(stems),
+      ({ text, stems }) =>
+        text.length <= LONGEST_SENTENCE && (isImpersonal(text, stems) || isCommon(stems)),
     );
     if (kept.length === sentences.length) return reply;
     // A leftover "Hi […]." is no reply.
