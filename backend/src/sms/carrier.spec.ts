@@ -1,5 +1,6 @@
 import { SMS_REASONS } from '@contact-center/contract/sms';
 import { startSmppPeer, ucs2, type SmppPeer } from '../channels/sms/testing/smpp-peer';
+import { afterTakeover } from '../channels/testing/takeover';
 import { eventually } from '../testing/eventually';
 import { useServer } from '../testing/test-server';
 import { approvedTemplate, numbers } from './testing/fixtures';
@@ -93,6 +94,17 @@ it('sends each SMS once across a restart in mid-batch', async () => {
   );
   const destinations = peer.submits().map(({ destination_addr }) => `+${destination_addr}`);
   expect(destinations.sort()).toEqual(numbers(60).map(({ number }) => number));
+});
+
+it('binds from one server, and from another once that one stops', async () => {
+  await afterTakeover(server, channelId, async () => {
+    admin = await server.signIn(admin.id);
+    await eventually(() => expect(peer.binds()).toHaveLength(2));
+    await texts('Hello');
+    expect(await admin.list('/conversations?view=queue')).toMatchObject([{ unreadCount: 1 }]);
+    expect(await ended(await send(numbers(1)))).toMatchObject([{ status: 'delivered' }]);
+    expect([peer.binds().length, peer.submits().length]).toEqual([2, 1]);
+  });
 });
 
 it('does not repeat an SMS that a lost link or a dead server left in doubt', async () => {

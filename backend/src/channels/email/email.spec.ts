@@ -3,6 +3,7 @@ import { MailRequested } from '../../conversations/customer-mail.events';
 import { Events } from '../../platform/events/events';
 import { eventually } from '../../testing/eventually';
 import { useServer } from '../../testing/test-server';
+import { afterTakeover } from '../testing/takeover';
 import { MAIL_PASSWORD, startDovecot, type Dovecot } from './testing/dovecot';
 import { mailSettings } from './testing/mail-settings';
 import { mailOf, multipartOf, reportOf } from './testing/mails';
@@ -163,6 +164,15 @@ describe('conversations', () => {
     for (let count = 0; count < 11; count++)
       await request(randomUUID()).then(() => server.settle());
     expect(smtp.received).toHaveLength(10);
+  });
+});
+
+it('reads a mailbox from one server, and from another once that one stops', async () => {
+  await connect();
+  await afterTakeover(server, channelId, async () => {
+    admin = await server.signIn(admin.id);
+    await arrive(from({}));
+    expect(await queue(1)).toMatchObject([{ unreadCount: 1 }]);
   });
 });
 
