@@ -113,6 +113,8 @@ export function candidatesFor(model: Model, text: string, embedding?: ArrayLike<
         ...topic.signals,
         known,
         Math.log1p(features.wordCount),
+        // The same overlap means something else in such scripts, so they are calibrated apart.
+        isSyllabic(features.topic.join('')) ? 1 : 0,
         Math.log(Math.min(Math.max(model.entryIds.length, 4), 200)),
         Math.log(Math.min(own.count, 120)),
       ],

@@ -5,7 +5,7 @@ import { fold } from './words';
 const ENGLISH_FILLERS =
   'please pls want need know tell help im ive id ill dont doesnt didnt cant not no does will why when its whats wheres hows us so just able possible let hi hello hey thanks thank u';
 const CHINESE_FILLERS =
-  '吗 呢 吧 啊 请 请问 怎么 如何 什么 可以 一下 想 帮 我的 我想 我要 你们 一个';
+  '吗 呢 吧 啊 请 请问 怎么 如何 什么 可以 一下 想 帮 我的 我想 我要 你们 一个 给 给我 告诉 能 能不能 可不可以 要 需要 知道 现在 今天 一些 这个 那个 有没有 是不是 是否 我们 您 帮忙 帮我 麻烦 让 下 些 呀 哦 喂 嘿 你好 关于 任何 所有 它 从 去 上 里 怎么样 怎样 哪些 哪个 有什么 我有 你能 你可以';
 
 /** In order of preference when a text fits several equally. */
 const LISTS = {

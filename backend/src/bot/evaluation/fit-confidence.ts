@@ -13,7 +13,7 @@ import { simulateCompany } from './simulated-companies';
 /** Entries, fewest and most examples an entry, questions asked, and companies drawn per set. */
 const SIZES = [
   [2, 1, 4, 40, 30],
-  [5, 1, 3, 50, 100],
+  [5, 1, 3, 40, 160],
   [5, 3, 10, 50, 30],
   [12, 1, 6, 100, 30],
   [25, 1, 10, 200, 16],
@@ -21,7 +21,7 @@ const SIZES = [
   [50, 2, 12, 400, 8],
   [50, 30, 120, 1000, 2],
   [130, 5, 12, 1200, 4],
-  [150, 60, 120, 2500, 2],
+  [150, 60, 120, 3500, 1],
 ] as const;
 const HIDDEN_UNITS = 12;
 const EPOCHS = 14;
