@@ -15,8 +15,9 @@ const UNITS = { en: ['d', 'h', 'm', 's'], 'zh-cn': ['天', '小时', '分', '秒
 export function formatDuration(milliseconds: number): string {
   const span = moment.duration(Math.max(0, milliseconds));
   const [d, h, m, s] = moment.locale() === 'zh-cn' ? UNITS['zh-cn'] : UNITS.en;
-  if (span.asDays() >= 1) return `${Math.floor(span.asDays())}${d} ${span.hours()}${h}`;
-  if (span.hours() > 0) return `${span.hours()}${h} ${span.minutes()}${m}`;
+  const rest = (count: number, unit?: string) => (count > 0 ? ` ${count}${unit}` : '');
+  if (span.asDays() >= 1) return `${Math.floor(span.asDays())}${d}${rest(span.hours(), h)}`;
+  if (span.hours() > 0) return `${span.hours()}${h}${rest(span.minutes(), m)}`;
   return span.minutes() > 0 ? `${span.minutes()}${m}` : `${span.seconds()}${s}`;
 }
 
