@@ -96,7 +96,12 @@ test("acceptance check 10: the monitor's tile follows an agent who answers", asy
   await expect(page.getByRole('dialog', { name: 'Incoming call' })).toContainText(CALLER);
   await expect(page.getByRole('dialog')).toContainText('Main');
   await checkScreen(page, 'incoming-call');
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
   await page.getByRole('button', { name: 'Answer' }).click();
+  await expect(page.getByRole('button', { name: 'Hang up' })).toBeDisabled();
+  await page.clock.resume();
+  await expect(page.getByRole('button', { name: 'Hang up' })).toBeEnabled();
 
   await expect(tile).toContainText('On a call');
   await expect(tile).toContainText('1 call today');

@@ -6,7 +6,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Pause from 'lucide-react-native/icons/pause';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { api } from '@/api/client';
 import { refresh, useAction, useWholeList } from '@/api/queries';
 import { Button } from '@/components/Button';
@@ -22,12 +22,13 @@ import { Keypad } from './Keypad';
 import { Party } from './Party';
 import { hangUp, learn, partyOf, rejoin, usePhone } from './phone';
 
+const DOUBLE_TAP_MS = 500;
+
 /** The call's controls, or a bar that brings them back while the agent works elsewhere. */
 export function LiveCall({ call }: { call: OwnCall }) {
   const t = useT();
   const now = useNow(1000);
   const [isOpen, setOpen] = useState(true);
-  const end = useAction(() => hangUp(call));
   const clock = call.connectedAt
     ? formatClock((now - Date.parse(call.connectedAt)) / 1000)
     : t('calling');
@@ -42,8 +43,29 @@ export function LiveCall({ call }: { call: OwnCall }) {
     <Sheet title={t('inCall')} onClose={() => setOpen(false)}>
       <Party call={call} state={state} />
       {call.state === 'connected' && <Controls call={call} />}
-      <Button kind="danger" icon={PhoneOff} label={t('hangUp')} busy={end.busy} onPress={end.run} />
+      <HangUp call={call} />
     </Sheet>
+  );
+}
+
+/** It comes up where Answer was, so it lets the second half of a double tap pass. */
+function HangUp({ call }: { call: OwnCall }) {
+  const t = useT();
+  const end = useAction(() => hangUp(call));
+  const [isArmed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Button
+      kind="danger"
+      icon={PhoneOff}
+      label={t('hangUp')}
+      disabled={!isArmed}
+      busy={end.busy}
+      onPress={end.run}
+    />
   );
 }
 

@@ -63,7 +63,7 @@ function SettingField({ form, setting, isSaved }: SettingFieldProps) {
         kind={keyboardFor(setting)}
         placeholder={isSaved ? t('keepSecret') : undefined}
       />
-      {isSaved && schema.optional && (
+      {isSaved && schema.nullable && (
         <ToggleField form={form} name={removalOf(name)} label={t('removeSecret', { label })} />
       )}
     </>
