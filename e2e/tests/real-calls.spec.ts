@@ -13,7 +13,7 @@ import {
 } from '../support/carrier';
 import { createCompany } from '../support/company';
 import { expect, test } from '../support/fixtures';
-import { BIN } from '../support/server';
+import { BIN, Server } from '../support/server';
 
 const LINE = '+12025550100';
 const CUSTOMER = '+14155550123';
@@ -54,7 +54,7 @@ const heardBy = (page: Page) => expect.poll(() => page.evaluate(() => (window as
 const press = (page: Page, name: string) =>
   page.getByRole('dialog').getByText(name, { exact: true }).click();
 
-test('real calls carry audio both ways, through mute, hold, transfer and a crash @desktop', async ({
+test('real calls carry audio both ways, through mute, hold, transfer, a crash and a takeover @desktop', async ({
   ownServer,
   open,
 }) => {
@@ -84,6 +84,7 @@ test('real calls carry audio both ways, through mute, hold, transfer and a crash
   const phone = new CustomerPhone();
   const audioPort = await phone.open();
   const heardByCustomer = () => expect.poll(() => phone.pitch());
+  const standby = new Server(ownServer.dataDir);
   let carrier: ReturnType<typeof sipp>;
   const playCarrier = (scenario: string, ...args: string[]) =>
     (carrier = sipp(ownServer.dataDir, scenario, '-p', carrierPort, ...args));
@@ -167,16 +168,29 @@ test('real calls carry audio both ways, through mute, hold, transfer and a crash
     });
 
     await test.step('after a crash the carrier gets a hang-up, and no call or agent stays stuck', async () => {
+      await standby.start({ TELEPHONY_PORT });
       await ownServer.stop('SIGKILL');
       expect(await carrier.ended).toBe(0);
-      await ownServer.start({ TELEPHONY_PORT });
+      await ownServer.start({ TELEPHONY: 'off' });
       await expect(ana.getByRole('dialog', { name: 'Wrap-up' })).toBeVisible({ timeout: 40_000 });
       expect((await company.admin.list('/calls'))[0]).toMatchObject({
         state: 'ended',
         failure: 'server_stopped',
       });
     });
+
+    await test.step('the second server has the trunk, and an agent of the first answers', async () => {
+      await press(ana, 'Save');
+      await expect(ana.getByRole('dialog')).toBeHidden();
+      playCarrier(calling(CUSTOMER, LINE, audioPort), `127.0.0.1:${sipPort}`);
+      await press(ana, 'Answer');
+      await heardBy(ana).toBe(CUSTOMER_HZ);
+      await heardByCustomer().toBe(400);
+      await press(ana, 'Hang up');
+      expect(await carrier.ended).toBe(0);
+    });
   } finally {
+    await standby.stop();
     carrier?.stop();
     phone.close();
     stack.kill();
