@@ -26,5 +26,7 @@ export function excerptAround(text: string, searched: string): string {
   const at = text.toLowerCase().indexOf(word);
   const before = [...text.slice(0, Math.max(0, at))];
   if (before.length <= LEAD_IN) return excerpt(text);
-  return excerpt(`…${before.slice(-LEAD_IN).join('')}${text.slice(at)}`);
+  const leadIn = before.slice(-LEAD_IN).join('');
+  const fromWholeWord = leadIn.slice(leadIn.search(/\s/) + 1);
+  return excerpt(`…${fromWholeWord}${text.slice(at)}`);
 }

@@ -1,17 +1,40 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { customers } from '../customers/customers.tables';
-import { Database, type Db } from '../platform/database/database';
+import { and, desc, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { Database, only, type Db } from '../platform/database/database';
+import { lookUp } from '../platform/search/lookup';
 import { matchesSearch } from '../platform/search/tokens';
+import { walk, type Listing } from '../platform/search/walk';
 import { excerptAround } from './conversation-rules';
-import { messages } from './conversations.tables';
+import { conversations, messages } from './conversations.tables';
 
-const SAMPLE_SIZE = 25_000;
-const COMMON_FROM = 50;
+const SAMPLE_BYTES = 2_000_000;
+/** Testing one conversation takes about as long as reading this many matches from the index. */
+const MATCHES_PER_STEP = 4;
 
 /** Tests each row in turn; `is true` keeps the planner from using the GIN index for it. */
 const rowMatches = (column: SQLWrapper, text: string) =>
   sql`(${matchesSearch(column, text)}) is true`;
+
+const testedInTurn = (text: string) =>
+  or(
+    sql`(select ${rowMatches(sql`c.search`, text)} from customers c
+      where c.id = conversations.customer_id)`,
+    sql`(select true from messages m where m.conversation_id = conversations.id
+      and ${rowMatches(sql`m.search`, text)} limit 1)`,
+  );
+
+const indexedIds = (orgId: string, text: string) => sql`
+  select m.conversation_id from messages m
+    where m.org_id = ${orgId} and ${matchesSearch(sql`m.search`, text)}
+  union
+  select own.id from customers c join conversations own on own.customer_id = c.id
+    where c.org_id = ${orgId} and ${matchesSearch(sql`c.search`, text)}`;
+
+/** Of every organisation, as in the index. The same pages are sampled each time, so they stay cached. */
+const estimatedMatches = (table: 'messages' | 'customers', text: string) => sql`(
+  select (select count(*) from ${sql.identifier(table)} tablesample system (100 * share) repeatable (0)
+    where ${matchesSearch(sql`search`, text)}) / share
+  from least(1, ${SAMPLE_BYTES}::float / (1 + pg_relation_size(${table}::regclass))) as share)`;
 
 /** Finds conversations by their messages and their customer. */
 @Injectable()
@@ -19,28 +42,20 @@ export class ConversationSearch {
   constructor(private readonly database: Database) {}
 
   /**
-   * A rare word is looked up in the index. A common one would bring a million rows from there,
-   * while walking the conversations in order fills a page at once. The planner cannot tell the
-   * two apart for a prefix, so the newest rows decide.
+   * Selects the listing's conversations that hold the text: at least its first `limit`. Walking the
+   * list fills a page with a common word at once, but may never meet one that is common elsewhere.
+   * So it walks for as long as the index would take, and then asks the index.
    */
-  async containing(orgId: string, text: string): Promise<SQL | undefined> {
-    const common = await Promise.all(
-      [messages, customers].map((table) => this.isCommon(table, orgId, text)),
+  async containing(orgId: string, text: string, listing: Listing): Promise<SQL | undefined> {
+    const { db } = this.database;
+    const { rows } = await db.execute<{ matches: number }>(
+      sql`select ${estimatedMatches('messages', text)} + ${estimatedMatches('customers', text)} as matches`,
     );
-    if (common.includes(true)) {
-      return or(
-        sql`(select ${rowMatches(sql`c.search`, text)} from customers c
-          where c.id = conversations.customer_id)`,
-        sql`(select true from messages m where m.conversation_id = conversations.id
-          and ${rowMatches(sql`m.search`, text)} limit 1)`,
-      );
-    }
-    return sql`conversations.id = any(array(
-      select m.conversation_id from messages m
-        where m.org_id = ${orgId} and ${matchesSearch(sql`m.search`, text)}
-      union
-      select own.id from customers c join conversations own on own.customer_id = c.id
-        where c.org_id = ${orgId} and ${matchesSearch(sql`c.search`, text)}))`;
+    const steps = Math.floor(only(rows).matches / MATCHES_PER_STEP);
+    const walked = steps > 0 && (await walk(db, conversations, listing, testedInTurn(text), steps));
+    return walked && !walked.gaveUpAt
+      ? lookUp(conversations.id, walked.ids, listing.where)
+      : and(listing.where, sql`conversations.id = any(array(${indexedIds(orgId, text)}))`);
   }
 
   /**
@@ -70,21 +85,5 @@ export class ConversationSearch {
         { seq: hit.seq, excerpt: excerptAround(hit.body, text) },
       ]),
     );
-  }
-
-  private async isCommon(table: typeof messages | typeof customers, orgId: string, text: string) {
-    const { db } = this.database;
-    const newest = db
-      .select({ orgId: table.orgId, search: table.search })
-      .from(table)
-      .orderBy(desc(table.id))
-      .limit(SAMPLE_SIZE)
-      .as('newest');
-    const matches = await db
-      .select({ orgId: newest.orgId })
-      .from(newest)
-      .where(and(eq(newest.orgId, orgId), matchesSearch(newest.search, text)))
-      .limit(COMMON_FROM);
-    return matches.length === COMMON_FROM;
   }
 }

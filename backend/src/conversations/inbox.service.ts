@@ -7,11 +7,11 @@ import type {
   InboxView,
 } from '@contact-center/contract/conversations';
 import { Injectable } from '@nestjs/common';
-import { and, arrayContains, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { visibleTo, type Actor } from '../platform/access/policy';
 import { Database, only } from '../platform/database/database';
 import { paging, type Order } from '../platform/database/paging';
-import { firstVisible } from '../platform/search/walk';
+import { firstVisible, type Listing } from '../platform/search/walk';
 import { ConversationSearch } from './conversation-search';
 import { ConversationStore } from './conversation-store';
 import { conversations, type ConversationRow } from './conversations.tables';
@@ -52,6 +52,18 @@ const ORDERS: Record<InboxView | 'all', Order<ConversationRow>> = {
   all: sortedBy('createdAt', 'desc'),
 };
 
+function passingFilters(actor: Actor, query: ConversationQuery) {
+  const { channelId, departmentId, customerId, assigneeId, label } = query;
+  return and(
+    visibleTo(actor, conversations),
+    channelId ? eq(conversations.channelId, channelId) : undefined,
+    departmentId ? eq(conversations.departmentId, departmentId) : undefined,
+    customerId ? eq(conversations.customerId, customerId) : undefined,
+    assigneeId ? eq(conversations.assigneeId, assigneeId) : undefined,
+    label ? arrayContains(conversations.labels, [label]) : undefined,
+  );
+}
+
 /** Open conversations are few, as are one customer's, and a search has its own way. */
 const readsHistory = ({ view, customerId, q }: ConversationQuery) =>
   (!view || view === 'closed') && !customerId && !q;
@@ -72,11 +84,11 @@ export class Inbox {
   async list(actor: Actor, query: ConversationQuery): Promise<Page<FoundConversation>> {
     const pages = paging(query, ORDERS[query.view ?? 'all']);
     const listed = and(query.view && inView(actor)[query.view], pages.after);
-    const matching = await this.matching(actor, query);
+    const matching = passingFilters(actor, query);
     const ownListed = { ...pages, where: and(eq(conversations.orgId, actor.orgId), listed) };
     const where = readsHistory(query)
       ? await firstVisible(this.database.db, conversations, ownListed, matching)
-      : and(matching, listed);
+      : await this.searched(actor, query, { ...pages, where: and(matching, listed) });
     const rows = await this.search.read(query.q, (db) =>
       this.store
         .select(db, where)
@@ -91,7 +103,11 @@ export class Inbox {
     const count = (view: InboxView) =>
       sql<number>`count(*) filter (where ${inView(actor)[view]})::int`;
     const isOpen = inArray(conversations.state, ['bot', 'queued', 'active']);
-    const where = and(await this.matching(actor, query), isOpen);
+    const where = await this.searched(actor, query, {
+      where: and(passingFilters(actor, query), isOpen),
+      orderBy: [desc(conversations.lastMessageAt)],
+      limit: Number.MAX_SAFE_INTEGER,
+    });
     const rows = await this.search.read(query.q, (db) =>
       db
         .select({
@@ -107,16 +123,7 @@ export class Inbox {
     return only(rows);
   }
 
-  private async matching(actor: Actor, query: ConversationQuery) {
-    const { channelId, departmentId, customerId, assigneeId, label, q } = query;
-    return and(
-      visibleTo(actor, conversations),
-      channelId ? eq(conversations.channelId, channelId) : undefined,
-      departmentId ? eq(conversations.departmentId, departmentId) : undefined,
-      customerId ? eq(conversations.customerId, customerId) : undefined,
-      assigneeId ? eq(conversations.assigneeId, assigneeId) : undefined,
-      label ? arrayContains(conversations.labels, [label]) : undefined,
-      q ? await this.search.containing(actor.orgId, q) : undefined,
-    );
+  private async searched({ orgId }: Actor, { q }: ConversationQuery, listing: Listing) {
+    return q ? this.search.containing(orgId, q, listing) : listing.where;
   }
 }
