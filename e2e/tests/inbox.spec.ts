@@ -243,3 +243,48 @@ test('a supervisor filters the Team view and reassigns singly and in bulk', asyn
   await expect(page.getByText('Nothing matches')).toBeVisible();
   expect(await ben.list('/conversations?view=mine')).toHaveLength(3);
 });
+
+test('the Inbox and its counts are filtered by channel, label and department @phone', async ({
+  company,
+  open,
+}) => {
+  const { admin } = company;
+  const shop = await admin.post('/channels', { type: 'web', name: 'Shop' });
+  const billing = await admin.post('/departments', { name: 'Billing' });
+  const pathOf = async (text: string, channelId?: string) =>
+    `/conversations/${(await (await company.visitor(channelId)).say(text)).conversationId}`;
+  await pathOf('From the shop', shop.id);
+  await admin.patch(await pathOf('A labelled one'), { labels: ['vip'] });
+  await admin.post(`${await pathOf('About a bill')}/transfer`, { departmentId: billing.id });
+
+  const page = await open(admin, '/inbox?view=queue');
+  const inbox = inboxOf(page);
+  await expect(inbox.rows).toHaveCount(3);
+  for (const [name, label, text] of [
+    ['Channel', 'Shop', 'From the shop'],
+    ['Label', 'vip', 'A labelled one'],
+    ['Department', 'Billing', 'About a bill'],
+  ]) {
+    await page.getByRole('button', { name: /^Filters/ }).click();
+    await inbox.button('Clear filters').click();
+    await page.getByRole('combobox', { name }).selectOption({ label });
+    await checkScreen(page, 'inbox-filter');
+    await inbox.button('Done').click();
+    await expect(inbox.rows).toHaveText([new RegExp(text)]);
+    await expect(inbox.tab('Queue')).toHaveText(/^Queue\s*1$/);
+  }
+});
+
+test('a snooze is ended by hand @desktop', async ({ company, open }) => {
+  const { admin } = company;
+  const { conversationId: id } = await (await company.visitor()).say('Call me later');
+  await admin.post(`/conversations/${id}/accept`);
+  await admin.post(`/conversations/${id}/snooze`, {});
+  const page = await open(admin, '/inbox');
+  const inbox = inboxOf(page);
+  await page.getByRole('checkbox', { name: 'Snoozed (1)' }).click();
+  await inbox.rows.click();
+  await inbox.choose('End the snooze');
+  await expect(page.getByText('The snooze has ended')).toBeVisible();
+  expect(await admin.list('/conversations?view=mine')).toMatchObject([{ id }]);
+});

@@ -69,9 +69,9 @@ export class Triage {
   }
 
   wake(actor: Actor, id: string) {
-    return this.locked(actor, id, (tx, conversation) => {
+    return this.locked(actor, id, async (tx, conversation) => {
       mustBeAbleToSteer(actor, conversation);
-      return this.store.change(tx, conversation, AWAKE, actor.id);
+      return conversation.snoozed ? this.rouse(tx, conversation, actor.id) : conversation;
     });
   }
 
@@ -80,8 +80,7 @@ export class Triage {
     return this.database.transaction(async (tx) => {
       const conversation = await this.store.lock(tx, conversationId);
       if (conversation?.snoozedUntil?.toISOString() !== until) return;
-      await this.log.record(tx, conversationId, { kind: 'snooze_ended' }, 'The snooze has ended');
-      await this.store.change(tx, conversation, AWAKE);
+      await this.rouse(tx, conversation);
     });
   }
 
@@ -100,6 +99,11 @@ export class Triage {
       }
       return this.store.findFor(tx, actor, id);
     });
+  }
+
+  private async rouse(tx: Tx, conversation: ConversationRow, actorId?: string) {
+    await this.log.record(tx, conversation.id, { kind: 'snooze_ended' }, 'The snooze has ended');
+    return this.store.change(tx, conversation, AWAKE, actorId);
   }
 
   private locked(
