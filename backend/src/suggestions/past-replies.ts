@@ -23,7 +23,7 @@ const LATEST_CONVERSATIONS = 5000;
 const MOST_REPLIES = 15_000;
 const ENOUGH_TO_SERVE = 1000;
 /** Reading this many keeps the event loop for a few milliseconds. */
-const CONVERSATIONS_PER_STEP = 20;
+const CONVERSATIONS_PER_STEP = 8;
 
 interface Shelf {
   index: ReplyIndex;
