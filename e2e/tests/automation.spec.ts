@@ -86,6 +86,11 @@ test('an admin makes a working API key and a webhook @desktop', async ({
   await sheet.getByRole('button', { name: 'Done' }).click();
   await expect(page.getByText('Pager')).toBeVisible();
   await checkScreen(page, 'integrations');
+  await page.getByRole('button', { name: 'Actions for Pager' }).click();
+  await sheet.getByRole('button', { name: 'Recent deliveries' }).click();
+  await expect(sheet.getByText('Nothing has been sent yet')).toBeVisible();
+  await checkScreen(page, 'webhook-deliveries');
+  await sheet.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('button', { name: 'Revoke Shop' }).click();
   await sheet.getByRole('button', { name: 'Revoke', exact: true }).click();

@@ -67,3 +67,11 @@ test('every screen is whole and accessible in Chinese @phone', async ({ company,
     });
   }
 });
+
+test('a wrong address leads back to the Inbox @desktop', async ({ company, open }) => {
+  const page = await open(company.admin, '/no/such/page');
+  await expect(page.getByText('页面不存在')).toBeVisible();
+  await checkScreen(page, 'not-found');
+  await page.getByRole('button', { name: '前往收件箱' }).click();
+  await expect(page).toHaveURL('/inbox');
+});

@@ -156,6 +156,7 @@ test('the queue is filtered, saved, changed in bulk and merged', async ({ compan
   await button(page, 'Select all').click();
   await button(page, 'Edit').click();
   await field(page, 'Status').selectOption({ label: 'In progress' });
+  await checkScreen(page, 'tickets-bulk');
   await button(page, 'Save').click();
   await expect(shown(page, '1 ticket changed')).toBeVisible();
   await expect(shown(page, 'a closed ticket cannot change')).toBeVisible();
@@ -167,8 +168,23 @@ test('the queue is filtered, saved, changed in bulk and merged', async ({ compan
   await button(page, 'Ticket actions').click();
   await button(page, 'Merge into another ticket').click();
   await page.getByRole('dialog').getByText('Quote for forty').click();
+  await checkScreen(page, 'ticket-merge');
   await button(page, 'Merge').click();
   await expect(shown(page, 'Merged from #2')).toBeVisible();
+});
+
+test('two tickets are linked and unlinked @desktop', async ({ company, open }) => {
+  await company.admin.post('/tickets', { title: 'Checkout is down' });
+  const { id } = await company.admin.post('/tickets', { title: 'Cannot pay' });
+  const page = await open(company.admin, `/tickets/${id}`);
+  await button(page, 'Ticket actions').click();
+  await button(page, 'Link a related ticket').click();
+  const other = page.getByRole('dialog').getByText('Checkout is down');
+  await expect(other).toBeVisible();
+  await checkScreen(page, 'ticket-link');
+  await other.click();
+  await button(page, 'Unlink #1').click();
+  await expect(shown(page, 'Unlinked #1')).toBeVisible();
 });
 
 test('offline, a ticket is read, and a note and a new ticket wait in the outbox @phone', async ({
