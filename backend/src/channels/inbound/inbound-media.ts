@@ -2,11 +2,11 @@ import type { MessageExtras } from '@contact-center/contract/messages';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { messages, type MessageRow } from '../../conversations/conversations.tables';
-import { Clock, SECOND } from '../../platform/clock';
 import { Database, type Tx } from '../../platform/database/database';
 import { Refusal } from '../../platform/errors';
 import { Files, type StoredFile } from '../../platform/files/files.service';
 import { Job, Jobs, OnJob, type JobAttempt } from '../../platform/jobs/jobs';
+import { Lanes } from '../../platform/jobs/lanes';
 import { ChannelError } from '../adapter/channel-error';
 import type { InboundFile } from '../adapter/events';
 import { ChannelDirectory } from '../channel-directory';
@@ -14,7 +14,6 @@ import { ChannelHealth } from '../channel-health';
 import { ChannelRegistry } from '../channel-registry';
 import type { ChannelRow } from '../channels.tables';
 import { MessageEdits } from '../message-edits';
-import { Lanes } from '../outbound/lanes';
 
 type RemoteFile = Extract<InboundFile, { ref: string }>;
 
@@ -22,7 +21,6 @@ const CopyMedia = new Job<{ channelId: string; messageId: string; files: RemoteF
   'channel.copy-media',
   8,
 );
-/** More would let one slow provider take every job worker. */
 const COPIES_PER_CHANNEL = 4;
 
 export interface PreparedMedia {
@@ -50,7 +48,6 @@ export class InboundMedia {
     private readonly edits: MessageEdits,
     private readonly files: Files,
     private readonly jobs: Jobs,
-    private readonly clock: Clock,
   ) {}
 
   /** Stores the files that came as bytes; the others wait for a job, after the acknowledgement. */
@@ -78,9 +75,7 @@ export class InboundMedia {
     const channel = await this.directory.find(job.channelId);
     if (!channel) return;
     const lane = this.lanes.of(channel.id);
-    if (lane.isFull) {
-      return this.jobs.enqueue(this.database.db, CopyMedia, job, { runAt: this.clock.in(SECOND) });
-    }
+    if (lane.isFull) return this.jobs.comeBackTo(lane, CopyMedia, job);
     const copied: StoredFile[] = [];
     await lane.run(async () => {
       for (const file of job.files) copied.push(...(await this.fetch(channel, file, isLast)));

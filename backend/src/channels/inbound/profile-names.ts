@@ -6,14 +6,13 @@ import { ConversationChanged } from '../../conversations/conversations.events';
 import { contactSearch } from '../../customers/contact-search';
 import { CustomerRenamed } from '../../customers/customers.events';
 import { customers, identities } from '../../customers/customers.tables';
-import { Clock, SECOND } from '../../platform/clock';
 import { Database, type Tx } from '../../platform/database/database';
 import { Events, OnEvent } from '../../platform/events/events';
 import { Job, Jobs, OnJob } from '../../platform/jobs/jobs';
+import { Lanes } from '../../platform/jobs/lanes';
 import { ChannelError } from '../adapter/channel-error';
 import { ChannelDirectory } from '../channel-directory';
 import { ChannelRegistry } from '../channel-registry';
-import { Lanes } from '../outbound/lanes';
 import { unnamed } from './senders';
 
 const FetchName = new Job<{ conversationId: string }>('channel.fetch-name', 4);
@@ -31,7 +30,6 @@ export class ProfileNames {
     private readonly store: ConversationStore,
     private readonly events: Events,
     private readonly jobs: Jobs,
-    private readonly clock: Clock,
   ) {}
 
   @OnEvent(ConversationChanged)
@@ -54,7 +52,7 @@ export class ProfileNames {
     if (!identity || conversation.customerName !== unnamed(identity.externalId)) return;
 
     const lane = this.lanes.of(channel.id);
-    if (lane.isFull) return this.jobs.enqueue(db, FetchName, job, { runAt: this.clock.in(SECOND) });
+    if (lane.isFull) return this.jobs.comeBackTo(lane, FetchName, job);
     const context = this.directory.contextOf(channel);
     const profile = await lane
       .run(async () => this.registry.of(channel)?.fetchProfile?.(identity.externalId, context))

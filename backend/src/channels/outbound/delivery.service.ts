@@ -10,6 +10,7 @@ import { describeError } from '../../platform/errors';
 import { ClusterBus, Topic } from '../../platform/events/cluster-bus';
 import { OnEvent } from '../../platform/events/events';
 import { Jobs, OnJob } from '../../platform/jobs/jobs';
+import { Lanes } from '../../platform/jobs/lanes';
 import { Every } from '../../platform/jobs/timers';
 import { ChannelDirectory } from '../channel-directory';
 import { ChannelLinks } from '../channel-links';
@@ -17,7 +18,6 @@ import { ChannelRegistry } from '../channel-registry';
 import { Recipients } from '../recipients';
 import { Courier, type Step } from './courier';
 import { Deliver, type Destination } from './deliver.job';
-import { Lanes } from './lanes';
 import { messageParts } from './outbound.tables';
 import { isWaiting, PartQueue } from './part-queue';
 

@@ -1,7 +1,8 @@
 import { Injectable, SetMetadata } from '@nestjs/common';
 import { sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../clock';
-import type { Db } from '../database/database';
+import { Database, type Db } from '../database/database';
+import type { Lane } from './lanes';
 
 export const ON_JOB = Symbol('OnJob');
 
@@ -44,7 +45,10 @@ export function addJob(job: Job<object>, payload: SQL, delayMs: SQL | number, ke
 
 @Injectable()
 export class Jobs {
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+  ) {}
 
   /** Pass the write's transaction, so that the job exists exactly if the write does. */
   async enqueue<Payload extends object>(
@@ -55,6 +59,12 @@ export class Jobs {
   ): Promise<void> {
     const delay = runAt ? runAt.getTime() - this.clock.now().getTime() : 0;
     await db.execute(sql`select ${addJob(job, sql`${JSON.stringify(payload)}`, delay, key)}`);
+  }
+
+  /** For a job whose lane is full. Waiting in it would let one slow provider take every worker. */
+  comeBackTo<Payload extends object>(lane: Lane, job: Job<Payload>, payload: Payload) {
+    const runAt = this.clock.in(lane.nextReturnInMs());
+    return this.enqueue(this.database.db, job, payload, { runAt });
   }
 
   async cancel(db: Db, key: string): Promise<void> {

@@ -3,6 +3,7 @@ import { createTransport } from 'nodemailer';
 import { Settings } from '../config/settings';
 import type { Db } from '../database/database';
 import { Job, Jobs, OnJob } from '../jobs/jobs';
+import { Lane } from '../jobs/lanes';
 import { Terminal } from '../terminal';
 
 export interface Mail {
@@ -13,11 +14,13 @@ export interface Mail {
 }
 
 const SendMail = new Job<Mail>('mail.send', 12);
+const SENDS_AT_ONCE = 4;
 
 /** The server's own mail, such as codes and alerts. With no SMTP_URL it goes to the terminal. */
 @Injectable()
 export class Mailer {
   private readonly transport?: ReturnType<typeof createTransport>;
+  private readonly lane = new Lane(SENDS_AT_ONCE);
 
   constructor(
     private readonly settings: Settings,
@@ -33,6 +36,13 @@ export class Mailer {
   }
 
   @OnJob(SendMail)
+  sendQueued(mail: Mail): Promise<void> {
+    const { lane } = this;
+    return lane.isFull
+      ? this.jobs.comeBackTo(lane, SendMail, mail)
+      : lane.run(() => this.send(mail));
+  }
+
   async send(mail: Mail): Promise<void> {
     if (!this.transport) {
       const printable = `Mail to ${mail.to}: ${mail.subject}\n${mail.text}`;

@@ -12,12 +12,12 @@ import { Events, OnEvent } from '../../../platform/events/events';
 import { Files } from '../../../platform/files/files.service';
 import { files as storedFiles } from '../../../platform/files/files.tables';
 import { Job, Jobs, OnJob } from '../../../platform/jobs/jobs';
+import { Lanes } from '../../../platform/jobs/lanes';
 import { Mailer, type Mail } from '../../../platform/mail/mailer';
 import { ChannelError } from '../../adapter/channel-error';
 import { ChannelDirectory } from '../../channel-directory';
 import { ChannelHealth } from '../../channel-health';
 import type { ChannelRow } from '../../channels.tables';
-import { Lanes } from '../../outbound/lanes';
 import type { EmailSettings } from '../email-settings';
 import { mails, type MailRow } from '../email.tables';
 import { MailLedger } from '../mail-ledger';
@@ -29,7 +29,6 @@ const SendRequested = new Job<{ id: string; tries: number }>('mail.send-requeste
 /** With the back-off below, a mail is tried for about four hours. */
 const MAX_TRIES = 30;
 const backOff = (tries: number) => Math.min(2 ** tries * SECOND, 10 * MINUTE);
-/** More would let one slow mail server take every job worker. */
 const SENDS_PER_ORGANIZATION = 3;
 
 type Content = NonNullable<MailRow['content']>;
@@ -84,8 +83,7 @@ export class RequestedMail {
     // A process died while it was on its way.
     if (mail.state === 'sending') return this.finish(mail, 'unknown', describeDelivery('timedOut'));
     const lane = this.lanes.of(mail.orgId);
-    if (lane.isFull)
-      return this.jobs.enqueue(db, SendRequested, job, { runAt: this.clock.in(SECOND) });
+    if (lane.isFull) return this.jobs.comeBackTo(lane, SendRequested, job);
 
     try {
       await lane.run(() => this.send(mail, content));

@@ -1,10 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '../clock';
 
-/** One channel's share of a process: so many tasks at once, and so many sends a second. */
-class Lane {
+const RETURNS_PER_SECOND = 50;
+
+/** One provider's share of a process: so many tasks at once, and so many sends a second. */
+export class Lane {
   private running = 0;
   private readonly waiting: (() => void)[] = [];
   private nextSendAt = 0;
+  private lastReturnAt = 0;
 
   constructor(private readonly width: number) {}
 
@@ -28,11 +32,18 @@ class Lane {
     }
   }
 
+  /** When a task that found the lane full should come back, so that a long line does not spin. */
+  nextReturnInMs(): number {
+    const now = performance.now();
+    this.lastReturnAt = Math.max(now + SECOND, this.lastReturnAt + SECOND / RETURNS_PER_SECOND);
+    return this.lastReturnAt - now;
+  }
+
   async pace(perSecond: number | undefined): Promise<void> {
     if (!perSecond) return;
     const now = performance.now();
     const turn = Math.max(now, this.nextSendAt);
-    this.nextSendAt = turn + 1000 / perSecond;
+    this.nextSendAt = turn + SECOND / perSecond;
     if (turn > now) await sleep(turn - now);
   }
 }
@@ -42,9 +53,9 @@ export class Lanes {
 
   constructor(private readonly width: number) {}
 
-  of(channelId: string): Lane {
-    const lane = this.lanes.get(channelId) ?? new Lane(this.width);
-    this.lanes.set(channelId, lane);
+  of(id: string): Lane {
+    const lane = this.lanes.get(id) ?? new Lane(this.width);
+    this.lanes.set(id, lane);
     return lane;
   }
 }
