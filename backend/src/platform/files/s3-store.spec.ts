@@ -3,10 +3,13 @@ import { spawn, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { eventually } from '../../testing/eventually';
 import { command, newDataDir, ServerProcess } from '../../testing/program';
 import { newInstallation } from '../../testing/test-database';
 import { freePort } from '../free-port';
+import { S3Store } from './s3-store';
 
 const hasSeaweed = !spawnSync('weed', ['version']).error;
 const KEYS = { AWS_ACCESS_KEY_ID: 'test', AWS_SECRET_ACCESS_KEY: 'test-secret' };
@@ -104,3 +107,29 @@ async function startSeaweed() {
   },
   180_000,
 );
+
+describe('a store in trouble', () => {
+  // Starts every download but that of "silent", and ends none.
+  const standIn = createServer(
+    ({ url }, response) => void (url.includes('silent') || response.write('a')),
+  );
+  let store: S3Store;
+
+  beforeAll(async () => {
+    Object.assign(process.env, KEYS);
+    await once(standIn.listen(0, '127.0.0.1'), 'listening');
+    const S3_ENDPOINT = `http://127.0.0.1:${(standIn.address() as AddressInfo).port}`;
+    store = new S3Store('files', { S3_ENDPOINT, S3_REGION: 'us-east-1' }, 2000);
+  });
+  afterAll(() => standIn.close().closeAllConnections());
+
+  it('is given up when it stays silent', async () => {
+    await expect(store.read('silent')).rejects.toMatchObject({ code: 'ETIMEDOUT' });
+  });
+
+  it('serves a file while many downloads stand still', async () => {
+    const downloads = await Promise.all(Array.from({ length: 60 }, () => store.read('slow')));
+    const starts = await Promise.all(downloads.map((download) => download.take(1).toArray()));
+    expect(starts.join('')).toBe('a'.repeat(60));
+  });
+});
