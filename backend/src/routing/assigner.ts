@@ -7,7 +7,7 @@ import { Lifecycle } from '../conversations/lifecycle.service';
 import { AgentStatusChanged, EmployeeChanged } from '../organization/organization.events';
 import { employees, organizations } from '../organization/organization.tables';
 import { Clock, MINUTE } from '../platform/clock';
-import { Database, type Db, type Tx } from '../platform/database/database';
+import { Database, tryLockName, type Db, type Tx } from '../platform/database/database';
 import { OnEvent } from '../platform/events/events';
 import { Job, Jobs, OnJob } from '../platform/jobs/jobs';
 import { chooseSeat } from './assignment';
@@ -72,7 +72,7 @@ export class Assigner {
     if (!plan.assignsAnywhere) return;
     await this.database.transaction(async (tx) => {
       // One at a time, or two would each see the same free seat.
-      if (!(await tryLock(tx, `drain ${orgId}`))) {
+      if (!(await tryLockName(tx, `drain ${orgId}`))) {
         // In a rush these fold into one job, rather than each holding a connection while it waits.
         const again = { key: `drain ${orgId}`, runAt: this.clock.in(RETRY_AFTER) };
         return this.jobs.enqueue(tx, Drain, { orgId }, again);
@@ -142,11 +142,6 @@ function mayAllowAssignment(before: ConversationRow | null, after: ConversationR
   return (
     (after.state === 'queued' || before?.state === 'active') && placeOf(before) !== placeOf(after)
   );
-}
-
-async function tryLock(tx: Tx, name: string): Promise<boolean> {
-  const attempt = sql`select where pg_try_advisory_xact_lock(hashtextextended(${name}, 0))`;
-  return (await tx.execute(attempt)).rowCount === 1;
 }
 
 function availableAgents(db: Db, orgId: string) {

@@ -1,7 +1,11 @@
-import { writeFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { rmSync, writeFileSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY } from '../../platform/clock';
 import { command, newDataDir, ServerProcess } from '../../testing/program';
 import { newInstallation } from '../../testing/test-database';
+import { TestServer } from '../../testing/test-server';
 
 jest.setTimeout(120_000);
 afterEach(() => ServerProcess.stopAll());
@@ -54,4 +58,31 @@ it("leaves the operator's own key out, and names what stops a restore", async ()
   expect(await command({ ...target, SECRET_KEY }, 'restore', archive('keyless.tar'))).toMatchObject(
     { code: 0, stderr: '' },
   );
+});
+
+it('keeps the files of its snapshot from being swept while it copies them', async () => {
+  const server = new TestServer();
+  await server.start();
+  try {
+    const { admin } = await server.company();
+    const upload = () => admin.request('post', '/files?name=a.txt').type('text/plain').send('Kept');
+    const { id } = (await upload()).body;
+    await upload();
+    const stored = async () => (await server.database.pool.query('select from files')).rowCount;
+    // The backup waits at the first file for as long as this pipe stays open.
+    const path = join(server.environment.DATA_DIR, 'files', id.slice(-2), id);
+    rmSync(path);
+    execFileSync('mkfifo', [path]);
+
+    const backup = command(server.environment, 'backup', archive('swept.tar'));
+    const pipe = await open(path, 'w');
+    await server.advance(8 * DAY);
+    await pipe.close();
+
+    expect(await backup).toMatchObject({ code: 0, stdout: expect.stringContaining('2 files') });
+    await server.advance(0);
+    expect(await stored()).toBe(0);
+  } finally {
+    await server.stop();
+  }
 });

@@ -84,6 +84,12 @@ export async function lockName(tx: Tx, name: string): Promise<void> {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 }
 
+/** Like `lockName`, but says at once whether it got the lock. */
+export async function tryLockName(tx: Tx, name: string): Promise<boolean> {
+  const attempt = sql`select where pg_try_advisory_xact_lock(hashtextextended(${name}, 0))`;
+  return (await tx.execute(attempt)).rowCount === 1;
+}
+
 /** Whether the error came from this unique index or foreign key. */
 export const violates = (error: unknown, constraint: string) =>
   rootCause(error).constraint === constraint;

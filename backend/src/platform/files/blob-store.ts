@@ -11,6 +11,9 @@ export class StorageSettings {
   @Text({ max: 100 }) S3_REGION = 'us-east-1';
 }
 
+/** A backup holds this lock, as it has yet to copy the files of its snapshot. */
+export const SWEEP_LOCK = 'file sweep';
+
 /** Both ends are included. */
 export interface ByteRange {
   start: number;

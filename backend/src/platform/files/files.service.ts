@@ -6,11 +6,11 @@ import type { Request } from 'express';
 import { Readable } from 'node:stream';
 import { Clock, DAY, HOUR } from '../clock';
 import { newId } from '../database/columns';
-import { Database, type Db } from '../database/database';
+import { Database, tryLockName, type Db } from '../database/database';
 import { found, invalid, invalidField, tooLarge } from '../errors';
 import { Every } from '../jobs/timers';
 import { sameSecret, Secrets } from '../secrets';
-import { BlobStore, type ByteRange } from './blob-store';
+import { BlobStore, SWEEP_LOCK, type ByteRange } from './blob-store';
 import { files } from './files.tables';
 
 /** What a record keeps of each of its files; `link` makes it an Attachment. */
@@ -135,10 +135,13 @@ export class Files {
 
   @Every(HOUR / 6)
   async sweepUnattached(): Promise<void> {
-    const swept = await this.database.db
-      .delete(files)
-      .where(and(not(files.attached), lt(files.createdAt, this.clock.ago(UNATTACHED_LIFE))))
-      .returning({ id: files.id });
+    const swept = await this.database.transaction(async (tx) => {
+      if (!(await tryLockName(tx, SWEEP_LOCK))) return [];
+      return tx
+        .delete(files)
+        .where(and(not(files.attached), lt(files.createdAt, this.clock.ago(UNATTACHED_LIFE))))
+        .returning({ id: files.id });
+    });
     for (const { id } of swept) await this.blobs.remove(id);
   }
 }
