@@ -5,6 +5,7 @@ const PACKAGES = {
   postgresql: 'command -v pg_ctl || ls /usr/lib/postgresql/*/bin/pg_ctl',
   chromium:
     'test -x "$CHROMIUM" || command -v chromium || command -v chromium-browser || command -v google-chrome',
+  'fonts-wqy-microhei': 'fc-list :lang=zh | grep -q .',
   'dovecot-imapd': 'test -x /usr/lib/dovecot/imap',
   'libnet-smpp-perl': 'perl -MNet::SMPP -e1',
   'kamailio-websocket-modules': 'ls /usr/lib/*/kamailio/modules/websocket.so',

@@ -56,6 +56,8 @@ export const test = base.extend<Fixtures>({
 
 /** Fails on a serious accessibility fault, and keeps a picture if SCREENSHOTS names a folder. */
 export async function checkScreen(page: Page, name: string): Promise<void> {
+  // A page that is still blank has no fault to find.
+  await expect(page.getByText(/\S/).filter({ visible: true }).first()).toBeVisible();
   if (process.env.SCREENSHOTS) {
     await page.evaluate(() => document.fonts.ready);
     await page.screenshot({

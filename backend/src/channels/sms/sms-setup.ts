@@ -4,8 +4,8 @@ import { SmsSettings } from './sms-settings';
 export const smsSetup: ChannelSetup<SmsSettings> = {
   input: SmsSettings,
   summary: {
-    en: 'Two-way text messages over your carrier’s SMPP link. Bulk and after-hangup SMS use it too.',
-    zh: '通过运营商的 SMPP 连接收发短信。群发短信和挂机短信也使用此连接。',
+    en: 'Chats, bulk and after-hangup SMS over your carrier’s SMPP link',
+    zh: '通过运营商的 SMPP 连接收发短信，含群发和挂机短信',
   },
   before: [
     {
