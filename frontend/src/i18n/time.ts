@@ -9,7 +9,7 @@ export function formatTime(time: MomentInput): string {
 
 export const formatDate = (time: MomentInput) => moment(time).format('ll');
 
-const UNITS = { en: ['d', 'h', 'm', 's'], 'zh-cn': ['天', '小时', '分', '秒'] };
+const UNITS = { en: ['d', 'h', 'm', 's'], 'zh-cn': ['天', '小时', '分钟', '秒'] };
 
 /** The two largest units, such as `2h 5m`; seconds only under a minute. */
 export function formatDuration(milliseconds: number): string {

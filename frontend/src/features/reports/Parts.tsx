@@ -57,7 +57,7 @@ export function DaysPanel(props: { series: string[]; days: { day: string; values
   const { series, days } = props;
   const t = useT();
   const step = days.length > MOST_DAY_COLUMNS ? 7 : 1;
-  const short = (day?: string) => moment(day).format(moment.locale() === 'en' ? 'D MMM' : 'M月D日');
+  const short = (day?: string) => moment(day).format(moment.locale() === 'en' ? 'MMM D' : 'M月D日');
   const points = Array.from({ length: Math.ceil(days.length / step) }, (_, index) => {
     const span = days.slice(index * step, (index + 1) * step);
     return {

@@ -147,7 +147,7 @@ export const en = {
   settings: 'Ticket settings',
   policies: 'SLA policies',
   policiesHint:
-    'The most specific one applies: department first, then priority. Edits reach a ticket when its priority or department next changes.',
+    'The most specific one applies: department first, then priority. Edits also retime the tickets that are still being worked on.',
   policy: 'SLA policy',
   addPolicy: 'Add policy',
   firstResponseMinutes: 'First response, in minutes',

@@ -148,8 +148,7 @@ export const zh: Translated<typeof en> = {
   createdAt: '创建时间',
   settings: '工单设置',
   policies: 'SLA 策略',
-  policiesHint:
-    '采用最具体的策略：先看部门，再看优先级。已有工单在优先级或部门变化时才会采用新设置。',
+  policiesHint: '采用最具体的策略：先看部门，再看优先级。修改后，未完结的工单会重新计算时限。',
   policy: 'SLA 策略',
   addPolicy: '添加策略',
   firstResponseMinutes: '首次响应（分钟）',
