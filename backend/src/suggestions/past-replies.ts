@@ -1,6 +1,7 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { within } from '../bot/within';
 import { Transcripts } from '../bot/transcripts';
 import { MessageAwaitsDelivery } from '../conversations/conversations.events';
@@ -22,8 +23,7 @@ const RepliesErased = new Topic<string>('suggestions.erased');
 const LATEST_CONVERSATIONS = 5000;
 const MOST_REPLIES = 15_000;
 const ENOUGH_TO_SERVE = 1000;
-/** Reading this many keeps the event loop for a few milliseconds. */
-const CONVERSATIONS_PER_STEP = 8;
+const CONVERSATIONS_PER_QUERY = 20;
 
 interface Shelf {
   index: ReplyIndex;
@@ -142,17 +142,20 @@ export class PastReplies implements OnModuleInit, OnModuleDestroy {
 
   private async readAll(orgId: string, shelf: Shelf, ids: string[], upTo: number): Promise<void> {
     while (ids.length > 0 && shelf.index.size < upTo && this.shelves.peek(orgId) === shelf) {
-      await this.read(shelf, ids.splice(0, CONVERSATIONS_PER_STEP));
+      await this.read(shelf, ids.splice(0, CONVERSATIONS_PER_QUERY));
     }
   }
 
   private async read({ index, readUpTo }: Shelf, ids: string[]): Promise<void> {
     for (const [conversationId, { lines, known, customerId }] of await this.transcripts.of(ids)) {
+      const began = performance.now();
       const after = readUpTo.get(conversationId) ?? 0;
       for (const [at, exchange] of exchangesOf(lines, known)) {
         if ((lines[at]?.seq ?? 0) > after) index.add(exchange, { conversationId, customerId });
       }
       readUpTo.set(conversationId, Math.max(after, lines.at(-1)?.seq ?? 0));
+      // Requests are answered in between, and get half of the time once there is enough to serve.
+      await (index.size < ENOUGH_TO_SERVE ? nextTurn() : sleep(performance.now() - began));
     }
   }
 }

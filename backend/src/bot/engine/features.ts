@@ -49,7 +49,8 @@ function addCharacters(block: Map<number, number>, word: string, next: string, w
   }
 }
 
-export function featuresOf(text: string): TextFeatures {
+/** The features of whole words alone, which cost a fraction of them all. */
+export function wordFeaturesOf(text: string) {
   const written = wordsOf(text);
   const functionWords = functionWordsFor(written).words;
   const words = written.map((word) => {
@@ -62,22 +63,26 @@ export function featuresOf(text: string): TextFeatures {
       weight: topical ? 1 : FUNCTION_WORD_WEIGHT,
     };
   });
-  const blocks: TextFeatures['blocks'] = {
-    words: new Map(),
-    neighbours: new Map(),
-    pairs: new Map(),
-    characters: new Map(),
-  };
-  words.forEach(({ spelling, concept, weight }, at) => {
+  const blocks = { words: new Map<number, number>(), neighbours: new Map<number, number>() };
+  words.forEach(({ concept, weight }, at) => {
     keepHighest(blocks.words, hashOf(concept, 1), weight);
     keepHighest(blocks.neighbours, hashOf(`${words[at - 1]?.concept ?? ''} ${concept}`, 2), 1);
+  });
+  const topic = words.filter(({ topical }) => topical).map(({ concept }) => concept);
+  return { words, blocks, topic: [...new Set(topic)] };
+}
+
+export function featuresOf(text: string): TextFeatures {
+  const { words, blocks, topic } = wordFeaturesOf(text);
+  const pairs = new Map<number, number>();
+  const characters = new Map<number, number>();
+  words.forEach(({ spelling, concept, weight }, at) => {
     for (const other of words.slice(at + 1, at + 1 + PAIR_REACH)) {
       const pair =
         concept < other.concept ? `${concept} ${other.concept}` : `${other.concept} ${concept}`;
-      keepHighest(blocks.pairs, hashOf(pair, 3), weight * other.weight);
+      keepHighest(pairs, hashOf(pair, 3), weight * other.weight);
     }
-    addCharacters(blocks.characters, spelling, words[at + 1]?.spelling ?? '', weight);
+    addCharacters(characters, spelling, words[at + 1]?.spelling ?? '', weight);
   });
-  const topic = words.filter(({ topical }) => topical).map(({ concept }) => concept);
-  return { blocks, topic: [...new Set(topic)], wordCount: words.length };
+  return { blocks: { ...blocks, pairs, characters }, topic, wordCount: words.length };
 }

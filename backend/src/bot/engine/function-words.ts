@@ -34,6 +34,12 @@ const LANGUAGES = Object.entries(LISTS).map(([language, words]) => ({
   words: new Set(words.map(fold)),
 }));
 
+/** For each word, the places in LANGUAGES of those that list it. */
+const LISTED_IN = new Map<string, number[]>();
+LANGUAGES.forEach(({ words }, place) => {
+  for (const word of words) LISTED_IN.set(word, [...(LISTED_IN.get(word) ?? []), place]);
+});
+
 export interface FunctionWords {
   language?: string;
   words: ReadonlySet<string>;
@@ -43,11 +49,14 @@ export interface FunctionWords {
 
 /** One language's list at a time, since "die" and "war" are only function words in German. */
 export function functionWordsFor(words: readonly string[]): FunctionWords {
+  const counts = LANGUAGES.map(() => 0);
+  for (const word of words) {
+    for (const place of LISTED_IN.get(word) ?? []) counts[place] = (counts[place] ?? 0) + 1;
+  }
   let best: Omit<FunctionWords, 'lead'> = { words: new Set() };
   let [most, next] = [0, 0];
-  for (const list of LANGUAGES) {
-    let found = 0;
-    for (const word of words) if (list.words.has(word)) found++;
+  for (const [place, list] of LANGUAGES.entries()) {
+    const found = counts[place] ?? 0;
     if (found > most) [best, most, next] = [list, found, most];
     else next = Math.max(next, found);
   }

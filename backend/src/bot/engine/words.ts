@@ -1,9 +1,16 @@
+import { LRUCache } from 'lru-cache';
+
 /** Longer texts are read up to here, which bounds the work that one message can cause. */
 const MAX_READ_LENGTH = 1000;
 
 const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}]/u;
 const SYLLABIC = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/u;
 const segmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
+/** The segmenter is slow, and one text is read several times in a row. */
+const segmented = new LRUCache<string, string[]>({
+  max: 100,
+  memoMethod: (run) => Array.from(segmenter.segment(run), ({ segment }) => segment),
+});
 
 /** Without the accents, Arabic vowel marks and apostrophes that people leave out. */
 export function foldLetters(text: string): string {
@@ -28,10 +35,10 @@ export function clausesOf(text: string): string[] {
 }
 
 export function wordsOf(text: string): string[] {
-  const runs = fold(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return runs.flatMap((run) =>
-    UNSPACED.test(run) ? Array.from(segmenter.segment(run), ({ segment }) => segment) : run,
-  );
+  const folded = fold(text);
+  const runs = folded.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  if (!UNSPACED.test(folded)) return runs;
+  return runs.flatMap((run) => (UNSPACED.test(run) ? segmented.memo(run) : run));
 }
 
 /** True for scripts in which one character carries about as much as a short word. */

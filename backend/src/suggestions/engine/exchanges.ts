@@ -1,6 +1,6 @@
-import { featuresOf, hashOf } from '../../bot/engine/features';
+import { hashOf, wordFeaturesOf } from '../../bot/engine/features';
 import { fill, type Template, templateOf } from '../../bot/engine/scrub';
-import { echoesIn, rootsOf } from './reusable-sentences';
+import { type ReplyWords, rootsOf, wordsOfReply } from './reusable-sentences';
 
 /** A message that the customer could see. Notes never become one. */
 export interface Line {
@@ -17,11 +17,9 @@ export interface Context {
   topic: number[];
 }
 
-export interface Exchange {
+export interface Exchange extends ReplyWords {
   context: Context;
   template: Template;
-  /** The reply's words that came from its customer or their record. */
-  echoes: string[];
 }
 
 const HISTORY_LINES = 20;
@@ -29,8 +27,7 @@ const HISTORY_LINES = 20;
 const LONGEST_REPLY = 1000;
 const OPENING = [1];
 
-/** Keeps the four parts of a context apart in one index. */
-const inPart = (part: number) => (hash: number) => (hash & ~3) | part;
+const unique = (lists: number[][]) => [...new Set(([] as number[]).concat(...lists))];
 
 export interface ReadLine extends Line {
   words: number[];
@@ -39,7 +36,7 @@ export interface ReadLine extends Line {
 }
 
 export function read(line: Line): ReadLine {
-  const { blocks, topic } = featuresOf(line.text);
+  const { blocks, topic } = wordFeaturesOf(line.text);
   const words = [...blocks.words.keys()];
   const phrases = [...words, ...blocks.neighbours.keys()];
   return { ...line, words, phrases, topic: topic.map((word) => hashOf(word, 1)) };
@@ -57,21 +54,12 @@ export function unanswered<Item extends Line>(lines: readonly Item[]): Item[] {
 export function contextOf(lines: readonly ReadLine[]): Context {
   const recent = lines.filter(({ from }) => from !== 'bot').slice(-HISTORY_LINES);
   const lastReply = recent.findLast(({ from }) => from === 'agent');
-  const unique = (hashes: number[], part: number) => [...new Set(hashes.map(inPart(part)))];
+  const open = unanswered(recent);
   return {
-    asked: unique(
-      unanswered(recent).flatMap(({ phrases }) => phrases),
-      0,
-    ),
-    lastReply: unique(lastReply?.phrases ?? OPENING, 1),
-    history: unique(
-      recent.flatMap(({ words }) => words),
-      2,
-    ),
-    topic: unique(
-      unanswered(recent).flatMap(({ topic }) => topic),
-      3,
-    ),
+    asked: unique(open.map(({ phrases }) => phrases)),
+    lastReply: lastReply?.phrases ?? OPENING,
+    history: unique(recent.map(({ words }) => words)),
+    topic: unique(open.map(({ topic }) => topic)),
   };
 }
 
@@ -88,7 +76,7 @@ export function exchangesOf(lines: readonly Line[], known: string[]): Map<number
     const wording = fill(template).replace(/[^\p{L}]/gu, '');
     const mostlyDetails = wording.length * 2 < text.replace(/[^\p{L}]/gu, '').length;
     if (context.asked.length > 0 && wording && !mostlyDetails)
-      exchanges.set(at, { context, template, echoes: echoesIn(text, customersWords) });
+      exchanges.set(at, { context, template, ...wordsOfReply(text, customersWords) });
   });
   return exchanges;
 }

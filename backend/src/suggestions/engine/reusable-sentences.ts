@@ -22,11 +22,19 @@ const tokensOf = (text: string) => [
   ...(text.match(/\p{Extended_Pictographic}/gu) ?? []),
 ];
 
-const stemsOf = (text: string) => new Set(tokensOf(text).map(stemOf));
+export interface ReplyWords {
+  /** Each between spaces, as one string takes far less memory than a set. */
+  stems: string;
+  /** Those that came from its customer or their record, even with another ending: "diabetic", "diabetes". */
+  echoes: string[];
+}
 
-/** The reply's words that its customer had used, even with another ending: "diabetic", "diabetes". */
-export function echoesIn(reply: string, customersWords: ReadonlySet<string>): string[] {
-  return [...stemsOf(reply)].filter((stem) => customersWords.has(rootOf(stem)));
+export function wordsOfReply(reply: string, customersWords: ReadonlySet<string>): ReplyWords {
+  const stems = [...new Set(tokensOf(reply).map(stemOf))];
+  return {
+    stems: ['', ...stems, ''].join(' '),
+    echoes: stems.filter((stem) => customersWords.has(rootOf(stem))),
+  };
 }
 
 export const rootsOf = (texts: string[]) =>
@@ -47,19 +55,14 @@ function sentencesOf(reply: string): string[] {
  * to `shownTexts` was said, in one reply, to each of several customers.
  */
 export function reusableSentences(
-  witnesses: readonly { text: string; customerId: string }[],
+  witnesses: readonly { stems: string; customerId: string }[],
   shownTexts: readonly string[],
 ): (reply: string, echoes: readonly string[]) => string {
   const shown = new Set(shownTexts.flatMap(tokensOf).map(stemOf));
-  const told = new Map<string, { stems: Set<string>; customerIds: string[] }>();
-  for (const { text, customerId } of witnesses) {
-    if (!told.has(text)) told.set(text, { stems: stemsOf(text), customerIds: [] });
-    told.get(text)?.customerIds.push(customerId);
-  }
   const isCommon = (stems: string[]) => {
-    const added = stems.filter((stem) => !shown.has(stem));
-    const alike = [...told.values()].filter((one) => added.every((stem) => one.stems.has(stem)));
-    const customers = new Set(alike.flatMap(({ customerIds }) => customerIds));
+    const added = stems.filter((stem) => !shown.has(stem)).map((stem) => ` ${stem} `);
+    const alike = witnesses.filter((one) => added.every((stem) => one.stems.includes(stem)));
+    const customers = new Set(alike.map(({ customerId }) => customerId));
     return added.length === 0 || customers.size >= CUSTOMERS_FOR_COMMON;
   };
   return (reply, echoes) => {

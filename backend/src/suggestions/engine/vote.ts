@@ -65,13 +65,7 @@ function anyFits(neighbours: readonly Neighbour[], lines: readonly Line[]): bool
 /** Each neighbour's reply, without what may be about its customer. */
 function ballotsOf(neighbours: readonly Neighbour[], shownTexts: readonly string[]) {
   const mayShow = detailFilter(neighbours, shownTexts);
-  const keepReusable = reusableSentences(
-    neighbours.map(({ template, customerId }) => ({
-      customerId,
-      text: fill(template, () => true),
-    })),
-    shownTexts,
-  );
+  const keepReusable = reusableSentences(neighbours, shownTexts);
   return neighbours.slice(0, VOTERS).flatMap(({ template, echoes, similarity }) => {
     const whole = fill(template, mayShow);
     const text = keepReusable(whole, echoes);
