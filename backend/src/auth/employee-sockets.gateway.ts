@@ -23,10 +23,17 @@ interface Listener {
   held?: (typeof ToEmployees)['payload'][];
 }
 
+function join(groups: Map<string, Set<Listener>>, key: string, listener: Listener): Set<Listener> {
+  const group = groups.get(key) ?? new Set();
+  groups.set(key, group);
+  return group.add(listener);
+}
+
 /** The app's socket. Each event goes only to those whom the access policy lets see it. */
 @WebSocketGateway({ ...SOCKET_OPTIONS, path: SOCKET_PATH })
 export class EmployeeSockets implements OnGatewayConnection, OnModuleInit, OnModuleDestroy {
   private readonly byOrg = new Map<string, Set<Listener>>();
+  private readonly byEmployee = new Map<string, Set<Listener>>();
   private readonly frameHandlers = new Map<string, (actor: Actor, data: unknown) => unknown>();
   private presenceTimer?: NodeJS.Timeout;
 
@@ -51,7 +58,9 @@ export class EmployeeSockets implements OnGatewayConnection, OnModuleInit, OnMod
 
   onModuleInit(): void {
     this.bus.on(ToEmployees).subscribe((sent) => {
-      this.deliver(sent, this.byOrg.get(sent.audience.orgId) ?? []);
+      const { orgId, employeeIds } = sent.audience;
+      if (!employeeIds) return this.deliver(sent, this.byOrg.get(orgId) ?? []);
+      for (const id of new Set(employeeIds)) this.deliver(sent, this.byEmployee.get(id) ?? []);
     });
     this.bus.on(AccessChanged).subscribe(({ orgId, employeeId }) => {
       for (const listener of this.byOrg.get(orgId) ?? []) {
@@ -75,11 +84,13 @@ export class EmployeeSockets implements OnGatewayConnection, OnModuleInit, OnMod
     new SocketConnection(socket, request, async (token, connection) => {
       const { actor } = await this.sessions.authenticate(token);
       const listener = { actor, token, connection };
-      const listeners = this.byOrg.get(actor.orgId) ?? new Set();
-      this.byOrg.set(actor.orgId, listeners.add(listener));
+      const groups = [
+        join(this.byOrg, actor.orgId, listener),
+        join(this.byEmployee, actor.id, listener),
+      ];
       return {
         onFrame: (event, data) => this.frameHandlers.get(event)?.(actor, data),
-        onClose: () => listeners.delete(listener),
+        onClose: () => groups.forEach((group) => group.delete(listener)),
       };
     });
   }

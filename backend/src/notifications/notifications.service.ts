@@ -4,14 +4,16 @@ import {
   type NotificationKind,
 } from '@contact-center/contract/notifications';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import { Actors } from '../organization/actors.service';
-import { Clock, HOUR } from '../platform/clock';
+import { Clock } from '../platform/clock';
+import { newId } from '../platform/database/columns';
 import type { Db, Tx } from '../platform/database/database';
 import { Realtime } from '../platform/realtime/realtime';
 import { groupBy } from './group-by';
 import { notifications } from './notifications.tables';
-import { toNotification, toSettings, withRecipientSettings } from './notifications.views';
+import { toNotification, toSettings } from './notifications.views';
+import { notifyEach } from './notify-statement';
 
 export type Notice = NotificationContent & {
   orgId: string;
@@ -35,38 +37,22 @@ export class Notifications {
   async send(tx: Tx, { to, ...notice }: Notice): Promise<void> {
     if (to.length === 0) return;
     const at = this.clock.now();
-    const rows = await tx
-      .insert(notifications)
-      .values(
-        [...new Set(to)]
-          .sort()
-          .map((employeeId) => ({ ...notice, employeeId, at, unmailedSince: at })),
-      )
-      .onConflictDoUpdate({
-        target: [notifications.path, notifications.kind, notifications.employeeId],
-        set: {
-          params: notice.params,
-          at,
-          seenAt: null,
-          // A run of replies neither puts its e-mail off nor sends one for each.
-          unmailedSince: sql`case
-            when notifications.seen_at is null and notifications.at > ${this.clock.ago(HOUR)}
-            then notifications.unmailed_since else excluded.at end`,
-        },
-      })
-      .returning(withRecipientSettings);
-    for (const row of rows) {
-      const { alerts, previews } = toSettings(row.chosen);
-      this.realtime.send(
-        tx,
-        { orgId: row.orgId, employeeIds: [row.employeeId] },
-        'notification.new',
-        {
-          notification: toNotification(row),
-          alert: alerts.includes(TOPIC_OF[row.kind]),
-          preview: previews,
-        },
-      );
+    const recipients = [...new Set(to)].sort().map((employeeId) => ({ id: newId(), employeeId }));
+    const rows = await notifyEach(tx).execute({
+      ...notice,
+      at,
+      customerId: notice.customerId ?? null,
+      params: JSON.stringify(notice.params),
+      recipients: JSON.stringify(recipients),
+    });
+    for (const { id, employeeId, chosen } of rows) {
+      const { alerts, previews } = toSettings(chosen);
+      const audience = { orgId: notice.orgId, employeeIds: [employeeId] };
+      this.realtime.send(tx, audience, 'notification.new', {
+        notification: toNotification({ ...notice, id, at, seenAt: null }),
+        alert: alerts.includes(TOPIC_OF[notice.kind]),
+        preview: previews,
+      });
     }
   }
 

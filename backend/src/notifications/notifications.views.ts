@@ -19,7 +19,14 @@ export const toSettings = (chosen: Chosen): NotificationSettings => ({
   ...chosen,
 });
 
-export const toNotification = ({ id, kind, params, path, at, seenAt }: NotificationRow) =>
+export const toNotification = ({
+  id,
+  kind,
+  params,
+  path,
+  at,
+  seenAt,
+}: Pick<NotificationRow, keyof AppNotification>) =>
   ({
     ...{ id, kind, params, path },
     at: at.toISOString(),

@@ -11,6 +11,17 @@ export interface Account {
   organization: OrganizationRow;
 }
 
+const { id, orgId, name, role, departmentId, imEnabled, voiceEnabled } = employees;
+const ACTOR_FIELDS = {
+  employee: { id, orgId, name, role, departmentId, imEnabled, voiceEnabled },
+  organization: { imEnabled: organizations.imEnabled, voiceEnabled: organizations.voiceEnabled },
+};
+
+interface ActorFields {
+  employee: Pick<EmployeeRow, keyof typeof ACTOR_FIELDS.employee>;
+  organization: Pick<OrganizationRow, keyof typeof ACTOR_FIELDS.organization>;
+}
+
 /** Turns employees into what the access policy needs to know of them. */
 @Injectable()
 export class Actors {
@@ -24,19 +35,22 @@ export class Actors {
 
   /** The organisation's active employees, or those of them with these ids. */
   async active(db: Db, orgId: string, ids?: string[]): Promise<Actor[]> {
-    const accounts = await this.accounts(
-      db,
-      and(
-        eq(employees.orgId, orgId),
-        eq(employees.active, true),
-        ids && inArray(employees.id, ids),
-      ),
-    );
+    const accounts = await db
+      .select(ACTOR_FIELDS)
+      .from(employees)
+      .innerJoin(organizations, eq(organizations.id, employees.orgId))
+      .where(
+        and(
+          eq(employees.orgId, orgId),
+          eq(employees.active, true),
+          ids && inArray(employees.id, ids),
+        ),
+      );
     return this.of(db, accounts);
   }
 
   /** For accounts of one organisation. */
-  async of(db: Db, accounts: Account[]): Promise<Actor[]> {
+  async of(db: Db, accounts: ActorFields[]): Promise<Actor[]> {
     const supervisor = accounts.find(
       ({ employee }) => employee.role === 'supervisor' && employee.departmentId,
     );
