@@ -5,7 +5,7 @@ import type {
   PasskeyProof,
 } from '@contact-center/contract/auth';
 import { Injectable } from '@nestjs/common';
-import * as webauthn from '@simplewebauthn/server';
+import type { AuthenticationResponseJSON, RegistrationResponseJSON } from '@simplewebauthn/server';
 import { and, eq } from 'drizzle-orm';
 import type { Actor } from '../platform/access/policy';
 import { Clock, MINUTE } from '../platform/clock';
@@ -16,6 +16,9 @@ import { passkeys } from './auth.tables';
 import { OneTimeTokens } from './one-time-tokens.service';
 import { PhoneAppSettings } from './phone-app.settings';
 import { Sessions } from './sessions.service';
+
+/** Loaded on demand: it costs start-up time and memory. */
+const loadWebauthn = () => import('@simplewebauthn/server');
 
 const CHALLENGE_LIFE = 5 * MINUTE;
 const SIGNING_IN = 'passkey sign-in';
@@ -47,6 +50,7 @@ export class Passkeys {
 
   async challengeToAdd(actor: Actor): Promise<PasskeyChallenge> {
     const { email, organization } = await this.sessions.me(actor);
+    const webauthn = await loadWebauthn();
     const options = await webauthn.generateRegistrationOptions({
       rpID: this.site.hostname,
       rpName: organization.name,
@@ -60,10 +64,11 @@ export class Passkeys {
   }
 
   async add(actor: Actor, { name, challengeId, credential }: NewPasskey): Promise<Passkey> {
+    const webauthn = await loadWebauthn();
     const verdict = await webauthn
       .verifyRegistrationResponse({
         ...(await this.expected(adding(actor), challengeId)),
-        response: credential as webauthn.RegistrationResponseJSON,
+        response: credential as RegistrationResponseJSON,
       })
       .catch(() => undefined);
     if (!verdict?.verified) throw notAccepted();
@@ -92,6 +97,7 @@ export class Passkeys {
 
   /** Names no credentials, so that it tells nothing of who has an account. */
   async challengeToSignIn(): Promise<PasskeyChallenge> {
+    const webauthn = await loadWebauthn();
     const options = await webauthn.generateAuthenticationOptions({
       rpID: this.site.hostname,
       userVerification: 'required',
@@ -102,12 +108,13 @@ export class Passkeys {
   /** The employee whom the passkey proves. */
   async prove({ challengeId, credential }: PasskeyProof): Promise<string> {
     const { db } = this.database;
-    const response = credential as webauthn.AuthenticationResponseJSON;
+    const response = credential as AuthenticationResponseJSON;
     const expected = await this.expected(SIGNING_IN, challengeId);
     if (typeof response.id !== 'string') throw notAccepted();
     const [row] = await db.select().from(passkeys).where(eq(passkeys.credentialId, response.id));
     if (!row) throw notAccepted();
     const publicKey = new Uint8Array(Buffer.from(row.publicKey, 'base64'));
+    const webauthn = await loadWebauthn();
     const verdict = await webauthn
       .verifyAuthenticationResponse({
         ...expected,

@@ -1,11 +1,7 @@
-import { describeDelivery } from '@contact-center/contract/delivery-reasons';
 import { about, type ChannelEvent } from '../adapter/events';
 import { UnreadableBody } from '../adapter/payload';
+import { bounceError } from './reading/filters/verdict';
 import { readMail, type ReadMail } from './reading/read-mail';
-
-export function bounceError(reason: string | undefined): string {
-  return describeDelivery('bounced', reason?.slice(0, 300));
-}
 
 function eventOfMail(mail: ReadMail): ChannelEvent {
   const { verdict, from, subject, quotedText, html } = mail;

@@ -1,5 +1,5 @@
 import { isIP } from 'node:net';
-import { ImapFlow, type ImapFlowError, type MailboxObject } from 'imapflow';
+import type { ImapFlow, ImapFlowError, MailboxObject } from 'imapflow';
 import { rootCause } from '../../../platform/errors';
 import { ChannelError } from '../../adapter/channel-error';
 import type { ResolveHost } from '../../adapter/host-name';
@@ -27,6 +27,8 @@ export function explainImapError(error: unknown): ChannelError {
 export function openFolder(context: MailContext, resolveHost: ResolveHost): Promise<OpenFolder> {
   const { imapHost, imapPort, imapSecurity, folder } = context.settings;
   return withLogin(context, async (auth) => {
+    // Loaded on demand: it costs start-up time and memory.
+    const { ImapFlow } = await import('imapflow');
     const client = new ImapFlow({
       host: await resolveHost(imapHost),
       servername: isIP(imapHost) ? undefined : imapHost,

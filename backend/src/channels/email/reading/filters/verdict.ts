@@ -1,3 +1,4 @@
+import { describeDelivery } from '@contact-center/contract/delivery-reasons';
 import type { ParsedMail } from 'mailparser';
 
 export type Verdict =
@@ -14,3 +15,7 @@ export type Verdict =
 
 /** One rule about what a mail is; undefined leaves it to the next rule. */
 export type MailFilter = (mail: ParsedMail, text: string) => Verdict | undefined;
+
+export function bounceError(reason: string | undefined): string {
+  return describeDelivery('bounced', reason?.slice(0, 300));
+}
