@@ -27,6 +27,8 @@ const SCROLLER: CSSProperties = {
   overflow: 'hidden auto',
   overflowAnchor: 'none',
   contain: 'strict',
+  // Otherwise a screen of low density repaints every row at each step of a scroll.
+  willChange: 'scroll-position',
 };
 const ROW: CSSProperties = { ...COLUMN, position: 'absolute', width: '100%' };
 

@@ -55,6 +55,13 @@ export function conversationSyncOf(meId: string, token: string | null): Conversa
   return sync;
 }
 
+/** Resolves once what the device kept for the signed-in person is in memory. */
+export async function openKeptConversations(): Promise<void> {
+  const { me, token } = useSession.getState();
+  if (me && token) conversationSyncOf(me.id, token);
+  await current?.restored;
+}
+
 const returns = new Observable<void>((subscriber) => {
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') subscriber.next();

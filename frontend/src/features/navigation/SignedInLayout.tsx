@@ -18,6 +18,8 @@ import { makeStyles, space, useIsWide } from '@/theme';
 import { BottomTabs, TopBar } from './Bars';
 import { useT } from './i18n';
 
+export { openKeptConversations } from '@/sync/live-sync';
+
 // On the web this brings every other screen with it, so they open at once, and offline too.
 const CallLayer = whenLoaded(async () => (await import('@/features/calls/CallLayer')).CallLayer);
 
