@@ -78,7 +78,9 @@ export class Assigner {
         return this.jobs.enqueue(tx, Drain, { orgId }, again);
       }
       const agents = await availableAgents(tx, orgId);
-      for (const waiting of await this.waitingFor(tx, orgId, plan, agents)) {
+      const heads = await this.waitingFor(tx, orgId, plan, agents);
+      let assigned = 0;
+      for (const waiting of heads) {
         const { rules } = plan.of(waiting.departmentId);
         const seats = this.seatsFor(plan, waiting.departmentId, agents);
         const agent = chooseSeat(waiting, seats, rules.capacity);
@@ -88,7 +90,9 @@ export class Assigner {
         await this.lifecycle.assign(tx, conversation, agent, null);
         agent.load++;
         agent.lastAssignedAt = this.clock.now().getTime();
+        assigned++;
       }
+      if (assigned > 0 && heads.length >= BATCH) await this.jobs.enqueue(tx, Drain, { orgId });
     });
   }
 

@@ -102,6 +102,17 @@ describe('automatic assignment', () => {
     expect((await now()).assigneeId).toBe(id);
   });
 
+  it('takes up a backlog of more than one batch without waiting for the next sweep', async () => {
+    const { agent, admin, visitor } = await desk();
+    for (let count = 0; count < 3; count++) await agent();
+    await Promise.all(Array.from({ length: 105 }, async () => (await visitor()).say('Hello')));
+    await admin.patch('/routing', {
+      rules: { ...DEFAULT_ROUTING_RULES, autoAssign: true, capacity: 40 },
+    });
+    await server.settle();
+    expect(await admin.get('/conversations/counts')).toMatchObject({ queue: 0, team: 105 });
+  });
+
   it("keeps a channel's conversations within its department", async () => {
     const { agent, admin, customer } = await desk({ autoAssign: true });
     const { id: departmentId } = await admin.post('/departments', { name: 'Sales' });
