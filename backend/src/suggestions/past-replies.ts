@@ -31,6 +31,7 @@ interface Shelf {
   readUpTo: Map<string, number>;
   changed: Set<string>;
   filling: Promise<unknown>;
+  hasHistory: boolean;
 }
 
 /** An index, in this process's memory, of what agents replied lately. Nothing of it is stored. */
@@ -104,7 +105,8 @@ export class PastReplies implements OnModuleInit, OnModuleDestroy {
       shelf.changed.clear();
       this.thenFill(orgId, shelf, () => this.readAll(orgId, shelf, changed, Infinity));
     }
-    await within(shelf.index.size < ENOUGH_TO_SERVE ? SECOND / 2 : SECOND / 50, shelf.filling);
+    if (shelf.index.size < ENOUGH_TO_SERVE) await within(SECOND / 2, shelf.filling);
+    else if (shelf.hasHistory) await within(SECOND / 50, shelf.filling);
     return shelf;
   }
 
@@ -114,6 +116,7 @@ export class PastReplies implements OnModuleInit, OnModuleDestroy {
       readUpTo: new Map(),
       changed: new Set(),
       filling: Promise.resolve(),
+      hasHistory: false,
     };
     this.shelves.set(orgId, shelf);
     this.thenFill(orgId, shelf, async () => {
@@ -129,6 +132,7 @@ export class PastReplies implements OnModuleInit, OnModuleDestroy {
         answered.map(({ id }) => id),
         MOST_REPLIES,
       );
+      shelf.hasHistory = true;
     });
     return shelf;
   }
