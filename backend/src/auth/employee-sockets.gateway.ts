@@ -2,6 +2,7 @@ import type { InputClass } from '@contact-center/contract/field-schema';
 import { SOCKET_PATH, SocketCloseCode } from '@contact-center/contract/socket';
 import type { OnModuleDestroy, OnModuleInit } from '@nestjs/common';
 import { WebSocketGateway, type OnGatewayConnection } from '@nestjs/websockets';
+import { LRUCache } from 'lru-cache';
 import type { IncomingMessage } from 'node:http';
 import { isDeepStrictEqual } from 'node:util';
 import type { WebSocket } from 'ws';
@@ -11,7 +12,12 @@ import { MINUTE } from '../platform/clock';
 import { ClusterBus, Resync } from '../platform/events/cluster-bus';
 import { checkInput } from '../platform/http/input.pipe';
 import { encodeFrame } from '../platform/realtime/frame-writer';
-import { AccessChanged, isInAudience, ToEmployees } from '../platform/realtime/realtime';
+import {
+  AccessChanged,
+  isInAudience,
+  ToEmployees,
+  type Audience,
+} from '../platform/realtime/realtime';
 import { SOCKET_OPTIONS, SocketConnection } from '../platform/realtime/socket-connection';
 import { Sessions } from './sessions.service';
 
@@ -34,6 +40,8 @@ function join(groups: Map<string, Set<Listener>>, key: string, listener: Listene
 export class EmployeeSockets implements OnGatewayConnection, OnModuleInit, OnModuleDestroy {
   private readonly byOrg = new Map<string, Set<Listener>>();
   private readonly byEmployee = new Map<string, Set<Listener>>();
+  /** Holds until a socket opens or closes, as a listener's access never changes. */
+  private readonly byAudience = new LRUCache<string, Listener[]>({ max: 1000 });
   private readonly frameHandlers = new Map<string, (actor: Actor, data: unknown) => unknown>();
   private presenceTimer?: NodeJS.Timeout;
 
@@ -57,11 +65,9 @@ export class EmployeeSockets implements OnGatewayConnection, OnModuleInit, OnMod
   }
 
   onModuleInit(): void {
-    this.bus.on(ToEmployees).subscribe((sent) => {
-      const { orgId, employeeIds } = sent.audience;
-      if (!employeeIds) return this.deliver(sent, this.byOrg.get(orgId) ?? []);
-      for (const id of new Set(employeeIds)) this.deliver(sent, this.byEmployee.get(id) ?? []);
-    });
+    this.bus
+      .on(ToEmployees)
+      .subscribe((sent) => this.deliver(sent, this.listenersIn(sent.audience)));
     this.bus.on(AccessChanged).subscribe(({ orgId, employeeId }) => {
       for (const listener of this.byOrg.get(orgId) ?? []) {
         if (!employeeId || listener.actor.id === employeeId) void this.recheck(listener);
@@ -88,17 +94,33 @@ export class EmployeeSockets implements OnGatewayConnection, OnModuleInit, OnMod
         join(this.byOrg, actor.orgId, listener),
         join(this.byEmployee, actor.id, listener),
       ];
+      this.byAudience.clear();
       return {
         onFrame: (event, data) => this.frameHandlers.get(event)?.(actor, data),
-        onClose: () => groups.forEach((group) => group.delete(listener)),
+        onClose: () => {
+          for (const group of groups) group.delete(listener);
+          this.byAudience.clear();
+        },
       };
     });
   }
 
-  private deliver(sent: (typeof ToEmployees)['payload'], listeners: Iterable<Listener>): void {
+  private listenersIn(audience: Audience): Listener[] {
+    const hears = ({ actor }: Listener) => isInAudience(actor, audience);
+    if (audience.employeeIds) {
+      const named = [...new Set(audience.employeeIds)];
+      return named.flatMap((id) => [...(this.byEmployee.get(id) ?? [])]).filter(hears);
+    }
+    const key = JSON.stringify(audience);
+    const listeners =
+      this.byAudience.get(key) ?? [...(this.byOrg.get(audience.orgId) ?? [])].filter(hears);
+    this.byAudience.set(key, listeners);
+    return listeners;
+  }
+
+  private deliver(sent: (typeof ToEmployees)['payload'], listeners: Listener[]): void {
     let frame: Buffer | undefined;
-    for (const { actor, connection, held } of listeners) {
-      if (!isInAudience(actor, sent.audience)) continue;
+    for (const { connection, held } of listeners) {
       if (held) held.push(sent);
       else connection.send((frame ??= encodeFrame(sent.event, sent.data)));
     }

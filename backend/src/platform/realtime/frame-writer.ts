@@ -9,7 +9,7 @@ declare module 'ws' {
 
 const TEXT_FRAME = { fin: true, opcode: 1 };
 const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
-const WRITES_PER_TURN = 32;
+const LEAST_TURN_MS = 2;
 
 /** An event as it goes on the wire, made once however many sockets get it. */
 export const encodeFrame = (event: string, data: unknown): Buffer =>
@@ -50,18 +50,24 @@ export class FrameWriter {
   private static async writeInRounds(): Promise<void> {
     while (this.due.size > 0) {
       await nextTurn();
-      const round = [...this.due];
-      let busyMs = 0;
-      for (let from = 0; from < round.length; from += WRITES_PER_TURN) {
-        // Requests are answered in between.
-        if (from > 0) await nextTurn();
-        const began = performance.now();
-        for (const writer of round.slice(from, from + WRITES_PER_TURN)) writer.flush();
-        busyMs += performance.now() - began;
+      const round = [...this.due].reverse();
+      let busyMs = this.writeFor(LEAST_TURN_MS, round);
+      while (round.length > 0) {
+        // Requests are answered in between, and writing then gets as long as they took.
+        const pausedAt = performance.now();
+        await nextTurn();
+        busyMs += this.writeFor(Math.max(LEAST_TURN_MS, performance.now() - pausedAt), round);
       }
       // Resting as long as it worked keeps writing to half of the process's time.
       if (busyMs >= 1) await sleep(busyMs);
     }
     this.writing = undefined;
+  }
+
+  /** Gives the time that it took. */
+  private static writeFor(allowedMs: number, round: FrameWriter[]): number {
+    const began = performance.now();
+    while (round.length > 0 && performance.now() - began < allowedMs) round.pop()?.flush();
+    return performance.now() - began;
   }
 }
