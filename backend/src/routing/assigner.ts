@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, eq, max, sql } from 'drizzle-orm';
+import { and, count, eq, max } from 'drizzle-orm';
 import { ConversationStore } from '../conversations/conversation-store';
 import { ConversationChanged } from '../conversations/conversations.events';
 import { conversations, type ConversationRow } from '../conversations/conversations.tables';
