@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { Database, only, type Db } from '../platform/database/database';
 import { lookUp } from '../platform/search/lookup';
-import { matchesSearch } from '../platform/search/tokens';
+import { matchesQuery, matchesSearch, wholeWordsQuery } from '../platform/search/tokens';
 import { walk, type Listing } from '../platform/search/walk';
 import { excerptAround } from './conversation-rules';
 import { conversations, messages } from './conversations.tables';
@@ -10,6 +10,8 @@ import { conversations, messages } from './conversations.tables';
 const SAMPLE_BYTES = 2_000_000;
 /** Testing one conversation takes about as long as reading this many matches from the index. */
 const MATCHES_PER_STEP = 4;
+/** Reading this many rows takes a fraction of the time that listing a common prefix's does. */
+const TESTED_AT_MOST = 2000;
 
 /** Tests each row in turn; `is true` keeps the planner from using the GIN index for it. */
 const rowMatches = (column: SQLWrapper, text: string) =>
@@ -23,18 +25,25 @@ const testedInTurn = (text: string) =>
       and ${rowMatches(sql`m.search`, text)} limit 1)`,
   );
 
-const indexedIds = (orgId: string, text: string) => sql`
-  select m.conversation_id from messages m
-    where m.org_id = ${orgId} and ${matchesSearch(sql`m.search`, text)}
-  union
-  select own.id from customers c join conversations own on own.customer_id = c.id
-    where c.org_id = ${orgId} and ${matchesSearch(sql`c.search`, text)}`;
+/** Rows of every organisation, as in the index. */
+type Estimate = { matches: number; withWholeWords: number };
 
-/** Of every organisation, as in the index. The same pages are sampled each time, so they stay cached. */
-const estimatedMatches = (table: 'messages' | 'customers', text: string) => sql`(
-  select (select count(*) from ${sql.identifier(table)} tablesample system (100 * share) repeatable (0)
-    where ${matchesSearch(sql`search`, text)}) / share
+/** The same pages are sampled each time, so they stay cached. */
+const estimated = (table: 'messages' | 'customers', text: string) => sql`(
+  select (
+    select json_build_object(
+      'matches', count(*) filter (where ${matchesSearch(sql`search`, text)}) / share,
+      'withWholeWords', count(*) filter (where ${matchesQuery(sql`search`, wholeWordsQuery(text))}) / share)
+    from ${sql.identifier(table)} tablesample system (100 * share) repeatable (0))
   from least(1, ${SAMPLE_BYTES}::float / (1 + pg_relation_size(${table}::regclass))) as share)`;
+
+/** The index skips through a whole word's rows but lists all of a prefix's, which may be millions. */
+function indexMatches(column: SQLWrapper, text: string, { withWholeWords }: Estimate) {
+  const wholeWords = wholeWordsQuery(text);
+  return wholeWords && withWholeWords <= TESTED_AT_MOST
+    ? sql`${matchesQuery(column, wholeWords)} and ${rowMatches(column, text)}`
+    : matchesSearch(column, text);
+}
 
 /** Finds conversations by their messages and their customer. */
 @Injectable()
@@ -48,14 +57,19 @@ export class ConversationSearch {
    */
   async containing(orgId: string, text: string, listing: Listing): Promise<SQL | undefined> {
     const { db } = this.database;
-    const { rows } = await db.execute<{ matches: number }>(
-      sql`select ${estimatedMatches('messages', text)} + ${estimatedMatches('customers', text)} as matches`,
-    );
-    const steps = Math.floor(only(rows).matches / MATCHES_PER_STEP);
+    const { rows } = await db.execute<{ inMessages: Estimate; inCustomers: Estimate }>(sql`select
+      ${estimated('messages', text)} as "inMessages", ${estimated('customers', text)} as "inCustomers"`);
+    const { inMessages, inCustomers } = only(rows);
+    const steps = Math.floor((inMessages.matches + inCustomers.matches) / MATCHES_PER_STEP);
     const walked = steps > 0 && (await walk(db, conversations, listing, testedInTurn(text), steps));
-    return walked && !walked.gaveUpAt
-      ? lookUp(conversations.id, walked.ids, listing.where)
-      : and(listing.where, sql`conversations.id = any(array(${indexedIds(orgId, text)}))`);
+    if (walked && !walked.gaveUpAt) return lookUp(conversations.id, walked.ids, listing.where);
+    const indexedIds = sql`
+      select m.conversation_id from messages m
+        where m.org_id = ${orgId} and ${indexMatches(sql`m.search`, text, inMessages)}
+      union
+      select own.id from customers c join conversations own on own.customer_id = c.id
+        where c.org_id = ${orgId} and ${indexMatches(sql`c.search`, text, inCustomers)}`;
+    return and(listing.where, sql`conversations.id = any(array(${indexedIds}))`);
   }
 
   /**

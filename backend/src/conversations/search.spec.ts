@@ -48,7 +48,7 @@ describe('among more conversations than a walk tries', () => {
     for (let index = 0; index < 40; index++) await stranger.say('elsewhere current');
   }, 60_000);
 
-  it.each(['current', 'retir', 'case4', 'elsewhere'])(
+  it.each(['current', 'retir', 'case4', 'elsewhere', 'case41x cur', 'case41x ret'])(
     'lists and counts exactly the matches of "%s" that each reader sees',
     async (q) => {
       const matches = stored.filter(({ text }) => text.includes(q));

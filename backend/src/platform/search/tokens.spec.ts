@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { useServer } from '../../testing/test-server';
-import { numberEndings, searchQuery, searchVector } from './tokens';
+import { numberEndings, searchQuery, searchVector, wholeWordsQuery } from './tokens';
 
 const server = useServer();
 
-async function finds(text: string, query: string): Promise<boolean> {
+async function finds(text: string, query: string, toQuery = searchQuery): Promise<boolean> {
   const { rows } = await server.database.pool.query('select $1::tsvector @@ $2::tsquery found', [
     searchVector(text),
-    searchQuery(query),
+    toQuery(query),
   ]);
   return rows[0].found;
 }
@@ -34,6 +34,15 @@ describe('search', () => {
       fc.asyncProperty(fc.string({ unit: 'grapheme' }), async (text) => {
         fc.pre(searchQuery(text) !== undefined);
         expect(await finds(text, text)).toBe(true);
+      }),
+    ));
+
+  it('loses no match by leaving out the word that is being typed', () =>
+    fc.assert(
+      fc.asyncProperty(fc.string({ unit: 'grapheme' }), async (start) => {
+        const typed = `${start} refu`;
+        fc.pre(wholeWordsQuery(typed) !== undefined);
+        expect(await finds(`${typed}nd`, typed, wholeWordsQuery)).toBe(true);
       }),
     ));
 });

@@ -47,8 +47,7 @@ export function numberEndings(phone: string | null | undefined): string {
   return [...digits.slice(MIN_DIGITS - 1)].map((_, start) => digits.slice(start)).join(' ');
 }
 
-/** A tsquery that wants every word, the last one as a prefix; undefined if there is no word. */
-export function searchQuery(text: string): string | undefined {
+function termsOf(text: string): string[] {
   const runs = runsOf(text);
   const terms = runs.flatMap((run, index) => {
     const unspaced = IS_UNSPACED.test(run);
@@ -56,10 +55,23 @@ export function searchQuery(text: string): string | undefined {
     if (pairs.length > 0) return pairs.map((pair) => `'${pair}'`);
     return [`'${wordOf(run)}'${unspaced || index === runs.length - 1 ? ':*' : ''}`];
   });
-  return [...new Set(terms)].slice(0, MAX_QUERY_TOKENS).join(' & ') || undefined;
+  return [...new Set(terms)].slice(0, MAX_QUERY_TOKENS);
 }
 
-export function matchesSearch(column: SQLWrapper, text: string): SQL {
-  const query = searchQuery(text);
-  return query ? sql`${column} @@ ${query}::tsquery` : sql`false`;
+const wantingAll = (terms: string[]) => terms.join(' & ') || undefined;
+
+/** A tsquery that wants every word, the last one as a prefix; undefined if there is no word. */
+export const searchQuery = (text: string) => wantingAll(termsOf(text));
+
+/** The same without its prefixes; undefined unless it has both these and whole words. */
+export function wholeWordsQuery(text: string): string | undefined {
+  const terms = termsOf(text);
+  const whole = terms.filter((term) => !term.endsWith(':*'));
+  return whole.length < terms.length ? wantingAll(whole) : undefined;
 }
+
+export const matchesQuery = (column: SQLWrapper, query: string | undefined): SQL =>
+  query ? sql`${column} @@ ${query}::tsquery` : sql`false`;
+
+export const matchesSearch = (column: SQLWrapper, text: string) =>
+  matchesQuery(column, searchQuery(text));
