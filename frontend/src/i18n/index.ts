@@ -29,6 +29,17 @@ export type Translate<Texts> = (key: Key<keyof Texts & string>, params?: Params)
 /** The type of a feature's Chinese texts: the same keys as its English ones. */
 export type Translated<Texts> = Record<keyof Texts, string>;
 
+/** i18next looks a text up anew each time, which was a tenth of the work of drawing a row. */
+function remembering<Texts>(translate: Translate<Texts>): Translate<Texts> {
+  const plainTexts = new Map<string, string>();
+  return (key, params) => {
+    if (params) return translate(key, params);
+    const text = plainTexts.get(key) ?? translate(key);
+    plainTexts.set(key, text);
+    return text;
+  };
+}
+
 /** Registers a feature's texts. Gives its hook, and `t` for code outside components. */
 export function defineTexts<Texts extends Record<string, string>>(
   feature: string,
@@ -37,8 +48,8 @@ export function defineTexts<Texts extends Record<string, string>>(
 ) {
   i18next.addResourceBundle('en', feature, en).addResourceBundle('zh', feature, zh);
   const inLanguage = {
-    en: i18next.getFixedT('en', feature) as Translate<Texts>,
-    zh: i18next.getFixedT('zh', feature) as Translate<Texts>,
+    en: remembering(i18next.getFixedT('en', feature) as Translate<Texts>),
+    zh: remembering(i18next.getFixedT('zh', feature) as Translate<Texts>),
   };
   return {
     useT: () => inLanguage[useLanguage()],

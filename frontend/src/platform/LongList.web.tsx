@@ -2,10 +2,12 @@ import { observeElementRect, useVirtualizer, type Virtualizer } from '@tanstack/
 import {
   memo,
   useCallback,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
+  useMemo,
   useRef,
   useState,
   type CSSProperties,
@@ -51,14 +53,23 @@ function observeView(rows: Rows, resized: Parameters<typeof observeElementRect>[
   });
 }
 
-const Drawn = memo(function Drawn({
-  item,
-  draw,
-}: {
+interface SlotProps {
+  index: number;
   item: never;
   draw: (item: never) => ReactElement;
-}) {
-  return draw(item);
+  isInView: boolean;
+  measure: Rows['measureElement'];
+}
+
+/** A row beyond the view is drawn in slices between frames, so that scrolling need not wait. */
+const Slot = memo(function Slot({ index, item, draw, isInView, measure }: SlotProps) {
+  const isDue = useDeferredValue(true, isInView) || isInView;
+  const content = useMemo(() => isDue && draw(item), [isDue, draw, item]);
+  return (
+    <div ref={measure} data-index={index} style={ROW}>
+      {content}
+    </div>
+  );
 });
 
 /**
@@ -90,6 +101,8 @@ export function LongList<Item>({ ref, items, isChat, startIndex, ...props }: Lon
     anchorTo: isChat ? 'end' : 'start',
     followOnAppend: isChat,
     scrollEndThreshold: AT_END_WITHIN,
+    // The rows beyond the view cover a scroll, so new ones can wait until its frame is out.
+    useFlushSync: false,
     directDomUpdates: true,
     directDomUpdatesMode: 'position',
   });
@@ -102,6 +115,7 @@ export function LongList<Item>({ ref, items, isChat, startIndex, ...props }: Lon
   useLayoutEffect(() => open(), []);
 
   const drawn = rows.getVirtualItems();
+  const inView = rows.range ?? { startIndex: 0, endIndex: -1 };
   const showsFirst = drawn[0]?.index === 0;
   const showsLast = drawn.at(-1)?.index === items.length - 1;
   const reachStart = useEffectEvent(() => props.onStartReached?.());
@@ -124,9 +138,14 @@ export function LongList<Item>({ ref, items, isChat, startIndex, ...props }: Lon
         style={{ position: 'relative', flex: 'none', marginTop: isChat ? 'auto' : 0 }}
       >
         {drawn.map(({ key, index }) => (
-          <div key={key} ref={rows.measureElement} data-index={index} style={ROW}>
-            <Drawn item={items[index] as never} draw={props.renderItem} />
-          </div>
+          <Slot
+            key={key}
+            index={index}
+            item={items[index] as never}
+            draw={props.renderItem}
+            isInView={index >= inView.startIndex && index <= inView.endIndex}
+            measure={rows.measureElement}
+          />
         ))}
       </div>
     </div>
