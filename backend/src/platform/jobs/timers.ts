@@ -1,9 +1,13 @@
 import { Injectable, Logger, SetMetadata, type OnModuleInit } from '@nestjs/common';
+import { timer, type Subscription } from 'rxjs';
+import { MINUTE } from '../clock';
 import { describeError } from '../errors';
 import { Handlers } from '../events/handlers';
 import { Leases } from './leases';
 
 const EVERY = Symbol('Every');
+/** Otherwise a server that restarts often would never reach its hourly sweeps. */
+const FIRST_RUN_WITHIN = 5 * MINUTE;
 
 /** Marks a sweep that one server process runs at this interval. It must be safe to repeat. */
 export const Every = (milliseconds: number): MethodDecorator => SetMetadata(EVERY, milliseconds);
@@ -13,7 +17,7 @@ export class Timers implements OnModuleInit {
   private readonly logger = new Logger(Timers.name);
   private sweeps: { interval: number; name: string; call: () => unknown }[] = [];
   private readonly running = new Map<string, Promise<void>>();
-  private timers: NodeJS.Timeout[] = [];
+  private timers: Subscription[] = [];
 
   constructor(
     private readonly handlers: Handlers,
@@ -37,12 +41,14 @@ export class Timers implements OnModuleInit {
 
   private start(): void {
     this.timers = this.sweeps.map(({ interval, name, call }) =>
-      setInterval(() => void this.run(name, call), interval),
+      timer(Math.min(interval, FIRST_RUN_WITHIN), interval).subscribe(
+        () => void this.run(name, call),
+      ),
     );
   }
 
   private async stop(): Promise<void> {
-    this.timers.forEach(clearInterval);
+    for (const ticks of this.timers) ticks.unsubscribe();
     await Promise.all(this.running.values());
   }
 
