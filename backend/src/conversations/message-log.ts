@@ -7,9 +7,16 @@ import type {
 } from '@contact-center/contract/messages';
 import { excerpt } from '@contact-center/contract/text';
 import { Injectable } from '@nestjs/common';
-import { and, asc, desc, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../platform/clock';
-import { Database, perConnection, type Db, type Tx } from '../platform/database/database';
+import { isListedIn } from '../platform/database/batches';
+import {
+  Database,
+  perConnection,
+  placeholders,
+  type Db,
+  type Tx,
+} from '../platform/database/database';
 import { found, invalidField } from '../platform/errors';
 import { Events } from '../platform/events/events';
 import { Files } from '../platform/files/files.service';
@@ -27,15 +34,35 @@ import {
 } from './conversations.tables';
 import { messageFields, toMessage } from './conversations.views';
 
-type MessageChanges = Partial<
-  Pick<
-    MessageRow,
-    'body' | 'attachments' | 'extras' | 'providerId' | 'deliveryState' | 'deliveryError'
-  >
->;
+type MessageChanges = Partial<Pick<MessageRow, 'body' | 'attachments' | 'extras' | 'providerId'>>;
 
 const appendById = perConnection((db) =>
   prepareAppend(db, 'append_by_id', eq(conversations.id, incoming('conversationId'))),
+);
+
+const findByClientId = perConnection((db) =>
+  db
+    .select(messageFields)
+    .from(messages)
+    .where(
+      and(
+        eq(messages.conversationId, sql.placeholder('conversationId')),
+        eq(messages.clientId, sql.placeholder('clientId')),
+        // A literal, so that the prepared plan can use the partial index.
+        ne(messages.sender, sql`'customer'`),
+      ),
+    )
+    .prepare('message_by_client_id'),
+);
+
+const deliveryUpdate = (db: Db, where: SQL | undefined) =>
+  db
+    .update(messages)
+    .set({ ...placeholders('deliveryState', 'deliveryError'), version: sql`version + 1` })
+    .where(and(where, isListedIn(messages.deliveryState, 'follows'), eq(messages.private, false)))
+    .returning(messageFields);
+const deliveryUpdateById = perConnection((db) =>
+  deliveryUpdate(db, eq(messages.id, sql.placeholder('id'))).prepare('set_delivery'),
 );
 
 /** A conversation's messages. Callers have checked access and state. */
@@ -52,6 +79,15 @@ export class MessageLog {
 
   select(db: Db, where: SQL | undefined) {
     return db.select(messageFields).from(messages).where(where);
+  }
+
+  /** What the team's side has already stored under this id of the sender's. */
+  async findSent(
+    db: Db,
+    conversationId: string,
+    clientId: string,
+  ): Promise<MessageRow | undefined> {
+    return (await findByClientId(db).execute({ conversationId, clientId }))[0];
   }
 
   /** Anything not private and not from the customer goes out to them. */
@@ -72,13 +108,23 @@ export class MessageLog {
     return this.append(tx, conversationId, draft);
   }
 
-  /** Moves the matching messages to this state, where it may follow theirs. */
-  setDelivery(tx: Tx, where: SQL | undefined, state: DeliveryState, error: string | null = null) {
-    const mayFollow = inArray(messages.deliveryState, DELIVERY_FOLLOWS[state]);
-    return this.change(tx, and(where, mayFollow, eq(messages.private, false)), {
-      deliveryState: state,
-      deliveryError: error,
-    });
+  /** Moves the message with this id, or those that match, to this state, where it may follow theirs. */
+  async setDelivery(
+    tx: Tx,
+    which: string | SQL | undefined,
+    deliveryState: DeliveryState,
+    deliveryError: string | null = null,
+  ): Promise<MessageRow[]> {
+    const update = typeof which === 'string' ? deliveryUpdateById(tx) : deliveryUpdate(tx, which);
+    const follows = JSON.stringify(DELIVERY_FOLLOWS[deliveryState]);
+    const changed = await update.execute({ id: which, follows, deliveryState, deliveryError });
+    for await (const { conversation, message } of this.inConversations(tx, changed)) {
+      await this.publishChange(tx, conversation, message);
+      if (deliveryState === 'sending') {
+        await this.events.emit(tx, new MessageAwaitsDelivery(conversation, message));
+      }
+    }
+    return changed;
   }
 
   async change(tx: Tx, where: SQL | undefined, changes: MessageChanges): Promise<MessageRow[]> {
@@ -88,16 +134,9 @@ export class MessageLog {
       .set({ ...changes, search, version: sql`version + 1` })
       .where(where)
       .returning(messageFields);
-    for (const id of new Set(changed.map(({ conversationId }) => conversationId))) {
-      const conversation = found(await this.store.find(tx, id), 'Conversation');
-      for (const message of changed.filter(({ conversationId }) => conversationId === id)) {
-        tx.afterCommit(() => this.announcer.message('updated', conversation, message));
-        if (changes.body !== undefined) await this.correctPreview(tx, conversation, message);
-        await this.events.emit(tx, new MessageChanged(conversation, message));
-        if (changes.deliveryState === 'sending' && !message.private) {
-          await this.events.emit(tx, new MessageAwaitsDelivery(conversation, message));
-        }
-      }
+    for await (const { conversation, message } of this.inConversations(tx, changed)) {
+      await this.publishChange(tx, conversation, message);
+      if (changes.body !== undefined) await this.correctPreview(tx, conversation, message);
     }
     return changed;
   }
@@ -126,6 +165,19 @@ export class MessageLog {
       items: backwards ? items.reverse() : items,
       nextCursor: edge ? `${backwards ? 'before' : 'after'}-${edge.seq}` : null,
     };
+  }
+
+  private async *inConversations(tx: Tx, rows: MessageRow[]): AsyncGenerator<Appended> {
+    for (const id of new Set(rows.map(({ conversationId }) => conversationId))) {
+      const conversation = found(await this.store.find(tx, id), 'Conversation');
+      for (const message of rows)
+        if (message.conversationId === id) yield { conversation, message };
+    }
+  }
+
+  private async publishChange(tx: Tx, conversation: ConversationRow, message: MessageRow) {
+    tx.afterCommit(() => this.announcer.message('updated', conversation, message));
+    await this.events.emit(tx, new MessageChanged(conversation, message));
   }
 
   /** What a customer edited or took back must not live on in the Inbox's row. */

@@ -7,7 +7,7 @@ import type {
 } from '@contact-center/contract/messages';
 import { excerpt } from '@contact-center/contract/text';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, inArray, lte, ne } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 import { Notifications } from '../notifications/notifications.service';
 import { Actors } from '../organization/actors.service';
 import type { Actor } from '../platform/access/policy';
@@ -51,14 +51,7 @@ export class Thread {
     return this.database.transaction(async (tx) => {
       const conversation = await this.store.lockFor(tx, actor, id);
       // Before the other checks: a retry gets its answer even if the conversation has moved on.
-      const [stored] = await this.log.select(
-        tx,
-        and(
-          eq(messages.conversationId, id),
-          eq(messages.clientId, clientId),
-          ne(messages.sender, 'customer'),
-        ),
-      );
+      const stored = await this.log.findSent(tx, id, clientId);
       if (stored) return toMessage(stored, this.files);
 
       if (!input.private) mustBeAbleToReply(actor, conversation);

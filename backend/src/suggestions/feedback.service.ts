@@ -1,10 +1,10 @@
 import { SUGGESTION_SOURCES, type SuggestionStats } from '@contact-center/contract/suggestions';
 import { Injectable } from '@nestjs/common';
-import { and, count, eq, gte, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, count, eq, gte, inArray, isNull, lt, or, sql, type Placeholder } from 'drizzle-orm';
 import { MessageAwaitsDelivery } from '../conversations/conversations.events';
 import type { Actor } from '../platform/access/policy';
 import { Clock, DAY, HOUR } from '../platform/clock';
-import { Database, type Tx } from '../platform/database/database';
+import { Database, perConnection, type Tx } from '../platform/database/database';
 import { OnEvent } from '../platform/events/events';
 import { Every } from '../platform/jobs/timers';
 import { TicketCommented } from '../tickets/tickets.events';
@@ -12,8 +12,16 @@ import type { Candidate, Tally } from './engine/choose';
 import { outcomeOf, toOffered } from './engine/outcome';
 import { suggestionOffers as offers, suggestionTallies as tallies } from './suggestions.tables';
 
-const openOffer = (subjectId: string, employeeId: string) =>
+const openOffer = (subjectId: string | Placeholder, employeeId: string | Placeholder) =>
   and(eq(offers.subjectId, subjectId), eq(offers.employeeId, employeeId), isNull(offers.outcome));
+
+const findOpenOffer = perConnection((db) =>
+  db
+    .select()
+    .from(offers)
+    .where(openOffer(sql.placeholder('subjectId'), sql.placeholder('employeeId')))
+    .prepare('open_offer'),
+);
 
 /** Learns from what agents send: no client has to report whether a suggestion was used. */
 @Injectable()
@@ -92,7 +100,7 @@ export class Feedback {
   }
 
   private async judge(tx: Tx, subjectId: string, employeeId: string, reply: string): Promise<void> {
-    const [offer] = await tx.select().from(offers).where(openOffer(subjectId, employeeId));
+    const [offer] = await findOpenOffer(tx).execute({ subjectId, employeeId });
     if (!offer) return;
     const { outcome, taken } = outcomeOf(offer.items, reply);
     await tx

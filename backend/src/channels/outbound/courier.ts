@@ -1,6 +1,6 @@
 import { storableText } from '@contact-center/contract/text';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { messages } from '../../conversations/conversations.tables';
 import { MessageLog } from '../../conversations/message-log';
@@ -146,7 +146,7 @@ export class Courier {
     // A receipt may have settled it meanwhile.
     if (await this.queue.isSent(tx, part)) return 'next';
     const state = kind === 'unknown' ? 'unknown' : 'failed';
-    await this.log.setDelivery(tx, eq(messages.id, part.messageId), state, storableText(message));
+    await this.log.setDelivery(tx, part.messageId, state, storableText(message));
     return 'next';
   }
 }

@@ -70,7 +70,7 @@ export class Delivery implements OnModuleDestroy {
       return;
     }
     // Stored is sent. The emitter announces and returns this same object, so it must say so too.
-    await this.log.setDelivery(tx, eq(messages.id, message.id), 'sent');
+    await this.log.setDelivery(tx, message.id, 'sent');
     message.deliveryState = 'sent';
   }
 

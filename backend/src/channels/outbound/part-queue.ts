@@ -59,7 +59,7 @@ export class PartQueue {
         for (const one of waiting) unsent.push(...(await this.unsentParts(tx, one, rules, to)));
         const next = unsent[0]?.part.messageId === message.id ? unsent[0] : undefined;
         const end = (state: 'sent' | 'failed' | 'unknown', error?: string) =>
-          this.log.setDelivery(tx, eq(messages.id, message.id), state, error);
+          this.log.setDelivery(tx, message.id, state, error);
 
         const { blocked } = replyWindow(rules.window, to, message.sender, this.clock.now());
         const obstacle = !channel.enabled ? 'channelOff' : message.extras.template ? null : blocked;

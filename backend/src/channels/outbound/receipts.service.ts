@@ -124,6 +124,6 @@ export class Receipts {
       .leftJoin(receipts, eq(receipts.partId, messageParts.id))
       .where(eq(messageParts.messageId, part.messageId));
     const outcome = stateOfMessage(parts);
-    if (outcome) await this.log.setDelivery(tx, isMessage, outcome.state, outcome.error);
+    if (outcome) await this.log.setDelivery(tx, part.messageId, outcome.state, outcome.error);
   }
 }

@@ -1,7 +1,7 @@
 import type { VisitorProfile } from '@contact-center/contract/visitor-chat';
 import type { EmailCodeRequest } from '@contact-center/contract/widget';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { randomInt, randomUUID } from 'node:crypto';
 import { ConversationStore } from '../../conversations/conversation-store';
 import { MessageAwaitsDelivery } from '../../conversations/conversations.events';
@@ -10,7 +10,7 @@ import { MailRequested } from '../../conversations/customer-mail.events';
 import { MessageLog } from '../../conversations/message-log';
 import { organizations } from '../../organization/organization.tables';
 import { Clock, MINUTE } from '../../platform/clock';
-import { Database, only, type Tx } from '../../platform/database/database';
+import { Database, only, perConnection, type Tx } from '../../platform/database/database';
 import { conflict, invalidField } from '../../platform/errors';
 import { Events, OnEvent } from '../../platform/events/events';
 import { Job, Jobs, OnJob } from '../../platform/jobs/jobs';
@@ -24,6 +24,14 @@ import { visitors, type VisitorRow } from './visitors.tables';
 import { isVisitorChannel } from './web.adapters';
 
 const MailUnread = new Job<{ conversationId: string }>('visitor.mail-unread');
+
+const findVisitor = perConnection((db) =>
+  db
+    .select()
+    .from(visitors)
+    .where(eq(visitors.identityId, sql.placeholder('identityId')))
+    .prepare('visitor_to_mail'),
+);
 
 const CODE_LIFE = 10 * MINUTE;
 const CODE_ATTEMPTS = 5;
@@ -136,7 +144,7 @@ export class EmailReplies {
   }
 
   private async confirmedVisitor(tx: Tx, identityId: string): Promise<VisitorRow | undefined> {
-    const [row] = await tx.select().from(visitors).where(eq(visitors.identityId, identityId));
+    const [row] = await findVisitor(tx).execute({ identityId });
     return row?.emailConfirmed ? row : undefined;
   }
 
