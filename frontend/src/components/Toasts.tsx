@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Pressable } from 'react-native';
 import { showLatestToast } from '@/api/errors';
-import { radius, space } from '@/theme';
+import { radius, space, useIsWide } from '@/theme';
 import { Notice } from './States';
 
 const frame = {
@@ -14,13 +14,14 @@ const frame = {
 } as const;
 
 /** A notification comes unasked, so it must leave a screen's header and the banners in reach. */
-const BELOW_HEADER = 104;
+const BELOW_HEADER = { narrow: 104, wide: 128 };
 
-const toast = (tone: 'danger' | 'success' | 'neutral', marginTop = 0): ToastConfig[string] =>
+const toast = (tone: 'danger' | 'success' | 'neutral'): ToastConfig[string] =>
   function Message({ text1, isVisible, onPress, hide }) {
+    const belowHeader = BELOW_HEADER[useIsWide() ? 'wide' : 'narrow'];
     return isVisible && text1 ? (
       <Pressable
-        style={[frame, { marginTop }]}
+        style={[frame, tone === 'neutral' && { marginTop: belowHeader }]}
         onPress={() => {
           hide();
           onPress();
@@ -34,7 +35,7 @@ const toast = (tone: 'danger' | 'success' | 'neutral', marginTop = 0): ToastConf
 const CONFIG = {
   error: toast('danger'),
   success: toast('success'),
-  info: toast('neutral', BELOW_HEADER),
+  info: toast('neutral'),
 };
 
 export function Toasts() {
