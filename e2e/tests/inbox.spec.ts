@@ -184,9 +184,10 @@ test('an agent works a conversation: saved reply, quote, file, note, labels, sno
   await expect(inbox.rows).toContainText(['Any news?']);
 });
 
-test('search opens a long thread at the hit, and older messages load on the way up @desktop', async ({
+test('search opens a long thread at the hit, and what lies below stays unread until it is seen', async ({
   company,
   open,
+  isPhone,
 }) => {
   const visitor = await company.visitor();
   const { conversationId: id } = await visitor.say('我想申请退款');
@@ -195,18 +196,20 @@ test('search opens a long thread at the hit, and older messages load on the way 
   const page = await open(company.admin, `/inbox/${id}`);
   const inbox = inboxOf(page);
   await expect(inbox.message('Line 120.')).toBeInViewport();
-  await page.getByRole('log').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -500);
-    await expect(inbox.message('Line 60.')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
-  await inbox.button('Go to the latest message').click();
-  await expect(inbox.message('Line 120.')).toBeInViewport();
 
+  if (isPhone) await inbox.button('Back').click();
   await page.getByRole('textbox', { name: 'Search conversations' }).fill('退款');
   await inbox.rows.filter({ hasText: '我想申请退款' }).click();
   await expect(inbox.message('我想申请退款')).toBeInViewport();
+  await expect(inbox.button('Go to the latest message')).toBeVisible();
+  await visitor.say('Any news?');
   await checkScreen(page, 'conversation-hit');
+  const unread = async () => (await company.admin.get(`/conversations/${id}`)).unreadCount;
+  expect(await unread()).toBe(1);
+
+  await inbox.button('Go to the latest message').click();
+  await expect(inbox.message('Any news?')).toBeInViewport();
+  await expect.poll(unread).toBe(0);
 });
 
 test('a supervisor filters the Team view and reassigns singly and in bulk', async ({

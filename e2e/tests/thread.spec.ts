@@ -11,9 +11,10 @@ function wav(): Buffer {
   return Buffer.concat([header, samples]);
 }
 
-test('a thread opens without a jump; a message is copied, audio plays, and a toast leaves the header free @phone', async ({
+test('a thread opens without a jump; a message is copied, audio plays, and a toast leaves the header free', async ({
   company,
   open,
+  isPhone,
 }) => {
   const agent = await company.hire();
   const visitor = await company.visitor();
@@ -23,12 +24,14 @@ test('a thread opens without a jump; a message is copied, audio plays, and a toa
   const page = await open(agent, `/inbox/${id}`);
   const inbox = inboxOf(page);
   await expect(inbox.message('Step 12.')).toBeInViewport();
-  await inbox.button('Back').click();
+  await (isPhone ? inbox.button('Back').click() : page.goto(new URL('/inbox', page.url()).href));
 
   const places = page.evaluate(async () => {
     const seen = [];
     for (let settled = 0; settled < 10;) {
-      await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
+      // The newest observer runs last before a paint; a timer might see a layout that is never shown.
+      await new Promise(requestAnimationFrame);
+      await new Promise((laidOut) => new ResizeObserver(laidOut).observe(document.body));
       const last = [...document.querySelectorAll('[data-testid=message]')].at(-1);
       if (last || seen.length > 0) seen.push(Math.round(last?.getBoundingClientRect().top));
       if (last?.closest('[role=log]')) settled++;
@@ -60,10 +63,10 @@ test('a thread opens without a jump; a message is copied, audio plays, and a toa
 
   await company.admin.post('/tickets', { title: 'Printer jams', assigneeId: agent.id });
   const toast = page.getByRole('status').filter({ hasText: /ticket/i });
-  const back = await inbox.button('Back').boundingBox();
+  const header = await inbox.button('More actions').boundingBox();
   await expect
     .poll(async () => (await toast.boundingBox()).y)
-    .toBeGreaterThan(back.y + back.height);
+    .toBeGreaterThan(header.y + header.height);
   await checkScreen(page, 'conversation-toast');
 });
 
@@ -97,8 +100,10 @@ test('a long thread scrolls back to its start without a gap or a jump, and retur
   for (;;) {
     await expect.poll(async () => isSeamless(await places())).toBe(true);
     const marker = (await places()).find(({ step, bottom }) => step && bottom > view.y);
+    if (parseInt(marker.step.slice(5)) < 6) break;
+    // The older page may still be on its way.
+    await expect.poll(async () => (await places())[0].bottom).toBeLessThan(view.y - STEP);
     await page.mouse.wheel(0, -STEP);
-    if (parseInt(marker.step.slice(5)) < 5) break;
     const moved = async () => (await places()).find(({ step }) => step === marker.step).top;
     await expect.poll(async () => Math.abs((await moved()) - marker.top - STEP)).toBeLessThan(2);
   }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { View, type NativeScrollEvent } from 'react-native';
+import { View } from 'react-native';
 
 export interface LongListHandle {
   toEnd: () => void;
@@ -25,7 +25,7 @@ export interface LongListProps<Item> {
   startIndex?: number;
   onStartReached?: () => void;
   onEndReached?: () => void;
-  /** Told, on scrolling, whether the end is more than half a screen away. */
+  /** Told, on opening and on scrolling, whether the end is more than half a screen away. */
   onAwayFromEnd?: (isAway: boolean) => void;
   /** Pulling down, on a phone. */
   onRefresh?: () => void;
@@ -44,9 +44,20 @@ export function LongList<Item>({ ref, items, isChat, gap, ...props }: LongListPr
   const isAway = useRef(props.startIndex !== undefined);
   const toEnd = () => list.current?.scrollToEnd({ animated: false });
   useImperativeHandle(ref, () => ({ toEnd }));
-  const follow = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) => {
-    isAway.current = contentSize.height - contentOffset.y > layoutMeasurement.height * 1.5;
+  const follow = (heightToEnd: number, view: { height: number }) => {
+    isAway.current = heightToEnd > view.height * 1.5;
     props.onAwayFromEnd?.(isAway.current);
+  };
+  // Opening at the first row, or with few rows, scrolls nothing. Only heights are settled by now.
+  const followOpening = () => {
+    const rows = list.current;
+    if (!rows) return;
+    const heights = items.map((_, index) => rows.getLayout(index)?.height ?? 0);
+    const fromStart = heights.slice(props.startIndex ?? items.length);
+    follow(
+      fromStart.reduce((sum, height) => sum + height, 0),
+      rows.getWindowSize(),
+    );
   };
   return (
     <FlashList
@@ -63,7 +74,10 @@ export function LongList<Item>({ ref, items, isChat, gap, ...props }: LongListPr
       maintainVisibleContentPosition={isChat ? FROM_THE_BOTTOM : { disabled: true }}
       onStartReached={props.onStartReached}
       onEndReached={props.onEndReached}
-      onScroll={({ nativeEvent }) => follow(nativeEvent)}
+      onLoad={followOpening}
+      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
+        follow(contentSize.height - contentOffset.y, layoutMeasurement)
+      }
       // The keyboard, a suggestion or a growing draft must not cover the last message.
       onLayout={() => void (isChat && !isAway.current && toEnd())}
       onRefresh={props.onRefresh}

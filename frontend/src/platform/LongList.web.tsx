@@ -1,4 +1,9 @@
-import { observeElementRect, useVirtualizer, type Virtualizer } from '@tanstack/react-virtual';
+import {
+  observeElementRect,
+  useVirtualizer,
+  type VirtualItem,
+  type Virtualizer,
+} from '@tanstack/react-virtual';
 import {
   memo,
   useCallback,
@@ -42,6 +47,15 @@ const heightOf = (row: HTMLDivElement, entry: ResizeObserverEntry | undefined, r
   entry?.borderBoxSize[0]?.blockSize ||
   (rows.measurementsCache[rows.indexFromElement(row)]?.size ?? 0);
 
+/**
+ * Whether to scroll along with a row's change of height. Left alone, the library lets the view jump
+ * while scrolling up, as when the first row gives up its date to the page that arrives above it.
+ */
+function pushesView({ key, start, end }: VirtualItem, _: number, rows: Rows): boolean {
+  const top = rows.scrollOffset ?? 0;
+  return rows.itemSizeCache.has(key) ? end <= top : start < top;
+}
+
 function observeView(rows: Rows, resized: Parameters<typeof observeElementRect>[1]) {
   return observeElementRect(rows, (view) => {
     if (view.height === 0) return;
@@ -80,6 +94,7 @@ export function LongList<Item>({ ref, items, isChat, startIndex, ...props }: Lon
   const scroller = useRef<HTMLDivElement>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [viewGuess] = useState(() => Dimensions.get('window').height * 0.75);
+  const isPainted = useIsPainted();
   const opensAtEnd = isChat && startIndex === undefined;
   const rows = useVirtualizer({
     count: items.length,
@@ -94,7 +109,7 @@ export function LongList<Item>({ ref, items, isChat, startIndex, ...props }: Lon
     initialOffset: opensAtEnd
       ? Math.max(0, items.length * props.rowHeight - viewGuess)
       : (startIndex ?? 0) * props.rowHeight,
-    overscan: useIsPainted() ? ROWS_BEYOND_VIEW : 0,
+    overscan: isPainted ? ROWS_BEYOND_VIEW : 0,
     gap: props.gap,
     paddingEnd: props.endPadding,
     scrollMargin: headerHeight,
@@ -106,6 +121,7 @@ export function LongList<Item>({ ref, items, isChat, startIndex, ...props }: Lon
     directDomUpdates: true,
     directDomUpdatesMode: 'position',
   });
+  rows.shouldAdjustScrollPositionOnItemSizeChange = pushesView;
   useImperativeHandle(ref, () => ({ toEnd: () => rows.scrollToEnd() }));
 
   const open = useEffectEvent(() => {
@@ -125,6 +141,8 @@ export function LongList<Item>({ ref, items, isChat, startIndex, ...props }: Lon
 
   const tellDistance = () =>
     props.onAwayFromEnd?.(!rows.isAtEnd((rows.scrollRect?.height ?? 0) / 2));
+  const tellOnOpening = useEffectEvent(tellDistance);
+  useEffect(() => void (isPainted && tellOnOpening()), [isPainted]);
   return (
     <div ref={scroller} style={SCROLLER} onScroll={tellDistance}>
       {props.header && (

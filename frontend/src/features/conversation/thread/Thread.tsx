@@ -3,14 +3,14 @@ import type { Conversation } from '@contact-center/contract/conversations';
 import type { Message } from '@contact-center/contract/messages';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Pending } from '@/components/States';
 import { LongList, type LongListHandle } from '@/platform/LongList';
 import { useOutboxItems } from '@/sync/app-outbox';
 import { MESSAGE_KIND, type MessageWrite } from '@/sync/conversations/message-writes';
 import { useCached, useConversationSync } from '@/sync/useLiveSync';
-import { space } from '@/theme';
+import { makeStyles, space } from '@/theme';
 import { useT } from '../i18n';
 import { MessageMenu } from './MessageMenu';
 import { ThreadRow } from './ThreadRow';
@@ -30,17 +30,19 @@ interface ThreadProps {
 
 export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadProps) {
   const t = useT();
+  const styles = useStyles();
   const sync = useConversationSync();
   const { id, customerName, lastSeq } = conversation;
   const list = useRef<LongListHandle>(null);
   const [menuFor, setMenuFor] = useState<Message>();
-  const [isScrolledBack, setScrolledBack] = useState(false);
+  // Not known at first for a thread that opens at a hit.
+  const [isScrolledBack, setScrolledBack] = useState(hitSeq === undefined ? false : undefined);
   const error = useCached((state) => state.errors[id]);
   const pending = useOutboxItems<MessageWrite>(MESSAGE_KIND, id);
   const unreadAfter = useReading(
     conversation,
     messages.at(-1)?.seq ?? 0,
-    isWatching && !isScrolledBack,
+    isWatching && isScrolledBack === false,
   );
   const rows = useMemo(
     () => timelineOf(messages, pending, unreadAfter),
@@ -84,7 +86,7 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
       />
       {isScrolledBack && (
         <IconButton
-          kind="primary"
+          kind="secondary"
           icon={ArrowDown}
           label={t('toLatest')}
           onPress={toEnd}
@@ -96,7 +98,14 @@ export function Thread({ conversation, messages, hitSeq, isWatching }: ThreadPro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
-  toLatest: { position: 'absolute', right: space.md, bottom: space.md },
-});
+  // It floats over bubbles of every colour.
+  toLatest: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    borderWidth: 1,
+    borderColor: colors.muted,
+  },
+}));
