@@ -10,6 +10,8 @@ import { lookUp } from './lookup';
 export const WALKED_AT_MOST = 4000;
 export const FEW_AT_MOST = 1500;
 const FEW_IS_ONE_IN = 80;
+/** The share of a walk that is tried first, to see whether the rest is worth it. */
+const GLANCE = 1 / 8;
 
 type Listed = PgTable & { id: PgColumn };
 
@@ -58,12 +60,19 @@ export async function firstVisible(
   visible: SQL | undefined,
 ) {
   const length = Math.max(WALKED_AT_MOST, listing.limit * FEW_IS_ONE_IN);
-  const { ids, gaveUpAt } = await walk(db, table, listing, visible, length);
   const where = and(listing.where, visible);
-  if (!gaveUpAt) return lookUp(table.id, ids, where);
-  const seen = await allIfFew(db, sql`select id from ${table} where ${visible}`);
+  const glanced = await walk(db, table, listing, visible, Math.ceil(length * GLANCE));
+  if (!glanced.gaveUpAt) return lookUp(table.id, glanced.ids, where);
+
+  const byWalking = async () => {
+    const { ids, gaveUpAt } = await walk(db, table, listing, visible, length);
+    return gaveUpAt ? undefined : ids;
+  };
+  const byIndex = () => allIfFew(db, sql`select id from ${table} where ${visible}`);
+  const mayFill = glanced.ids.length >= listing.limit * GLANCE;
+  const [likelier, other] = mayFill ? [byWalking, byIndex] : [byIndex, byWalking];
   // The offset hides the order and the limit, which would tempt the planner to walk on.
   const sorted = sql`select id from (select * from ${table} where ${where} offset 0)
     as ${sql.identifier(getTableName(table))} ${ordered(listing, listing.limit)}`;
-  return lookUp(table.id, seen ?? sorted, where);
+  return lookUp(table.id, (await likelier()) ?? (await other()) ?? sorted, where);
 }

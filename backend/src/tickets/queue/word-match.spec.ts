@@ -1,22 +1,24 @@
 /** Searches among more tickets than a walk tries, so that every way through the index is taken. */
+import { eq, sql } from 'drizzle-orm';
 import { readdirSync, readFileSync } from 'node:fs';
 import { HOUR } from '../../platform/clock';
 import { packagePath } from '../../platform/paths';
-import { FEW_AT_MOST, WALKED_AT_MOST } from '../../platform/search/walk';
+import { FEW_AT_MOST, firstVisible, WALKED_AT_MOST } from '../../platform/search/walk';
 import { useServer } from '../../testing/test-server';
 import { edit, note, titles } from '../testing/ticket-calls';
 import { SYSTEM } from '../tickets.events';
 import { TicketsService } from '../tickets.service';
+import { tickets } from '../tickets.tables';
 
 const server = useServer();
 const OLD = FEW_AT_MOST + 200;
 const COUNT = OLD + WALKED_AT_MOST + 100;
 
-let admin, hire, agent, otherTeam, stored;
+let orgId, admin, hire, agent, otherTeam, stored;
 
 beforeAll(async () => {
   const company = await server.company();
-  ({ admin, hire } = company);
+  ({ id: orgId, admin, hire } = company);
   const team = (await admin.post('/departments', { name: 'Own' })).id;
   otherTeam = (await admin.post('/departments', { name: 'Other' })).id;
   agent = await company.hire({ departmentId: team });
@@ -69,6 +71,25 @@ it('lists for an agent whose tickets all lie beyond a walk', async () => {
   const [oldest] = await admin.list('/tickets?sort=oldest');
   await edit(admin, oldest, { followerIds: [specialist.id] });
   expect(await titles(specialist, `departmentId=${oldest.departmentId}`)).toEqual([oldest.title]);
+});
+
+it.each([
+  ['most', 'number % 2 = 0'],
+  ['some', 'number % 20 = 0'],
+  ['few', 'number % 200 = 0'],
+  ['a few early ones', 'number < 20 or number % 200 = 0'],
+  ['many, after a stretch of none', 'number > 600'],
+  ['many, all beyond a walk', `number > ${COUNT - OLD}`],
+])('gives the plain first page to someone who sees %s', async (_, condition) => {
+  const { db } = server.database;
+  const where = eq(tickets.orgId, orgId);
+  const visible = sql`${where} and (${sql.raw(condition)})`;
+  const page = (rows) =>
+    db.select({ id: tickets.id }).from(tickets).where(rows).orderBy(tickets.number).limit(50);
+  const listing = { where, orderBy: [sql`number`], limit: 50 };
+  const expected = await page(visible);
+  expect(expected.length).toBeGreaterThan(20);
+  expect(await page(await firstVisible(db, tickets, listing, visible))).toEqual(expected);
 });
 
 it('finds an old look-alike', async () => {
