@@ -29,7 +29,7 @@ export type Translate<Texts> = (key: Key<keyof Texts & string>, params?: Params)
 /** The type of a feature's Chinese texts: the same keys as its English ones. */
 export type Translated<Texts> = Record<keyof Texts, string>;
 
-/** i18next looks a text up anew each time, which was a tenth of the work of drawing a row. */
+/** i18next looks a text up anew each time, which adds up in the rows of a list. */
 function remembering<Texts>(translate: Translate<Texts>): Translate<Texts> {
   const plainTexts = new Map<string, string>();
   return (key, params) => {
