@@ -26,6 +26,14 @@ test('a thread opens without a jump; a message is copied, audio plays, and a toa
   await expect(inbox.message('Step 12.')).toBeInViewport();
   await (isPhone ? inbox.button('Back').click() : page.goto(new URL('/inbox', page.url()).href));
 
+  // A phone draws the thread ahead of the tap: that must follow it, and ask the server nothing.
+  await expect(inbox.rows).toContainText('Step 12.');
+  const asked = [];
+  page.on('request', (request) => asked.push(request.url()));
+  await visitor.say('One more thing. '.repeat(9));
+  await expect(inbox.rows).toContainText('One more thing.');
+  expect(asked.filter((url) => /\/(suggestions|read)\b/.test(url))).toEqual([]);
+
   const places = page.evaluate(async () => {
     const seen = [];
     for (let settled = 0; settled < 10;) {
@@ -43,7 +51,7 @@ test('a thread opens without a jump; a message is copied, audio plays, and a toa
 
   // Neither a growing draft nor a new message may leave the end out of sight.
   await inbox.box.fill('A long draft. '.repeat(30));
-  await expect(inbox.message('Step 12.')).toBeInViewport({ ratio: 1 });
+  await expect(inbox.message('One more thing.')).toBeInViewport({ ratio: 1 });
   await inbox.box.fill('');
   await visitor.say('Thanks. '.repeat(30));
   await expect(inbox.message('Thanks.')).toBeInViewport({ ratio: 1 });

@@ -1,12 +1,17 @@
 import { IsRestoringProvider } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
-import { useEffect } from 'react';
-import { Dimensions, StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, useEffect } from 'react';
+import { Dimensions, Platform, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { useMe } from '@/api/session';
 import { endPreview, usePreviewed } from '@/features/inbox/opening';
+import { Offstage } from '@/platform/Offstage';
 import { useOutboxItems } from '@/sync/app-outbox';
+import type { CacheState } from '@/sync/conversations/cache';
+import { likelyNext } from '@/sync/conversations/conversation-sync';
 import { MESSAGE_KIND, type MessageWrite } from '@/sync/conversations/message-writes';
 import { useCached } from '@/sync/useLiveSync';
-import { space } from '@/theme';
+import { space, useIsWide } from '@/theme';
 import { ConversationFrame } from './ConversationFrame';
 import { ThreadRow } from './thread/ThreadRow';
 import { lastScreenful, timelineOf } from './thread/timeline';
@@ -14,7 +19,7 @@ import { lastScreenful, timelineOf } from './thread/timeline';
 /** The least that the header and the composer take of the window. */
 const FRAME_HEIGHT = 140;
 
-function Preview({ id }: { id: string }) {
+const Preview = memo(function Preview({ id }: { id: string }) {
   const conversation = useCached(({ conversations }) => conversations[id]);
   const messages = useCached(({ threads }) => threads[id]?.messages);
   const pending = useOutboxItems<MessageWrite>(MESSAGE_KIND, id);
@@ -38,16 +43,36 @@ function Preview({ id }: { id: string }) {
       </IsRestoringProvider>
     </View>
   );
+});
+
+/** Files, and an e-mail's composer, would fetch as soon as they are drawn. */
+const fetchesNothing = ({ conversations, threads }: CacheState, id: string) =>
+  conversations[id]?.channelType !== 'email' &&
+  threads[id]?.messages.every(({ attachments }) => attachments.length === 0);
+
+/** The conversations to draw in spare time, before a tap. The open one changes with every key. */
+function useDrawnAhead(path: string): string[] {
+  const meId = useMe().id;
+  const hasPreviews = !useIsWide() && Platform.OS === 'web';
+  const chosen = (state: CacheState) =>
+    likelyNext(state, meId).filter((id) => path !== `/inbox/${id}` && fetchesNothing(state, id));
+  const ids = useCached(useShallow((state) => (hasPreviews ? chosen(state).sort() : [])));
+  return useDeferredValue(ids, []);
 }
 
 /** A tapped conversation as its screen will show it, over the Inbox until that screen is up. */
 export function ConversationPreview() {
-  const id = usePreviewed();
+  const tapped = usePreviewed();
   const path = usePathname();
+  const ahead = useDrawnAhead(path);
   useEffect(() => {
     if (path !== `/inbox/${usePreviewed.getState()}`) endPreview();
   }, [path]);
-  return id && <Preview id={id} />;
+  return [...new Set(tapped ? [...ahead, tapped] : ahead)].map((id) => (
+    <Offstage key={id} isShown={id === tapped}>
+      <Preview id={id} />
+    </Offstage>
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import type { Conversation } from '@contact-center/contract/conversations';
 import type { Message } from '@contact-center/contract/messages';
 import { Subject, Subscription, auditTime, groupBy, mergeMap, type Observable } from 'rxjs';
 import type { Connection } from '../../realtime/connection';
-import { ConversationCache } from './cache';
+import { ConversationCache, type CacheState } from './cache';
 import type { ConversationApi } from './conversation-api';
 import { filterOf, type InboxList } from './inbox-rules';
 import { ListSync, rowsOf } from './list-sync';
@@ -14,6 +14,12 @@ const PREFETCHED_THREADS = 10;
 /** Long enough for an event that was merely overtaken to arrive by itself. */
 const GAP_PATIENCE_MS = 150;
 const COUNTS_EVERY_MS = 400;
+
+/** The conversations that are made ready before anyone asks: the top of one's own list. */
+export const likelyNext = (state: CacheState, meId: string) =>
+  rowsOf(state, MINE, null, meId)
+    .slice(0, PREFETCHED_THREADS)
+    .map(({ id }) => id);
 
 /** Keeps one person's cache equal to the server: by events, and by refetching when in doubt. */
 export class ConversationSync {
@@ -110,8 +116,8 @@ export class ConversationSync {
     };
     this.cache.store.setState(pruned(this.cache.state, shown, this.meId));
     // The person's own threads are kept readable for the next time that the device is offline.
-    const mine = rowsOf(this.cache.state, MINE, null, this.meId).slice(0, PREFETCHED_THREADS);
-    for (const { id } of mine) if (this.threads.isBehind(id)) await this.threads.refresh(id);
+    for (const id of likelyNext(this.cache.state, this.meId))
+      if (this.threads.isBehind(id)) await this.threads.refresh(id);
   }
 
   private async refreshCounts(): Promise<void> {
