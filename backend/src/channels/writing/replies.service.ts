@@ -1,9 +1,8 @@
 import type { ReplyWindow, TemplateMessage } from '@contact-center/contract/channels';
 import { Injectable } from '@nestjs/common';
-import { and, eq, ne } from 'drizzle-orm';
 import type { Appended } from '../../conversations/append-statement';
 import { ConversationStore } from '../../conversations/conversation-store';
-import { messages, type ConversationRow } from '../../conversations/conversations.tables';
+import type { ConversationRow } from '../../conversations/conversations.tables';
 import type { MessageContent } from '../../conversations/inbound';
 import {
   alreadyClosed,
@@ -68,8 +67,7 @@ export class Replies {
     content: MessageContent & { clientId: string },
   ): Promise<Appended> {
     const { id, state, assigneeId } = conversation;
-    const sameSend = and(eq(messages.clientId, content.clientId), ne(messages.sender, 'customer'));
-    const [message] = await this.log.select(tx, and(eq(messages.conversationId, id), sameSend));
+    const message = await this.log.findSent(tx, id, content.clientId);
     if (message) return { conversation, message };
 
     mustHaveIm(actor);

@@ -96,11 +96,8 @@ export class Ratings {
   acknowledge({ conversationId, clientId, kind }: (typeof Acknowledge)['payload']): Promise<void> {
     return this.database.transaction(async (tx) => {
       const conversation = await this.store.lock(tx, conversationId);
-      const same = and(
-        eq(messages.conversationId, conversationId),
-        eq(messages.clientId, clientId),
-      );
-      if (conversation?.state !== 'closed' || (await this.log.select(tx, same)).length > 0) return;
+      if (conversation?.state !== 'closed') return;
+      if (await this.log.findSent(tx, conversationId, clientId)) return;
       const { thanks, addComment, askComment, commentThanks } = linesIn(conversation.language);
       const reply = {
         score: {
