@@ -91,12 +91,14 @@ test("acceptance check 10: the monitor's tile follows an agent who answers", asy
   await expect(tile).toContainText('Available');
 
   const page = await open(agent, '/tickets');
+  // From the app's start, as a fake clock cannot clear a timer that was set before it.
+  await page.clock.install();
+  await page.reload();
   await page.context().grantPermissions(['microphone']);
   await company.admin.post('/calls/simulated', { lineId, number: CALLER });
   await expect(page.getByRole('dialog', { name: 'Incoming call' })).toContainText(CALLER);
   await expect(page.getByRole('dialog')).toContainText('Main');
   await checkScreen(page, 'incoming-call');
-  await page.clock.install();
   await page.clock.pauseAt(Date.now() + 1000);
   await page.getByRole('button', { name: 'Answer' }).click();
   await expect(page.getByRole('button', { name: 'Hang up' })).toBeDisabled();
