@@ -56,10 +56,10 @@ test('an agent who turns Available is given the waiting chat, and later sees its
   const visitor = await company.visitor();
   const { conversationId: id } = await visitor.say('Is anyone there?');
   const agent = await company.hire();
-  const page = await open(agent, '/inbox');
+  const page = await open(agent, isPhone ? '/inbox' : `/inbox/${id}`);
   await page.getByRole('button', { name: 'Your status: Offline' }).click();
   await page.getByRole('dialog').getByText('Available').click();
-  await page.getByTestId('conversation-row').click();
+  if (isPhone) await page.getByTestId('conversation-row').click();
   await expect(page.getByRole('textbox', { name: 'Reply' })).toBeVisible();
 
   await agent.reply(id, 'Yes');

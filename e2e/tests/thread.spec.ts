@@ -26,7 +26,7 @@ test('a thread opens without a jump; a message is copied, audio plays, and a toa
   await expect(inbox.message('Step 12.')).toBeInViewport();
   await (isPhone ? inbox.button('Back').click() : page.goto(new URL('/inbox', page.url()).href));
 
-  // A phone draws the thread ahead of the tap: that must follow it, and ask the server nothing.
+  // A phone draws the thread ahead of the tap: that must keep up, and not count as opening it.
   await expect(inbox.rows).toContainText('Step 12.');
   const asked = [];
   page.on('request', (request) => asked.push(request.url()));
